@@ -1,0 +1,92 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * Device features that the entry point hands to `App`. `index.js` passes the
+ * adapters in `src/native/`.
+ *
+ * @typedef {object} Services
+ * @property {{ apiUrl: string, appVersion: string }} config `apiUrl` is absolute, with no trailing slash.
+ * @property {TokenStore} tokenStore
+ * @property {KeyValueStore} keyValueStore
+ * @property {NetworkMonitor} networkMonitor
+ * @property {FileStorage} fileStorage
+ * @property {Clipboard} clipboard
+ * @property {{ hide: () => Promise<void> }} splashScreen
+ * @property {import('react').ComponentType<PdfViewProps>} PdfView
+ * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ */
+
+/**
+ * @typedef {object} TokenStore
+ * @property {() => Promise<string | null>} getToken Resolves to null when the keystore is empty or unreadable.
+ * @property {(token: string) => Promise<void>} setToken
+ * @property {() => Promise<void>} clearToken
+ */
+
+/**
+ * @typedef {object} KeyValueStore
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ * @property {() => Promise<string[]>} getAllKeys
+ */
+
+/**
+ * @typedef {object} NetworkMonitor
+ * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe
+ *   Calls `listener` with the current state and on each change. Returns the unsubscribe function.
+ */
+
+/**
+ * Private files of the app. A `path` is relative and slash-separated, and its
+ * last segment is the file name that a share target sees.
+ *
+ * @typedef {object} FileStorage
+ * @property {(request: { url: string, headers: object, path: string }) => Promise<DownloadResult>} downloadFile
+ *   Stores the body only when the status is 200. Rejects on a network failure or timeout.
+ * @property {(path: string) => Promise<string | null>} findFile Resolves to the URI of a stored file.
+ * @property {(path: string) => Promise<void>} deletePath Deletes a file or directory tree; '' deletes all files.
+ * @property {(file: { path: string, mimeType: string }) => Promise<void>} shareFile
+ *   Opens the share sheet. Resolves when the user cancels, too.
+ * @property {(file: { path: string, mimeType: string }) => Promise<boolean>} exportFile
+ *   Saves a copy where the user chooses. Resolves to false when the user cancels.
+ */
+
+/**
+ * @typedef {object} DownloadResult
+ * @property {number} status HTTP status.
+ * @property {string | null} uri Local URI when `status` is 200.
+ * @property {string | null} errorBody Response text for any other status.
+ */
+
+/**
+ * @typedef {object} Clipboard
+ * @property {() => Promise<string>} getString
+ * @property {(text: string) => void} setString
+ */
+
+/**
+ * @typedef {object} PdfViewProps
+ * @property {string} uri Local URI from `FileStorage`.
+ * @property {(page: number, pageCount: number) => void} onPageChange `page` starts at 1.
+ * @property {(error: Error) => void} onError
+ * @property {object} [style]
+ */
+
+/**
+ * Asks for a date while it is mounted. Dates are `YYYY-MM-DD` strings.
+ *
+ * @typedef {object} DatePickerProps
+ * @property {string} value
+ * @property {string} minimumDate
+ * @property {string} maximumDate
+ * @property {(date: string) => void} onSelect
+ * @property {() => void} onDismiss
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export function useServices() {
+  return useContext(ServicesContext);
+}
