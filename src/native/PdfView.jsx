@@ -1,0 +1,19 @@
+import Pdf from 'react-native-pdf';
+
+const FIT_WIDTH = 0;
+
+/** @param {import('../context/ServicesContext').PdfViewProps} props */
+export function PdfView({ uri, onPageChange, onError, style }) {
+  return (
+    <Pdf
+      source={{ uri }}
+      trustAllCerts={false}
+      fitPolicy={FIT_WIDTH}
+      // iOS emits no page change for the page that it opens on.
+      onLoadComplete={pageCount => onPageChange(1, pageCount)}
+      onPageChanged={onPageChange}
+      onError={onError}
+      style={style}
+    />
+  );
+}

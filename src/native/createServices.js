@@ -1,0 +1,31 @@
+// The default storage is excluded from iOS backups; named storages are not.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { createConfig } from './config';
+import { DatePickerDialog } from './DatePickerDialog';
+import { DatePickerSheet } from './DatePickerSheet';
+import { fileStorage } from './fileStorage';
+import { createNetworkMonitor } from './networkMonitor';
+import { PdfView } from './PdfView';
+import { tokenStore } from './tokenStore';
+
+/**
+ * @param {{ apiUrl: string, appVersion: string }} buildSettings
+ * @returns {import('../context/ServicesContext').Services}
+ */
+export function createServices(buildSettings) {
+  const config = createConfig(buildSettings);
+  return {
+    config,
+    tokenStore,
+    keyValueStore: AsyncStorage,
+    networkMonitor: createNetworkMonitor(config.apiUrl),
+    fileStorage,
+    clipboard: Clipboard,
+    splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    PdfView,
+    DatePicker: Platform.OS === 'android' ? DatePickerDialog : DatePickerSheet,
+  };
+}
