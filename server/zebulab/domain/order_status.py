@@ -1,0 +1,45 @@
+"""Which action each order status allows. A refusal is a sentence for the user, or None."""
+
+from zebulab.domain.enums import OrderStatus, Role, SampleStatus
+
+MAX_SAMPLE_COUNT = 200
+MAX_DISPATCH_DELAY_DAYS = 30
+
+# Customers see both as "Pending". No sample has been received in either.
+PENDING_STATUSES = (OrderStatus.AWAITING_APPROVAL, OrderStatus.PENDING)
+FINISHED_SAMPLE_STATUSES = (SampleStatus.FINAL, SampleStatus.NOT_TESTED)
+
+
+def get_initial_status(role: Role) -> OrderStatus:
+    return OrderStatus.AWAITING_APPROVAL if role == Role.VET else OrderStatus.PENDING
+
+
+def is_allowed_to_cancel(role: Role, *, is_creator: bool) -> bool:
+    return role == Role.CLIENT or (role == Role.VET and is_creator)
+
+
+def get_cancel_refusal(status: OrderStatus) -> str | None:
+    if status in PENDING_STATUSES:
+        return None
+    if status in (OrderStatus.CANCELLED, OrderStatus.REJECTED):
+        return f"This order has already been {status}."
+    return "This order can no longer be cancelled: the lab has received a sample."
+
+
+def get_receive_refusal(status: OrderStatus, business_name: str) -> str | None:
+    if status == OrderStatus.AWAITING_APPROVAL:
+        return f"This order is awaiting approval. Contact {business_name} before testing."
+    if status in (OrderStatus.CANCELLED, OrderStatus.REJECTED):
+        return f"This order was {status}. Contact {business_name} about these samples."
+    if status == OrderStatus.DELIVERED:
+        return "This order’s report is already published."
+    return None
+
+
+def get_edit_refusal(status: OrderStatus) -> str | None:
+    """Return why the lab cannot change the order's results, samples or report."""
+    if status == OrderStatus.IN_PROGRESS:
+        return None
+    if status == OrderStatus.DELIVERED:
+        return "This order’s report is already published."
+    return "No sample of this order has been received."

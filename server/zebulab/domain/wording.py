@@ -1,0 +1,3 @@
+def format_count(count: int, noun: str) -> str:
+    """Return "1 sample" or "2 samples", for a `noun` with a regular plural."""
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"

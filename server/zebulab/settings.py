@@ -1,0 +1,40 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from typing import Literal
+from zoneinfo import ZoneInfo
+
+from pydantic import Field, PositiveInt, PostgresDsn, RedisDsn, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and CLI commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    redis_url: RedisDsn
+    secret_key: SecretStr = Field(min_length=32)
+    session_lifetime_days: PositiveInt = 30
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["none", "starttls", "tls"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str
+
+    lab_name: str = "Zebu Lab"
+    lab_address: str
+    lab_time_zone: ZoneInfo
+    order_code_prefix: str = Field(default="ZL", pattern=r"^[A-Z]{1,6}$")
+
+    # Limits per 15-minute window.
+    code_requests_per_address: PositiveInt = 5
+    code_requests_per_ip: PositiveInt = 30
+    code_attempts_per_address: PositiveInt = 10
+    code_attempts_per_ip: PositiveInt = 60
