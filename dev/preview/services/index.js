@@ -1,0 +1,23 @@
+import { version } from '../../../package.json';
+import { DatePicker } from './DatePicker';
+import { fileStorage } from './fileStorage';
+import { keyValueStore } from './keyValueStore';
+import { networkMonitor } from './networkMonitor';
+import { PdfView } from './PdfView';
+import { tokenStore } from './tokenStore';
+
+/** @type {import('../../../src/context/ServicesContext').Services} */
+export const browserServices = {
+  config: { apiUrl: `${window.location.origin}/api`, appVersion: version },
+  tokenStore,
+  keyValueStore,
+  networkMonitor,
+  fileStorage,
+  clipboard: {
+    getString: () => navigator.clipboard.readText(),
+    setString: text => navigator.clipboard.writeText(text),
+  },
+  splashScreen: { hide: async () => {} },
+  PdfView,
+  DatePicker,
+};

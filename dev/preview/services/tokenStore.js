@@ -1,0 +1,7 @@
+export const TOKEN_KEY = 'keystore:token';
+
+export const tokenStore = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+};

@@ -1,0 +1,131 @@
+import { View } from 'react-native';
+
+export class FakeTokenStore {
+  constructor(token = null) {
+    this.token = token;
+  }
+
+  getToken = async () => this.token;
+
+  setToken = async token => {
+    this.token = token;
+  };
+
+  clearToken = () => this.setToken(null);
+}
+
+export class FakeKeyValueStore {
+  items = new Map();
+
+  getItem = async key => this.items.get(key) ?? null;
+
+  setItem = async (key, value) => {
+    this.items.set(key, value);
+  };
+
+  removeItem = async key => {
+    this.items.delete(key);
+  };
+
+  getAllKeys = async () => [...this.items.keys()];
+}
+
+export class FakeNetworkMonitor {
+  isOnline = true;
+  listeners = new Set();
+
+  subscribe = listener => {
+    this.listeners.add(listener);
+    listener(this.isOnline);
+    return () => this.listeners.delete(listener);
+  };
+
+  setOnline(isOnline) {
+    this.isOnline = isOnline;
+    this.listeners.forEach(listener => listener(isOnline));
+  }
+}
+
+export class FakeFileStorage {
+  paths = new Set();
+  downloadRequests = [];
+  sharedFiles = [];
+  exportedFiles = [];
+  /** The outcome of `downloadFile`. An Error makes it reject. */
+  downloadResponse = { status: 200, errorBody: null };
+
+  downloadFile = async request => {
+    this.downloadRequests.push(request);
+    if (this.downloadResponse instanceof Error) {
+      throw this.downloadResponse;
+    }
+    if (this.downloadResponse.status !== 200) {
+      return { ...this.downloadResponse, uri: null };
+    }
+    this.paths.add(request.path);
+    return { ...this.downloadResponse, uri: await this.findFile(request.path) };
+  };
+
+  findFile = async path => (this.paths.has(path) ? `file:///${path}` : null);
+
+  deletePath = async path => {
+    for (const storedPath of this.paths) {
+      if (path === '' || `${storedPath}/`.startsWith(`${path}/`)) {
+        this.paths.delete(storedPath);
+      }
+    }
+  };
+
+  shareFile = async file => {
+    this.sharedFiles.push(file);
+  };
+
+  exportFile = async file => {
+    this.exportedFiles.push(file);
+    return true;
+  };
+}
+
+export class FakeClipboard {
+  text = '';
+
+  getString = async () => this.text;
+
+  setString = text => {
+    this.text = text;
+  };
+}
+
+export class FakeSplashScreen {
+  isVisible = true;
+
+  hide = async () => {
+    this.isVisible = false;
+  };
+}
+
+/** Drive it with `fireEvent(screen.getByTestId('pdf-view'), 'pageChange', 1, 3)`. */
+export function FakePdfView(props) {
+  return <View testID="pdf-view" {...props} />;
+}
+
+/** Drive it with `fireEvent(screen.getByTestId('date-picker'), 'select', '2027-01-31')`. */
+export function FakeDatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
+
+/** @returns {import('../../src/context/ServicesContext').Services} */
+export function createFakeServices(overrides) {
+  return {
+    config: { apiUrl: 'https://api.example.com', appVersion: '1.0.0' },
+    tokenStore: new FakeTokenStore(),
+    keyValueStore: new FakeKeyValueStore(),
+    networkMonitor: new FakeNetworkMonitor(),
+    fileStorage: new FakeFileStorage(),
+    clipboard: new FakeClipboard(),
+    splashScreen: new FakeSplashScreen(),
+    PdfView: FakePdfView,
+    DatePicker: FakeDatePicker,
+    ...overrides,
+  };
+}

@@ -1,0 +1,31 @@
+import { expectRequestFailure } from './pageErrors';
+
+async function routeApi(page, pathPrefix, handler) {
+  const matchesUrl = url => url.pathname.startsWith(`/api${pathPrefix}`);
+  await page.route(matchesUrl, handler);
+  return () => page.unroute(matchesUrl, handler);
+}
+
+/** Keeps API requests under `pathPrefix` pending. Returns a function that releases them. */
+export async function holdRequests(page, pathPrefix = '/') {
+  let releaseRequests;
+  const release = new Promise(resolve => {
+    releaseRequests = resolve;
+  });
+  await routeApi(page, pathPrefix, route =>
+    release.then(() => route.fallback()),
+  );
+  return releaseRequests;
+}
+
+/** Makes the API under `pathPrefix` unreachable. Returns a function that restores it. */
+export function blockRequests(page, pathPrefix = '/') {
+  expectRequestFailure(page, 'network');
+  return routeApi(page, pathPrefix, route => route.abort('connectionrefused'));
+}
+
+/** Switches airplane mode: requests fail and the network monitor reports offline. */
+export function setOffline(page, isOffline) {
+  expectRequestFailure(page, 'network');
+  return page.context().setOffline(isOffline);
+}

@@ -1,0 +1,57 @@
+// Playwright's web server. The API starts last, so its health check covers all three.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { build, mergeConfig, preview } from 'vite';
+import {
+  PYTHON_PATH,
+  SERVER_DIRECTORY,
+  buildApiArguments,
+  buildServerEnvironment,
+  checkPythonEnvironment,
+} from '../../dev/environment.js';
+import { startInbox } from '../../dev/inbox/startInbox.mjs';
+import { createViteConfig } from '../../dev/preview/vite.config.mjs';
+import {
+  E2E_DATABASE_URL,
+  E2E_REDIS_URL,
+  OUTPUT_DIRECTORY,
+  PORTS,
+} from './settings.js';
+
+async function runPython(pythonArguments) {
+  const child = spawn(PYTHON_PATH, pythonArguments, {
+    cwd: SERVER_DIRECTORY,
+    env: buildServerEnvironment({
+      databaseUrl: E2E_DATABASE_URL,
+      redisUrl: E2E_REDIS_URL,
+      smtpPort: PORTS.smtp,
+    }),
+    stdio: 'inherit',
+  });
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) {
+    process.exit(1);
+  }
+}
+
+async function serveApp() {
+  // React's development build reports warnings, which fail the tests.
+  process.env.NODE_ENV = 'development';
+  const config = mergeConfig(createViteConfig(PORTS), {
+    configFile: false,
+    mode: 'development',
+    logLevel: 'error',
+    build: { outDir: path.join(OUTPUT_DIRECTORY, 'app'), emptyOutDir: true },
+  });
+  await build(config);
+  await preview(config);
+}
+
+checkPythonEnvironment();
+await Promise.all([
+  runPython(['-m', 'prepare_database', '--recreate']),
+  startInbox(PORTS),
+  serveApp(),
+]);
+await runPython([...buildApiArguments(PORTS.api), '--log-level', 'warning']);
