@@ -9,7 +9,6 @@ export function PdfView({ uri, onPageChange, onError, style }) {
       source={{ uri }}
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH}
-      // iOS emits no page change for the page that it opens on.
       onLoadComplete={pageCount => onPageChange(1, pageCount)}
       onPageChanged={onPageChange}
       onError={onError}

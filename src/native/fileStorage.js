@@ -17,6 +17,19 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 const getStoredPath = path => `${fs.dirs.DocumentDir}/storage/${path}`;
 const getCachePath = path => `${fs.dirs.CacheDir}/storage/${path}`;
 
+/** Resolves to the HTTP status. */
+async function fetchToFile(url, headers, absolutePath) {
+  const client = ReactNativeBlobUtil.config({ path: absolutePath });
+  const task = client.fetch('GET', url, headers);
+  // On Android, the library's timeout option covers only the connection phase.
+  const timeoutId = setTimeout(() => task.cancel(), DOWNLOAD_TIMEOUT_MS);
+  try {
+    return (await task).info().status;
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
 async function storeFile(sourcePath, path) {
   await prepareDestination(getStoredPath(path));
   // AndroidManifest.xml disables backups for the whole app.
@@ -31,11 +44,7 @@ async function downloadFile({ url, headers, path }) {
   const temporaryPath = getCachePath(`${nanoid()}.download`);
   await prepareDestination(temporaryPath);
   try {
-    const response = await ReactNativeBlobUtil.config({
-      path: temporaryPath,
-      timeout: DOWNLOAD_TIMEOUT_MS,
-    }).fetch('GET', url, headers);
-    const { status } = response.info();
+    const status = await fetchToFile(url, headers, temporaryPath);
     if (status !== 200) {
       // response.text() decodes a file as Latin-1.
       const errorBody = await fs.readFile(temporaryPath, 'utf8');

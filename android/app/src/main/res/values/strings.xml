@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ZebuLab</string>
+    <string name="app_name">Zebu Lab</string>
 </resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B1220</color>
+    <color name="primary">#2DD4BF</color>
+</resources>
