@@ -1,0 +1,46 @@
+import { RefreshControl } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+
+// Keeps the focused field and its error above an ActionBar that sits on the keyboard.
+const KEYBOARD_BOTTOM_OFFSET = 120;
+
+/**
+ * The scrolling body of a Screen, with gutter 16 and gap 12. Other props go to ScrollView.
+ * @param {{onRefresh?: () => void, isRefreshing?: boolean}} props `onRefresh` enables pull to refresh.
+ */
+export function ScrollScreen({
+  onRefresh,
+  isRefreshing = false,
+  style,
+  contentContainerStyle,
+  ...scrollProps
+}) {
+  const { tw, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      style={[tw`flex-1 bg-background`, style]}
+      contentContainerStyle={[
+        tw`grow gap-3 p-4`,
+        { paddingBottom: insets.bottom + 16 },
+        contentContainerStyle,
+      ]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.card}
+          />
+        )
+      }
+      {...scrollProps}
+    />
+  );
+}
