@@ -1,7 +1,6 @@
 import { saveDocuments } from '@react-native-documents/picker';
 import { NativeModules, Platform } from 'react-native';
 import Share from 'react-native-share';
-import { fileStorage } from '../../src/native/fileStorage';
 import { FakeBlobUtil } from './FakeBlobUtil';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -12,6 +11,8 @@ jest.mock('@react-native-documents/picker', () => ({
 
 const nativeModule = new FakeBlobUtil();
 NativeModules.ReactNativeBlobUtil = nativeModule;
+// The library reads the constants of its native module on import.
+const { fileStorage } = require('../../src/native/fileStorage');
 
 const path = 'reports/7/Łąka #1.pdf';
 const encodedPath = 'reports/7/%C5%81%C4%85ka%20%231.pdf';
