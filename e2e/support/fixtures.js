@@ -8,7 +8,6 @@ import { APP_URL } from './settings';
 
 export const test = baseTest.extend({
   /** Prepares a page as a phone, and fails the test if the page logs an error. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   preparePage: async ({}, provide) => {
     const errors = [];
     await provide(async page => {
