@@ -19,7 +19,7 @@ export class FakeBlobUtil {
     if (this.response) {
       const { error = null, status, body } = this.response;
       this.files.set(path, body);
-      done(error, 'path', path, { status, headers: {} });
+      Promise.resolve().then(() => done(error, 'path', path, { status }));
     }
   });
 

@@ -23,7 +23,17 @@ export function DatePickerSheet({
   const [selectedDate, setSelectedDate] = useState(() => parseISO(value));
 
   return (
-    <BottomSheet isVisible title="Choose a date" onClose={onDismiss}>
+    <BottomSheet
+      isVisible
+      title="Choose a date"
+      onClose={onDismiss}
+      footer={
+        <Button
+          label="Done"
+          onPress={() => onSelect(lightFormat(selectedDate, 'yyyy-MM-dd'))}
+        />
+      }
+    >
       <DateTimePicker
         mode="date"
         display="inline"
@@ -34,10 +44,6 @@ export function DatePickerSheet({
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         style={tw`self-center`}
-      />
-      <Button
-        label="Done"
-        onPress={() => onSelect(lightFormat(selectedDate, 'yyyy-MM-dd'))}
       />
     </BottomSheet>
   );
