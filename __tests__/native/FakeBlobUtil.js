@@ -11,6 +11,7 @@ export class FakeBlobUtil {
   response = null;
 
   excludeFromBackupKey = jest.fn(async () => {});
+  fetchBlobForm = jest.fn();
   cancelRequest = jest.fn();
   addListener = jest.fn();
   removeListeners = jest.fn();
