@@ -1,0 +1,31 @@
+"""Dates and sample descriptions as a report prints them."""
+
+from collections.abc import Sequence
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from zebulab.schemas.samples import SampleDetail
+
+
+def format_date(value: date) -> str:
+    return f"{value.day} {value:%b %Y}"
+
+
+def format_timestamp(value: datetime, time_zone: ZoneInfo) -> str:
+    local_time = value.astimezone(time_zone)
+    return f"{format_date(local_time)}, {local_time:%H:%M %Z}"
+
+
+def format_receipt_dates(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -> str:
+    """Return one date, a range of dates, or "" when no sample was received."""
+    dates = {item.received_at.astimezone(time_zone).date() for item in samples if item.received_at}
+    bounds = sorted({min(dates), max(dates)}) if dates else []
+    return " – ".join(format_date(bound) for bound in bounds)
+
+
+def describe_samples(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -> str:
+    """Describe `samples` that share a species and a sample type."""
+    sample_type = samples[0].sample_type.replace("_", " ").capitalize().replace("Edta", "EDTA")
+    receipt_dates = format_receipt_dates(samples, time_zone)
+    receipt = f"Received {receipt_dates}" if receipt_dates else "Not received"
+    return f"{samples[0].species.capitalize()} · {sample_type} · {receipt}"

@@ -1,0 +1,55 @@
+"""The PDF of a report revision or of its preview."""
+
+from dataclasses import replace
+from zoneinfo import ZoneInfo
+
+from zebulab.adapters.pdf import styles
+from zebulab.adapters.pdf.document import render_document
+from zebulab.adapters.pdf.herd_table import build_herd_tables
+from zebulab.adapters.pdf.panel_table import build_panel_table
+from zebulab.adapters.pdf.report_sections import (
+    build_details,
+    build_finding,
+    build_letterhead,
+    build_note,
+    build_sign_off,
+)
+from zebulab.adapters.pdf.rows import Row
+from zebulab.schemas.reports import ReportDetail
+
+MAX_HERD_RESULT_COUNT = 3
+
+
+def build_report_pdf(
+    report: ReportDetail, *, lab_name: str, lab_address: str, time_zone: ZoneInfo
+) -> bytes:
+    """Render `report` with its dates in `time_zone`. CPU-bound: call it off the event loop."""
+    body = [build_details(report, time_zone)]
+    if report.revision_number > 1:
+        title = f"Amended: revision {report.revision_number} replaces all earlier revisions"
+        body += build_note(title, report.amendment_reason or "", styles.AMBER)
+    body += build_finding(report)
+    if report.comments:
+        body += build_note("Lab comments", report.comments, styles.PRIMARY)
+    body += build_result_tables(report, time_zone)
+    # The sign-off never stands on a page without a result.
+    body[-1] = replace(body[-1], keep_with_next=True)
+    body.append(build_sign_off(report, time_zone))
+
+    return render_document(
+        body,
+        header=build_letterhead(report, lab_name, lab_address),
+        footer_text=(
+            f"{report.business_name} · {report.farm_name} · Revision {report.revision_number}"
+        ),
+        title=f"Laboratory report {report.order_code}",
+        author=lab_name,
+    )
+
+
+def build_result_tables(report: ReportDetail, time_zone: ZoneInfo) -> list[Row]:
+    samples = report.samples
+    analysis_names = {analysis.code: analysis.name for analysis in report.analyses}
+    if len(samples) > 1 and all(len(item.results) <= MAX_HERD_RESULT_COUNT for item in samples):
+        return build_herd_tables(samples, analysis_names, time_zone)
+    return [row for item in samples for row in build_panel_table(item, analysis_names, time_zone)]

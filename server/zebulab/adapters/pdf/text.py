@@ -1,0 +1,75 @@
+"""Line breaking of plain text.
+
+reportlab's Paragraph is not used: it parses its text as markup, and is several times slower.
+"""
+
+import re
+import unicodedata
+from collections.abc import Iterator
+from functools import lru_cache
+from itertools import chain, zip_longest
+from typing import NamedTuple
+
+from reportlab.pdfbase.pdfmetrics import stringWidth
+
+from zebulab.adapters.pdf.styles import TextStyle
+
+BLANK_LINES_PATTERN = re.compile(r"\n\s*\n")
+
+
+class Column(NamedTuple):
+    """Points from the left margin."""
+
+    left: float
+    right: float
+    is_right_aligned: bool = False
+
+
+class Span(NamedTuple):
+    x: float
+    width: float
+    text: str
+    style: TextStyle
+
+
+Line = list[Span]
+
+
+def layout_text(text: str, column: Column, style: TextStyle) -> list[Line]:
+    lines = []
+    for line, width in wrap_text(text, style.font, style.size, column.right - column.left):
+        x = column.right - width if column.is_right_aligned else column.left
+        lines.append([Span(x, width, line, style)])
+    return lines
+
+
+def join_columns(*columns: list[Line]) -> list[Line]:
+    """Put the lines of `columns` side by side, aligned at the top."""
+    return [list(chain(*lines)) for lines in zip_longest(*columns, fillvalue=())]
+
+
+# Analyte names, units, references and flags repeat for every sample.
+@lru_cache(maxsize=512)
+def wrap_text(text: str, font: str, size: float, max_width: float) -> list[tuple[str, float]]:
+    """Return each line with its width. Consecutive blank lines become one."""
+    # Glyphs are not shaped, so a combining accent must be composed with its letter.
+    text = BLANK_LINES_PATTERN.sub("\n\n", unicodedata.normalize("NFC", text))
+    return [
+        (line, stringWidth(line, font, size))
+        for paragraph in text.splitlines()
+        for line in wrap_paragraph(paragraph, font, size, max_width)
+    ]
+
+
+def wrap_paragraph(paragraph: str, font: str, size: float, max_width: float) -> Iterator[str]:
+    """Break at the last space that fits, or inside a word that is wider than `max_width`."""
+    line, line_width = "", 0.0
+    for character in " ".join(paragraph.split()):
+        line += character
+        line_width += stringWidth(character, font, size)
+        if line_width > max_width:
+            head, space, tail = line.rpartition(" ")
+            yield head if space else line[:-1]
+            line = tail if space else character
+            line_width = stringWidth(line, font, size)
+    yield line
