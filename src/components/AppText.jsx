@@ -11,6 +11,10 @@ function getFontFamily(weight, isMono) {
     : FONTS.mono;
 }
 
+function containsDigit(children) {
+  return /\d/.test(String(children));
+}
+
 /**
  * Set the weight with `weight`, never with a `font-*` class. Other props go to Text.
  * @param {object} props
@@ -32,7 +36,10 @@ export function AppText({
   const fontStyle = {
     color: colors[tone],
     fontFamily: getFontFamily(weight ?? variantWeight, isMono),
-    fontVariant: ['tabular-nums'],
+    // Inter's tabular set also widens hyphens, so text without digits omits it.
+    fontVariant: containsDigit(textProps.children)
+      ? ['tabular-nums']
+      : undefined,
   };
   return (
     <Text

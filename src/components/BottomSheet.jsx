@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
@@ -48,23 +48,18 @@ export function BottomSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <SlideIn style={tw`absolute inset-0 bg-black/50`}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={tw`flex-1`}
-        />
-      </SlideIn>
+      <SlideIn style={tw`absolute inset-0 bg-black/50`} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[
-          tw`flex-1 justify-end pointer-events-box-none`,
-          { paddingTop: insets.top + 16 },
-        ]}
+        style={tw`flex-1`}
       >
+        {/* A responder instead of a Pressable, so the backdrop never takes focus. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={[tw`grow`, { height: insets.top + 16 }]}
+        />
         <SlideIn
           offsetY={80}
           onAccessibilityEscape={onClose}

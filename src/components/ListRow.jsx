@@ -48,29 +48,31 @@ export function ListRow({
       {...containerProps}
     >
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
-      <View style={tw`flex-1`}>
-        <AppText weight="semibold" tone={tone}>
-          {title}
-        </AppText>
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && (
-              <AppText variant="caption" tone="muted">
-                {subtitle}
-              </AppText>
-            )
-          : subtitle}
-      </View>
-      {Boolean(trailing) && (
-        <View style={tw`max-w-1/2 items-end`}>
-          {typeof trailing === 'string' ? (
-            <AppText tone="muted" style={tw`text-right`}>
-              {trailing}
-            </AppText>
-          ) : (
-            trailing
-          )}
+      <View
+        style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5`}
+      >
+        <View style={tw`shrink grow basis-28`}>
+          <AppText weight="semibold" tone={tone}>
+            {title}
+          </AppText>
+          {typeof subtitle === 'string'
+            ? subtitle !== '' && (
+                <AppText variant="caption" tone="muted">
+                  {subtitle}
+                </AppText>
+              )
+            : subtitle}
         </View>
-      )}
+        {Boolean(trailing) && (
+          <View style={tw`max-w-full`}>
+            {typeof trailing === 'string' ? (
+              <AppText tone="muted">{trailing}</AppText>
+            ) : (
+              trailing
+            )}
+          </View>
+        )}
+      </View>
       {hasChevron && (
         <Icon icon={ChevronRight} tone="muted" size={18} style={tw`-ml-1`} />
       )}

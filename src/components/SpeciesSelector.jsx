@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { formatSpecies, SPECIES } from '../utils/labels';
 import { toggleValue } from '../utils/selection';
@@ -7,6 +7,8 @@ import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { SpeciesIcon } from './SpeciesIcon';
 import { Touchable } from './Touchable';
+
+const OPTION_MIN_WIDTH = 96;
 
 /**
  * @param {object} props
@@ -26,6 +28,7 @@ export function SpeciesSelector({
   error,
 }) {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={tw`gap-1.5`}>
       <FieldLabel>{label}</FieldLabel>
@@ -48,10 +51,11 @@ export function SpeciesSelector({
                 onChange(isMultiple ? toggleValue(value, species) : species)
               }
               style={tw.style(
-                'min-h-12 min-w-[30%] grow flex-row items-center justify-center gap-1.5 rounded-xl',
+                'min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl',
                 isSelected
                   ? 'border-2 border-primary bg-primary-tint px-1.75'
                   : 'border border-border bg-card px-2',
+                { flexBasis: OPTION_MIN_WIDTH * fontScale },
               )}
             >
               <SpeciesIcon species={species} size={22} tone={tone} />
