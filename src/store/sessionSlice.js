@@ -1,0 +1,34 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** The token is persisted by `tokenStore` alone, never with the Redux state. */
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { isRestored: false, token: null, hasExpired: false },
+  reducers: {
+    sessionRestored(state, { payload: token }) {
+      state.isRestored = true;
+      state.token = token;
+    },
+    signedIn(state, { payload: { token } }) {
+      state.token = token;
+      state.hasExpired = false;
+    },
+    signedOut(state) {
+      state.token = null;
+    },
+    sessionExpired(state) {
+      state.token = null;
+      state.hasExpired = true;
+    },
+  },
+  selectors: {
+    selectIsSessionRestored: state => state.isRestored,
+    selectToken: state => state.token,
+    selectHasSessionExpired: state => state.hasExpired,
+  },
+});
+
+export const { sessionRestored, signedIn, signedOut, sessionExpired } =
+  sessionSlice.actions;
+export const { selectIsSessionRestored, selectToken, selectHasSessionExpired } =
+  sessionSlice.selectors;
