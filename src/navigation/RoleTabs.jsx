@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAuth } from '../context/AuthContext';
+import { getRoutesForRole } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function RoleTabs() {
+  const { user } = useAuth();
+  const { tabs } = getRoutesForRole(user.role);
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar tabs={tabs} {...props} />}
+    >
+      {tabs.map(({ name, component, options }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={options}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { useAuth } from '../context/AuthContext';
+import { useServices } from '../context/ServicesContext';
+import { useTheme } from '../context/ThemeContext';
+import { BusinessSetupScreen } from '../screens/Onboarding/BusinessSetupScreen';
+import { RegistrationScreen } from '../screens/Onboarding/RegistrationScreen';
+import { AccountLoadingScreen } from '../screens/SignIn/AccountLoadingScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { VerifyCodeScreen } from '../screens/SignIn/VerifyCodeScreen';
+import { buildNavigationTheme } from '../theme/navigationTheme';
+import { RoleTabs } from './RoleTabs';
+import { getRoutesForRole } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_OUT_ROUTES = [
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'VerifyCode', component: VerifyCodeScreen },
+  { name: 'Registration', component: RegistrationScreen },
+];
+
+/** The first route is the initial one. A route that leaves this list is unmounted. */
+function getStackRoutes({ hasSession, user }) {
+  if (!hasSession) {
+    return SIGNED_OUT_ROUTES;
+  }
+  if (!user) {
+    return [{ name: 'AccountLoading', component: AccountLoadingScreen }];
+  }
+  if (user.role === 'client' && !user.business) {
+    return [{ name: 'BusinessSetup', component: BusinessSetupScreen }];
+  }
+  return [
+    { name: 'Tabs', component: RoleTabs },
+    ...getRoutesForRole(user.role).screens,
+  ];
+}
+
+export function RootNavigator() {
+  const auth = useAuth();
+  const theme = useTheme();
+  const { splashScreen } = useServices();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={() => splashScreen.hide()}
+    >
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {getStackRoutes(auth).map(({ name, component, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

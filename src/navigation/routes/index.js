@@ -1,0 +1,40 @@
+import { accountRoutes } from './accountRoutes';
+import { homeRoutes } from './homeRoutes';
+import { labRoutes } from './labRoutes';
+import { newOrderRoutes } from './newOrderRoutes';
+import { orderRoutes } from './orderRoutes';
+import { reportRoutes } from './reportRoutes';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name Unique among the routes of a role. It is also a tab's label.
+ * @property {import('react').ComponentType} component
+ * @property {string[]} roles Roles that get the route, from `../roles`.
+ * @property {import('react').ComponentType} [icon] Lucide icon of a tab.
+ * @property {object} [options] Navigator options of the screen.
+ */
+
+/**
+ * `screens` are pushed over the tabs, which are the stack route `Tabs`.
+ *
+ * @typedef {{ tabs: Route[], screens: Route[] }} AreaRoutes
+ */
+
+// Tabs appear in this order.
+const AREAS = [
+  homeRoutes,
+  labRoutes,
+  orderRoutes,
+  newOrderRoutes,
+  reportRoutes,
+  accountRoutes,
+];
+
+/** @returns {AreaRoutes} */
+export function getRoutesForRole(role) {
+  const isAllowed = route => route.roles.includes(role);
+  return {
+    tabs: AREAS.flatMap(area => area.tabs).filter(isAllowed),
+    screens: AREAS.flatMap(area => area.screens).filter(isAllowed),
+  };
+}

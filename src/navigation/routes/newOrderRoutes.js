@@ -1,0 +1,5 @@
+/** @type {import('./index').AreaRoutes} */
+export const newOrderRoutes = {
+  tabs: [],
+  screens: [],
+};

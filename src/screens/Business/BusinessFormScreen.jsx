@@ -1,0 +1,27 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import { useUpdateBusinessMutation } from '../../api/businessesApi';
+import { BusinessFields, businessSchema } from './BusinessFields';
+import { EditorScreen } from './EditorScreen';
+
+/** Route params: `{ business }`. */
+export function BusinessFormScreen({ route }) {
+  const { business } = route.params;
+  const form = useForm({
+    resolver: valibotResolver(businessSchema),
+    defaultValues: business,
+  });
+  const updateMutation = useUpdateBusinessMutation();
+
+  return (
+    <EditorScreen
+      title="Edit business"
+      form={form}
+      mutation={updateMutation}
+      buildArgument={values => ({ businessId: business.id, ...values })}
+      successMessage="Business saved"
+    >
+      <BusinessFields form={form} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useToast } from '../../context/ToastContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOffline } from '../../hooks/useIsOffline';
+
+/** A form screen that saves through `mutation` and then goes back. */
+export function EditorScreen({
+  title,
+  form,
+  mutation,
+  buildArgument,
+  successMessage,
+  children,
+}) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showToast } = useToast();
+  const { discardSheetProps, allowLeaving } = useDiscardGuard(
+    form.formState.isDirty,
+  );
+  const [submitForm, { isLoading }] = useFormSubmit(form, mutation, {
+    buildArgument,
+    onSuccess() {
+      showToast({ tone: 'success', message: successMessage });
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScrollScreen>{children}</ScrollScreen>
+      <ActionBar note={isOffline && 'Saving needs a connection.'}>
+        <Button
+          label="Save"
+          isDisabled={isOffline}
+          isLoading={isLoading}
+          onPress={submitForm}
+        />
+      </ActionBar>
+      <ConfirmSheet {...discardSheetProps} />
+    </Screen>
+  );
+}
