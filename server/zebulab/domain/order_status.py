@@ -1,6 +1,9 @@
 """Which action each order status allows. A refusal is a sentence for the user, or None."""
 
+from collections.abc import Iterable
+
 from zebulab.domain.enums import OrderStatus, Role, SampleStatus
+from zebulab.domain.wording import format_count
 
 MAX_SAMPLE_COUNT = 200
 MAX_DISPATCH_DELAY_DAYS = 30
@@ -43,3 +46,26 @@ def get_edit_refusal(status: OrderStatus) -> str | None:
     if status == OrderStatus.DELIVERED:
         return "This order’s report is already published."
     return "No sample of this order has been received."
+
+
+def get_publish_refusal(status: OrderStatus, sample_statuses: Iterable[SampleStatus]) -> str | None:
+    if refusal := get_edit_refusal(status):
+        return refusal
+    unfinished_count = sum(item not in FINISHED_SAMPLE_STATUSES for item in sample_statuses)
+    if unfinished_count:
+        samples = format_count(unfinished_count, "sample")
+        return f"{samples} still to mark final or close as not tested."
+    return None
+
+
+def get_result_entry_refusal(sample_status: SampleStatus) -> str | None:
+    """Return why a sample in an editable order takes no results and cannot become final."""
+    match sample_status:
+        case SampleStatus.EXPECTED:
+            return "This sample has not been received."
+        case SampleStatus.NOT_TESTED:
+            return "This sample is closed as not tested."
+        case SampleStatus.FINAL:
+            return "This sample is final. Reopen it to change a result."
+        case SampleStatus.RECEIVED | SampleStatus.PROCESSING:
+            return None

@@ -48,3 +48,8 @@ class CodeVerificationResult(CamelModel):
 
     session: SignedInSession | None = None
     registration_token: str | None = None
+
+
+class StaffRequest(CamelModel):
+    email: Email
+    display_name: Name

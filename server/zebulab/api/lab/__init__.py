@@ -1,0 +1,12 @@
+"""Every route under /lab requires the lab role."""
+
+from fastapi import APIRouter, Depends
+
+from zebulab.api.dependencies import require_lab
+from zebulab.api.lab import publication, receiving, results, worklist
+
+router = APIRouter(prefix="/lab", tags=["lab"], dependencies=[Depends(require_lab)])
+router.include_router(worklist.router)
+router.include_router(receiving.router)
+router.include_router(results.router)
+router.include_router(publication.router)

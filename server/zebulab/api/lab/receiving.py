@@ -1,0 +1,30 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from zebulab.api.dependencies import LabDep, SessionDep, SettingsDep
+from zebulab.schemas.lab_orders import CodeMatch, Receipt, SampleSelection
+from zebulab.services.lab import orders, receiving
+
+router = APIRouter()
+
+
+@router.get("/lookup")
+async def look_up_code(
+    code: Annotated[str, Query(max_length=500)], session: SessionDep
+) -> CodeMatch:
+    """Finds an order code or a sample code. It receives nothing."""
+    return await orders.look_up_code(session, code=code)
+
+
+@router.post("/orders/{id}/receive")
+async def receive_samples(
+    id: UUID, body: SampleSelection, actor: LabDep, session: SessionDep, settings: SettingsDep
+) -> Receipt:
+    received_sample_ids = await receiving.receive_samples(
+        session, settings=settings, actor=actor, order_id=id, sample_ids=body.sample_ids
+    )
+    await session.commit()
+    order = await orders.get_lab_order(session, order_id=id)
+    return Receipt(order=order, received_sample_ids=received_sample_ids)

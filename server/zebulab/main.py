@@ -1,0 +1,40 @@
+"""The API application. Run it with `uvicorn --factory zebulab.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from zebulab.api.error_handlers import add_error_handlers
+from zebulab.api.middleware import DefaultHeadersMiddleware
+from zebulab.api.routes import router
+from zebulab.database import create_database_engine
+from zebulab.settings import Settings
+
+MAX_BODY_BYTES = 1024 * 1024
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings = app.state.settings = app.state.settings or Settings()
+    app.state.engine = create_database_engine(settings, pool_size=settings.database_pool_size)
+    yield
+    await app.state.engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    """Without `settings`, the environment is read when the application starts."""
+    app = FastAPI(
+        title="Zebu Lab",
+        version="0.1.0",
+        lifespan=manage_resources,
+        max_body_size=MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        docs=None,
+    )
+    app.state.settings = settings
+    app.add_middleware(DefaultHeadersMiddleware)
+    add_error_handlers(app)
+    app.include_router(router)
+    return app

@@ -1,0 +1,89 @@
+"""Who may see what. Every list, detail, count and file starts from these statements.
+
+They depend on the role alone, so callers build their statements once and cache them. The user
+is the bound parameter "viewer_id", and executing a statement without it raises.
+"""
+
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.orm import aliased
+
+from zebulab.domain.enums import ReportStatus, Role, VetLinkStatus
+from zebulab.models.businesses import Business, VetLink
+from zebulab.models.orders import Order
+from zebulab.models.reports import Report, ReportShare
+from zebulab.services.queries import AnySelect
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+
+# Aliases keep these subqueries from correlating with a caller's own use of the tables.
+OwnBusiness = aliased(Business, name="own_business")
+OwnLink = aliased(VetLink, name="own_link")
+OwnShare = aliased(ReportShare, name="own_share")
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The user on whose behalf a service runs."""
+
+    id: UUID
+    role: Role
+    display_name: str
+
+
+def select_linked_business_ids() -> AnySelect:
+    return select(OwnLink.business_id).where(
+        OwnLink.vet_user_id == VIEWER_ID, OwnLink.status == VetLinkStatus.ACTIVE
+    )
+
+
+def is_business_visible(role: Role, business_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    match role:
+        case Role.CLIENT:
+            own_business_id = select(OwnBusiness.id).where(OwnBusiness.owner_user_id == VIEWER_ID)
+            return business_id == own_business_id.scalar_subquery()
+        case Role.VET:
+            return business_id.in_(select_linked_business_ids())
+        case Role.LAB:
+            return true()
+
+
+def has_result_access(role: Role) -> ColumnElement[bool]:
+    """Whether the viewer may see the results of `Report`, provisional or published."""
+    is_visible = is_business_visible(role, Report.business_id)
+    if role != Role.VET:
+        return is_visible
+    is_shared = exists().where(OwnShare.report_id == Report.id, OwnShare.vet_user_id == VIEWER_ID)
+    # Publication turns auto-sharing into a share, which the client can then remove.
+    is_auto_shared_draft = and_(
+        Report.status == ReportStatus.DRAFT,
+        Report.business_id.in_(select_linked_business_ids().where(OwnLink.auto_share)),
+    )
+    return and_(is_visible, or_(is_shared, is_auto_shared_draft))
+
+
+def select_visible_orders(role: Role, *columns: Any) -> AnySelect:
+    """Select orders whose status and samples the viewer may see. This grants no results."""
+    return select(*columns).select_from(Order).where(is_business_visible(role, Order.business_id))
+
+
+def select_visible_reports(role: Role, *columns: Any) -> AnySelect:
+    """Select published reports that the viewer may read."""
+    return (
+        select(*columns)
+        .select_from(Report)
+        .where(Report.published_at.is_not(None), has_result_access(role))
+    )

@@ -1,0 +1,51 @@
+from collections import Counter
+from functools import cache
+
+from sqlalchemy import func
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.domain.enums import OrderStatus, Role
+from zebulab.domain.order_status import PENDING_STATUSES
+from zebulab.models.orders import Order
+from zebulab.schemas.businesses import FarmFilter
+from zebulab.schemas.home import HomeSummary, OrderCounts
+from zebulab.schemas.reports import ReportQuery
+from zebulab.services.access import Actor, select_visible_orders
+from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
+from zebulab.services.queries import AnySelect, fetch_rows
+from zebulab.services.reports import list_reports
+
+LATEST_REPORT_COUNT = 3
+
+
+@cache
+def select_status_counts(role: Role, filter_names: tuple[str, ...]) -> AnySelect:
+    statement = select_visible_orders(role, Order.status, func.count().label("order_count"))
+    return apply_farm_filter(statement, Order, filter_names).group_by(Order.status)
+
+
+async def count_orders(
+    session: AsyncSession, *, actor: Actor, farm_filter: FarmFilter
+) -> OrderCounts:
+    rows = await fetch_rows(
+        session,
+        select_status_counts(actor.role, get_filter_names(farm_filter)),
+        {**dict(farm_filter), "viewer_id": actor.id},
+    )
+    counts = Counter({row["status"]: row["order_count"] for row in rows})
+    return OrderCounts(
+        pending=sum(counts[status] for status in PENDING_STATUSES),
+        in_progress=counts[OrderStatus.IN_PROGRESS],
+        delivered=counts[OrderStatus.DELIVERED],
+        awaiting_approval=counts[OrderStatus.AWAITING_APPROVAL],
+        total=counts.total(),
+    )
+
+
+async def get_home_summary(
+    session: AsyncSession, *, actor: Actor, farm_filter: FarmFilter
+) -> HomeSummary:
+    report_query = ReportQuery(**dict(farm_filter), limit=LATEST_REPORT_COUNT)
+    reports = await list_reports(session, actor=actor, query=report_query)
+    counts = await count_orders(session, actor=actor, farm_filter=farm_filter)
+    return HomeSummary(counts=counts, latest_reports=reports.items)

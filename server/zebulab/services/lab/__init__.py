@@ -1,0 +1,1 @@
+"""Use cases for lab staff. The API's lab routers check the role."""

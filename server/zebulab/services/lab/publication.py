@@ -1,0 +1,71 @@
+"""Publishes a report: copies the working rows into an immutable revision with its PDF."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import insert, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.domain.enums import OrderEventType, OrderStatus, ReportStatus
+from zebulab.domain.order_status import get_publish_refusal
+from zebulab.errors import ConflictError
+from zebulab.models.files import StoredFile
+from zebulab.models.reports import PublishedSample, Report, ReportRevision
+from zebulab.schemas.files import FileDownload
+from zebulab.schemas.reports import ReportDetail
+from zebulab.services.access import Actor
+from zebulab.services.lab.report_draft import build_draft_report, render_report_pdf
+from zebulab.services.order_transitions import change_order_status, lock_order
+from zebulab.services.queries import build_bulk_insert
+from zebulab.settings import Settings
+
+
+async def publish_report(
+    session: AsyncSession, *, settings: Settings, actor: Actor, order_id: UUID
+) -> None:
+    order = await lock_order(session, actor=actor, order_id=order_id)
+    report = await build_draft_report(session, actor=actor, order_id=order_id)
+    if refusal := get_publish_refusal(order.status, (item.status for item in report.samples)):
+        raise ConflictError("report_not_publishable", refusal)
+
+    report.status = ReportStatus.PUBLISHED
+    await insert_revision(session, actor, report, await render_report_pdf(settings, report))
+    await session.execute(
+        update(Report)
+        .where(Report.id == report.id)
+        .values(
+            status=report.status,
+            revision_number=report.revision_number,
+            published_at=report.published_at,
+        )
+    )
+    await change_order_status(
+        session,
+        actor=actor,
+        order=order,
+        status=OrderStatus.DELIVERED,
+        event_type=OrderEventType.PUBLISHED,
+    )
+
+
+async def insert_revision(
+    session: AsyncSession, actor: Actor, report: ReportDetail, pdf: FileDownload
+) -> None:
+    pdf_key, revision_id = uuid4(), uuid4()
+    await session.execute(
+        insert(StoredFile).values(id=pdf_key, media_type=pdf.media_type, content=pdf.content)
+    )
+    await session.execute(
+        insert(ReportRevision).values(
+            id=revision_id,
+            report_id=report.id,
+            number=report.revision_number,
+            amendment_reason=report.amendment_reason,
+            comments=report.comments,
+            headline=report.headline,
+            pdf_key=pdf_key,
+            published_by=actor.id,
+            published_at=report.published_at,
+        )
+    )
+    rows = [{**dict(sample), "revision_id": revision_id} for sample in report.samples]
+    await session.execute(build_bulk_insert(PublishedSample), {"rows": rows})

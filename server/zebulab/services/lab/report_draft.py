@@ -1,0 +1,92 @@
+"""The report that publishing would produce from the lab's working rows."""
+
+import asyncio
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.adapters.pdf.report import build_report_pdf
+from zebulab.clock import get_now
+from zebulab.domain.enums import ReportStatus, SampleStatus
+from zebulab.domain.findings import summarise_flags
+from zebulab.models.orders import Order
+from zebulab.models.reports import Report
+from zebulab.schemas.files import PDF_MEDIA_TYPE, FileDownload
+from zebulab.schemas.reports import ReportDetail, ReportHeadline
+from zebulab.schemas.samples import SampleDetail
+from zebulab.services.access import Actor
+from zebulab.services.lab.locking import lock_editable_order
+from zebulab.services.queries import fetch_row
+from zebulab.services.reports import add_customer_columns, add_order_columns
+from zebulab.services.samples import SELECT_WORKING_SAMPLES, attach_final_results, fetch_sample_rows
+from zebulab.settings import Settings
+
+SELECT_DRAFT = add_customer_columns(
+    add_order_columns(
+        select(
+            (Report.revision_number + 1).label("revision_number"),
+            Report.draft_comments.label("comments"),
+            Order.amendment_reason,
+        ).select_from(Report)
+    )
+).where(Report.order_id == bindparam("order_id"))
+
+
+def build_headline(samples: Sequence[SampleDetail]) -> ReportHeadline:
+    final_samples = [sample for sample in samples if sample.status == SampleStatus.FINAL]
+    flags_by_sample = [
+        [result.flag for result in sample.results if result.value is not None]
+        for sample in final_samples
+    ]
+    has_untested = len(final_samples) < len(samples) or any(
+        result.value is None for sample in final_samples for result in sample.results
+    )
+    animal_refs = {sample.animal_ref for sample in samples}
+    return ReportHeadline(
+        species=samples[0].species,
+        animal_ref=animal_refs.pop() if len(animal_refs) == 1 else None,
+        sample_count=len(samples),
+        finding=summarise_flags(flags_by_sample, has_untested=has_untested),
+    )
+
+
+async def build_draft_report(
+    session: AsyncSession, *, actor: Actor, order_id: UUID
+) -> ReportDetail:
+    parameters = {"order_id": order_id}
+    report = await fetch_row(session, SELECT_DRAFT, parameters, object_name="order")
+    rows = await fetch_sample_rows(
+        session, SELECT_WORKING_SAMPLES, parameters, order_code=report["order_code"]
+    )
+    await attach_final_results(session, rows, order_id=order_id, is_provisional=False)
+    samples = [SampleDetail(**row) for row in rows]
+    return ReportDetail(
+        **report,
+        status=ReportStatus.DRAFT,
+        headline=build_headline(samples),
+        published_at=get_now(),
+        published_by_name=actor.display_name,
+        samples=samples,
+    )
+
+
+async def render_report_pdf(settings: Settings, report: ReportDetail) -> FileDownload:
+    content = await asyncio.to_thread(
+        build_report_pdf,
+        report,
+        lab_name=settings.lab_name,
+        lab_address=settings.lab_address,
+        time_zone=settings.lab_time_zone,
+    )
+    return FileDownload(f"{report.order_code}.pdf", PDF_MEDIA_TYPE, content)
+
+
+async def save_comments(
+    session: AsyncSession, *, actor: Actor, order_id: UUID, comments: str
+) -> None:
+    await lock_editable_order(session, actor=actor, order_id=order_id)
+    await session.execute(
+        update(Report).where(Report.order_id == order_id).values(draft_comments=comments)
+    )

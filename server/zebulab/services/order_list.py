@@ -1,0 +1,87 @@
+"""Order summaries: the rows of every order list and the head of every order detail."""
+
+from functools import cache
+
+from sqlalchemy import bindparam, case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.domain.enums import OrderStatus, Role
+from zebulab.domain.order_status import FINISHED_SAMPLE_STATUSES, PENDING_STATUSES
+from zebulab.models.accounts import User
+from zebulab.models.businesses import Business, Farm
+from zebulab.models.orders import Order
+from zebulab.models.samples import Sample
+from zebulab.schemas.common import Page
+from zebulab.schemas.orders import OrderQuery, OrderSummary
+from zebulab.services.access import Actor, select_visible_orders
+from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
+from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.queries import AnySelect
+
+NEWEST_FIRST = Keyset(Order.number, is_descending=True)
+
+IS_IN_PROGRESS = Order.status == OrderStatus.IN_PROGRESS
+IS_FINISHED_SAMPLE = Sample.status.in_(FINISHED_SAMPLE_STATUSES)
+FIRST_SPECIES = select(Sample.species).where(Sample.order_id == Order.id, Sample.index == 1)
+FINISHED_SAMPLE_COUNT = select(func.count()).where(Sample.order_id == Order.id, IS_FINISHED_SAMPLE)
+
+
+@cache
+def select_order_summaries(role: Role) -> AnySelect:
+    """Select the fields of OrderSummary."""
+    return (
+        select_visible_orders(
+            role,
+            Order.id,
+            Order.code,
+            Order.status,
+            Order.business_id,
+            Business.name.label("business_name"),
+            Order.farm_id,
+            Farm.name.label("farm_name"),
+            FIRST_SPECIES.label("species"),
+            Order.analyses,
+            Order.sample_count,
+            case((IS_IN_PROGRESS, FINISHED_SAMPLE_COUNT.scalar_subquery())).label(
+                "finished_sample_count"
+            ),
+            (Order.sample_count > 1).label("is_joint"),
+            User.display_name.label("created_by_name"),
+            Order.created_by_role,
+            Order.reject_reason,
+            Order.dispatch_date,
+            case((IS_IN_PROGRESS, Order.due_date)).label("expected_report_date"),
+            Order.created_at,
+        )
+        .join(Business, Business.id == Order.business_id)
+        .join(Farm, Farm.id == Order.farm_id)
+        .join(User, User.id == Order.created_by)
+    )
+
+
+@cache
+def select_one_order(role: Role) -> AnySelect:
+    return select_order_summaries(role).where(Order.id == bindparam("order_id"))
+
+
+@cache
+def select_filtered_orders(
+    role: Role, filter_names: tuple[str, ...], status: OrderStatus | None
+) -> AnySelect:
+    statement = apply_farm_filter(select_order_summaries(role), Order, filter_names)
+    if status == OrderStatus.PENDING:
+        return statement.where(Order.status.in_(PENDING_STATUSES))
+    return statement.where(Order.status == status) if status else statement
+
+
+async def list_orders(
+    session: AsyncSession, *, actor: Actor, query: OrderQuery
+) -> Page[OrderSummary]:
+    return await fetch_page(
+        session,
+        select_filtered_orders(actor.role, get_filter_names(query), query.status),
+        {**dict(query), "viewer_id": actor.id},
+        keyset=NEWEST_FIRST,
+        query=query,
+        item_type=OrderSummary,
+    )

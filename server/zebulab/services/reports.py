@@ -1,0 +1,131 @@
+"""Published reports as their readers see them."""
+
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from zebulab.domain.enums import Role
+from zebulab.models.accounts import User
+from zebulab.models.businesses import Business, Farm
+from zebulab.models.files import StoredFile
+from zebulab.models.orders import Order
+from zebulab.models.reports import PublishedSample, Report, ReportRevision
+from zebulab.schemas.common import Page
+from zebulab.schemas.files import FileDownload
+from zebulab.schemas.reports import ReportDetail, ReportQuery, ReportSummary
+from zebulab.services.access import Actor, select_visible_reports
+from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
+from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.queries import AnySelect, fetch_row
+from zebulab.services.samples import SELECT_PUBLISHED_SAMPLES, fetch_sample_rows
+
+LATEST_FIRST = Keyset(Report.published_at, Report.id, is_descending=True)
+IS_LATEST_REVISION = and_(
+    ReportRevision.report_id == Report.id, ReportRevision.number == Report.revision_number
+)
+SELECT_SAMPLES_WITH_RESULTS = SELECT_PUBLISHED_SAMPLES.add_columns(PublishedSample.results)
+
+
+def add_order_columns(statement: AnySelect) -> AnySelect:
+    """Add the ReportSummary fields that no revision changes to a select from Report."""
+    return (
+        statement.add_columns(
+            Report.id,
+            Report.order_id,
+            Order.code.label("order_code"),
+            Report.business_id,
+            Business.name.label("business_name"),
+            Report.farm_id,
+            Farm.name.label("farm_name"),
+            Order.analyses,
+        )
+        .join(Order, Order.id == Report.order_id)
+        .join(Business, Business.id == Report.business_id)
+        .join(Farm, Farm.id == Report.farm_id)
+    )
+
+
+def add_customer_columns(statement: AnySelect) -> AnySelect:
+    """Add the further ReportDetail fields that no revision changes, after add_order_columns."""
+    creator = aliased(User, name="creator")
+    return statement.add_columns(
+        Business.tax_id.label("business_tax_id"),
+        Farm.reg_code.label("farm_reg_code"),
+        creator.display_name.label("ordered_by_name"),
+        Order.created_at.label("ordered_at"),
+        Order.dispatch_date,
+    ).join(creator, creator.id == Order.created_by)
+
+
+@cache
+def select_report_summaries(role: Role, filter_names: tuple[str, ...] = ()) -> AnySelect:
+    statement = select_visible_reports(
+        role,
+        ReportRevision.headline,
+        ReportRevision.number.label("revision_number"),
+        ReportRevision.published_at,
+    ).join(ReportRevision, IS_LATEST_REVISION)
+    return apply_farm_filter(add_order_columns(statement), Report, filter_names)
+
+
+@cache
+def select_report_detail(role: Role) -> AnySelect:
+    return (
+        add_customer_columns(select_report_summaries(role))
+        .add_columns(
+            Report.status,
+            ReportRevision.id.label("revision_id"),
+            ReportRevision.amendment_reason,
+            ReportRevision.comments,
+            User.display_name.label("published_by_name"),
+        )
+        .join(User, User.id == ReportRevision.published_by)
+        .where(Report.id == bindparam("report_id"))
+    )
+
+
+@cache
+def select_report_pdf(role: Role) -> AnySelect:
+    file_name = select(Order.code + ".pdf").where(Order.id == Report.order_id).label("file_name")
+    return (
+        select_visible_reports(role, file_name, StoredFile.media_type, StoredFile.content)
+        .join(ReportRevision, IS_LATEST_REVISION)
+        .join(StoredFile, StoredFile.id == ReportRevision.pdf_key)
+        .where(Report.id == bindparam("report_id"))
+    )
+
+
+async def list_reports(
+    session: AsyncSession, *, actor: Actor, query: ReportQuery
+) -> Page[ReportSummary]:
+    return await fetch_page(
+        session,
+        select_report_summaries(actor.role, get_filter_names(query)),
+        {**dict(query), "viewer_id": actor.id},
+        keyset=LATEST_FIRST,
+        query=query,
+        item_type=ReportSummary,
+    )
+
+
+async def get_report(session: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportDetail:
+    parameters = {"viewer_id": actor.id, "report_id": report_id}
+    report = await fetch_row(
+        session, select_report_detail(actor.role), parameters, object_name="report"
+    )
+    samples = await fetch_sample_rows(
+        session,
+        SELECT_SAMPLES_WITH_RESULTS,
+        {"revision_id": report["revision_id"]},
+        order_code=report["order_code"],
+    )
+    return ReportDetail(**report, samples=samples)
+
+
+async def get_report_pdf(session: AsyncSession, *, actor: Actor, report_id: UUID) -> FileDownload:
+    parameters = {"viewer_id": actor.id, "report_id": report_id}
+    row = await fetch_row(session, select_report_pdf(actor.role), parameters, object_name="report")
+    return FileDownload(**row)

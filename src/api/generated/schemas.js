@@ -1,0 +1,859 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+import * as v from 'valibot';
+
+/**
+ * AnalysisName
+ */
+export const vAnalysisName = v.object({
+  code: v.string(),
+  name: v.string(),
+});
+
+/**
+ * BusinessRequest
+ */
+export const vBusinessRequest = v.object({
+  name: v.pipe(v.string(), v.minLength(1), v.maxLength(80)),
+  taxId: v.optional(v.pipe(v.string(), v.minLength(0), v.maxLength(40)), ''),
+});
+
+/**
+ * BusinessSummary
+ */
+export const vBusinessSummary = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  name: v.string(),
+  taxId: v.string(),
+});
+
+/**
+ * CodeRequest
+ */
+export const vCodeRequest = v.object({
+  email: v.pipe(v.string(), v.minLength(3), v.maxLength(254)),
+});
+
+/**
+ * CodeVerification
+ */
+export const vCodeVerification = v.object({
+  email: v.pipe(v.string(), v.minLength(3), v.maxLength(254)),
+  code: v.pipe(v.string(), v.regex(/^[0-9]{6}$/)),
+});
+
+/**
+ * CommentsRequest
+ */
+export const vCommentsRequest = v.object({
+  comments: v.pipe(v.string(), v.minLength(0), v.maxLength(4000)),
+});
+
+/**
+ * DispatchOptions
+ */
+export const vDispatchOptions = v.object({
+  earliestDate: v.pipe(v.string(), v.isoDate()),
+  latestDate: v.pipe(v.string(), v.isoDate()),
+  labName: v.string(),
+  labAddress: v.string(),
+});
+
+/**
+ * FieldError
+ */
+export const vFieldError = v.object({
+  path: v.string(),
+  message: v.string(),
+});
+
+/**
+ * ErrorResponse
+ */
+export const vErrorResponse = v.object({
+  code: v.string(),
+  reason: v.string(),
+  fields: v.optional(v.array(vFieldError), []),
+});
+
+/**
+ * Finding
+ */
+export const vFinding = v.object({
+  label: v.string(),
+  severity: v.picklist(['abnormal', 'inconclusive', 'normal', 'neutral']),
+});
+
+/**
+ * Flag
+ */
+export const vFlag = v.picklist([
+  'normal',
+  'low',
+  'high',
+  'positive',
+  'negative',
+  'inconclusive',
+]);
+
+/**
+ * OrderCounts
+ */
+export const vOrderCounts = v.object({
+  pending: v.pipe(v.number(), v.integer()),
+  inProgress: v.pipe(v.number(), v.integer()),
+  delivered: v.pipe(v.number(), v.integer()),
+  awaitingApproval: v.pipe(v.number(), v.integer()),
+  total: v.pipe(v.number(), v.integer()),
+});
+
+/**
+ * OrderStatus
+ */
+export const vOrderStatus = v.picklist([
+  'awaiting_approval',
+  'rejected',
+  'pending',
+  'in_progress',
+  'delivered',
+  'cancelled',
+]);
+
+/**
+ * OwnBusiness
+ */
+export const vOwnBusiness = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  name: v.string(),
+});
+
+/**
+ * Page[BusinessSummary]
+ */
+export const vPageBusinessSummary = v.object({
+  items: v.array(vBusinessSummary),
+  nextCursor: v.nullable(v.string()),
+});
+
+/**
+ * ReasonRequest
+ */
+export const vReasonRequest = v.object({
+  reason: v.pipe(v.string(), v.minLength(3), v.maxLength(300)),
+});
+
+/**
+ * Registration
+ */
+export const vRegistration = v.object({
+  registrationToken: v.pipe(v.string(), v.minLength(1), v.maxLength(1000)),
+  displayName: v.pipe(v.string(), v.minLength(1), v.maxLength(80)),
+  role: v.picklist(['client', 'vet']),
+});
+
+/**
+ * ReportStatus
+ */
+export const vReportStatus = v.picklist(['draft', 'published']);
+
+/**
+ * ResultEntry
+ *
+ * Sets a value, marks the analyte as not tested, or, with neither, clears the result.
+ */
+export const vResultEntry = v.object({
+  sampleId: v.pipe(v.string(), v.uuid()),
+  analysisCode: v.pipe(
+    v.string(),
+    v.maxLength(20),
+    v.regex(/^[A-Z0-9][A-Z0-9_-]*$/),
+  ),
+  analyteCode: v.pipe(
+    v.string(),
+    v.maxLength(20),
+    v.regex(/^[A-Z0-9][A-Z0-9_-]*$/),
+  ),
+  version: v.nullable(v.pipe(v.string(), v.uuid())),
+  value: v.nullish(v.pipe(v.string(), v.minLength(0), v.maxLength(500))),
+  notTestedReason: v.nullish(
+    v.pipe(v.string(), v.minLength(3), v.maxLength(300)),
+  ),
+});
+
+/**
+ * ResultEntries
+ */
+export const vResultEntries = v.object({
+  entries: v.pipe(v.array(vResultEntry), v.minLength(1), v.maxLength(4000)),
+});
+
+/**
+ * ResultType
+ */
+export const vResultType = v.picklist(['numeric', 'choice', 'text']);
+
+/**
+ * ResultDetail
+ *
+ * One analyte of one sample. Exactly one of `value` and `notTestedReason` is set.
+ */
+export const vResultDetail = v.object({
+  analysisCode: v.string(),
+  analyteCode: v.string(),
+  analyteName: v.string(),
+  resultType: vResultType,
+  value: v.nullable(v.string()),
+  numericValue: v.nullable(v.number()),
+  unit: v.string(),
+  refLow: v.nullable(v.number()),
+  refHigh: v.nullable(v.number()),
+  referenceText: v.string(),
+  flag: v.nullable(vFlag),
+  notTestedReason: v.nullable(v.string()),
+  provisional: v.optional(v.boolean(), false),
+  enteredAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/**
+ * Role
+ */
+export const vRole = v.picklist(['client', 'vet', 'lab']);
+
+/**
+ * Profile
+ */
+export const vProfile = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  email: v.string(),
+  role: vRole,
+  displayName: v.string(),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  business: v.nullable(vOwnBusiness),
+});
+
+/**
+ * SampleSelection
+ */
+export const vSampleSelection = v.object({
+  sampleIds: v.pipe(
+    v.array(v.pipe(v.string(), v.uuid())),
+    v.minLength(1),
+    v.maxLength(200),
+  ),
+});
+
+/**
+ * SampleStatus
+ */
+export const vSampleStatus = v.picklist([
+  'expected',
+  'received',
+  'processing',
+  'final',
+  'not_tested',
+]);
+
+/**
+ * SavedResult
+ */
+export const vSavedResult = v.object({
+  analysisCode: v.string(),
+  analyteCode: v.string(),
+  analyteName: v.string(),
+  resultType: vResultType,
+  value: v.nullable(v.string()),
+  numericValue: v.nullable(v.number()),
+  unit: v.string(),
+  refLow: v.nullable(v.number()),
+  refHigh: v.nullable(v.number()),
+  referenceText: v.string(),
+  flag: v.nullable(vFlag),
+  notTestedReason: v.nullable(v.string()),
+  provisional: v.optional(v.boolean(), false),
+  enteredAt: v.pipe(v.string(), v.isoTimestamp()),
+  sampleId: v.pipe(v.string(), v.uuid()),
+  version: v.pipe(v.string(), v.uuid()),
+});
+
+/**
+ * ResultField
+ */
+export const vResultField = v.object({
+  analysisCode: v.string(),
+  analysisName: v.string(),
+  analyteCode: v.string(),
+  analyteName: v.string(),
+  resultType: vResultType,
+  isRequired: v.boolean(),
+  unit: v.string(),
+  referenceText: v.string(),
+  options: v.array(v.string()),
+  result: v.nullable(vSavedResult),
+});
+
+/**
+ * SignedInSession
+ */
+export const vSignedInSession = v.object({
+  token: v.string(),
+  user: vProfile,
+});
+
+/**
+ * CodeVerificationResult
+ *
+ * Holds `session` for an existing account, and `registrationToken` for a new address.
+ */
+export const vCodeVerificationResult = v.object({
+  session: v.nullable(vSignedInSession),
+  registrationToken: v.nullable(v.string()),
+});
+
+/**
+ * Species
+ */
+export const vSpecies = v.picklist([
+  'cattle',
+  'pig',
+  'sheep',
+  'goat',
+  'poultry',
+  'horse',
+  'dog',
+  'cat',
+]);
+
+/**
+ * AnalysisSummary
+ */
+export const vAnalysisSummary = v.object({
+  code: v.pipe(v.string(), v.maxLength(20), v.regex(/^[A-Z0-9][A-Z0-9_-]*$/)),
+  name: v.pipe(v.string(), v.minLength(1), v.maxLength(80)),
+  category: v.pipe(
+    v.string(),
+    v.maxLength(40),
+    v.regex(/^[a-z0-9][a-z0-9_]*$/),
+  ),
+  species: v.pipe(v.array(vSpecies), v.minLength(1), v.maxLength(8)),
+  sampleTypes: v.pipe(
+    v.array(
+      v.pipe(v.string(), v.maxLength(40), v.regex(/^[a-z0-9][a-z0-9_]*$/)),
+    ),
+    v.minLength(1),
+    v.maxLength(20),
+  ),
+  turnaroundDays: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(0),
+    v.maxValue(120),
+  ),
+  active: v.optional(v.boolean(), true),
+});
+
+/**
+ * FarmRequest
+ */
+export const vFarmRequest = v.object({
+  name: v.pipe(v.string(), v.minLength(1), v.maxLength(80)),
+  regCode: v.optional(v.pipe(v.string(), v.minLength(0), v.maxLength(40)), ''),
+  species: v.pipe(v.array(vSpecies), v.minLength(1), v.maxLength(8)),
+});
+
+/**
+ * BusinessRegistration
+ */
+export const vBusinessRegistration = v.object({
+  name: v.pipe(v.string(), v.minLength(1), v.maxLength(80)),
+  taxId: v.optional(v.pipe(v.string(), v.minLength(0), v.maxLength(40)), ''),
+  farm: vFarmRequest,
+});
+
+/**
+ * FarmSummary
+ */
+export const vFarmSummary = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  name: v.string(),
+  regCode: v.string(),
+  species: v.array(vSpecies),
+});
+
+/**
+ * LabSample
+ */
+export const vLabSample = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  index: v.pipe(v.number(), v.integer()),
+  code: v.string(),
+  species: vSpecies,
+  animalRef: v.string(),
+  animalId: v.nullable(v.pipe(v.string(), v.uuid())),
+  sampleType: v.string(),
+  analysisCodes: v.array(v.string()),
+  status: vSampleStatus,
+  receivedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  notTestedReason: v.nullable(v.string()),
+  resultCount: v.pipe(v.number(), v.integer()),
+});
+
+/**
+ * LabOrder
+ *
+ * Each refusal says why its action is unavailable, and is null when it is available.
+ */
+export const vLabOrder = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  code: v.string(),
+  status: vOrderStatus,
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  species: vSpecies,
+  analyses: v.array(vAnalysisName),
+  sampleCount: v.pipe(v.number(), v.integer()),
+  finishedSampleCount: v.nullable(v.pipe(v.number(), v.integer())),
+  isJoint: v.boolean(),
+  createdByName: v.string(),
+  createdByRole: vRole,
+  rejectReason: v.nullable(v.string()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  expectedReportDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  notes: v.string(),
+  reportId: v.pipe(v.string(), v.uuid()),
+  comments: v.string(),
+  receiveRefusal: v.nullable(v.string()),
+  editRefusal: v.nullable(v.string()),
+  publishRefusal: v.nullable(v.string()),
+  samples: v.array(vLabSample),
+});
+
+/**
+ * CodeMatch
+ */
+export const vCodeMatch = v.object({
+  order: vLabOrder,
+  sampleId: v.nullable(v.pipe(v.string(), v.uuid())),
+});
+
+/**
+ * OrderSample
+ *
+ * `results` holds provisional results only. Published results are read from the report.
+ */
+export const vOrderSample = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  index: v.pipe(v.number(), v.integer()),
+  code: v.string(),
+  species: vSpecies,
+  animalRef: v.string(),
+  animalId: v.nullable(v.pipe(v.string(), v.uuid())),
+  sampleType: v.string(),
+  analysisCodes: v.array(v.string()),
+  status: vSampleStatus,
+  receivedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  notTestedReason: v.nullable(v.string()),
+  results: v.optional(v.array(vResultDetail), []),
+  withdrawalReason: v.nullable(v.string()),
+});
+
+/**
+ * OrderSummary
+ */
+export const vOrderSummary = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  code: v.string(),
+  status: vOrderStatus,
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  species: vSpecies,
+  analyses: v.array(vAnalysisName),
+  sampleCount: v.pipe(v.number(), v.integer()),
+  finishedSampleCount: v.nullable(v.pipe(v.number(), v.integer())),
+  isJoint: v.boolean(),
+  createdByName: v.string(),
+  createdByRole: vRole,
+  rejectReason: v.nullable(v.string()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  expectedReportDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/**
+ * Page[AnalysisSummary]
+ */
+export const vPageAnalysisSummary = v.object({
+  items: v.array(vAnalysisSummary),
+  nextCursor: v.nullable(v.string()),
+});
+
+/**
+ * Page[FarmSummary]
+ */
+export const vPageFarmSummary = v.object({
+  items: v.array(vFarmSummary),
+  nextCursor: v.nullable(v.string()),
+});
+
+/**
+ * Page[OrderSummary]
+ */
+export const vPageOrderSummary = v.object({
+  items: v.array(vOrderSummary),
+  nextCursor: v.nullable(v.string()),
+});
+
+/**
+ * Receipt
+ */
+export const vReceipt = v.object({
+  order: vLabOrder,
+  receivedSampleIds: v.array(v.pipe(v.string(), v.uuid())),
+});
+
+/**
+ * ReportHeadline
+ *
+ * What a list row says about a revision's samples.
+ */
+export const vReportHeadline = v.object({
+  species: vSpecies,
+  animalRef: v.nullable(v.string()),
+  sampleCount: v.pipe(v.number(), v.integer()),
+  finding: vFinding,
+});
+
+/**
+ * ReportSummary
+ */
+export const vReportSummary = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  orderId: v.pipe(v.string(), v.uuid()),
+  orderCode: v.string(),
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  analyses: v.array(vAnalysisName),
+  headline: vReportHeadline,
+  revisionNumber: v.pipe(v.number(), v.integer()),
+  publishedAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/**
+ * HomeSummary
+ */
+export const vHomeSummary = v.object({
+  counts: vOrderCounts,
+  latestReports: v.array(vReportSummary),
+});
+
+/**
+ * Page[ReportSummary]
+ */
+export const vPageReportSummary = v.object({
+  items: v.array(vReportSummary),
+  nextCursor: v.nullable(v.string()),
+});
+
+/**
+ * SampleDetail
+ */
+export const vSampleDetail = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  index: v.pipe(v.number(), v.integer()),
+  code: v.string(),
+  species: vSpecies,
+  animalRef: v.string(),
+  animalId: v.nullable(v.pipe(v.string(), v.uuid())),
+  sampleType: v.string(),
+  analysisCodes: v.array(v.string()),
+  status: vSampleStatus,
+  receivedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  notTestedReason: v.nullable(v.string()),
+  results: v.optional(v.array(vResultDetail), []),
+});
+
+/**
+ * ReportDetail
+ *
+ * A published revision, or the lab's preview of the next one with status `draft`.
+ */
+export const vReportDetail = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  orderId: v.pipe(v.string(), v.uuid()),
+  orderCode: v.string(),
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  analyses: v.array(vAnalysisName),
+  headline: vReportHeadline,
+  revisionNumber: v.pipe(v.number(), v.integer()),
+  publishedAt: v.pipe(v.string(), v.isoTimestamp()),
+  status: vReportStatus,
+  businessTaxId: v.string(),
+  farmRegCode: v.string(),
+  orderedByName: v.string(),
+  orderedAt: v.pipe(v.string(), v.isoTimestamp()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  publishedByName: v.string(),
+  amendmentReason: v.nullable(v.string()),
+  comments: v.string(),
+  samples: v.array(vSampleDetail),
+});
+
+/**
+ * SampleRequest
+ */
+export const vSampleRequest = v.object({
+  species: vSpecies,
+  animalRef: v.pipe(v.string(), v.minLength(1), v.maxLength(60)),
+  animalId: v.nullish(v.pipe(v.string(), v.uuid())),
+  isLot: v.optional(v.boolean(), false),
+  sampleType: v.pipe(
+    v.string(),
+    v.maxLength(40),
+    v.regex(/^[a-z0-9][a-z0-9_]*$/),
+  ),
+  analysisCodes: v.pipe(
+    v.array(
+      v.pipe(v.string(), v.maxLength(20), v.regex(/^[A-Z0-9][A-Z0-9_-]*$/)),
+    ),
+    v.minLength(1),
+    v.maxLength(20),
+  ),
+});
+
+/**
+ * OrderRequest
+ */
+export const vOrderRequest = v.object({
+  idempotencyKey: v.pipe(v.string(), v.minLength(16), v.maxLength(64)),
+  farmId: v.pipe(v.string(), v.uuid()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  notes: v.optional(v.pipe(v.string(), v.minLength(0), v.maxLength(1000)), ''),
+  samples: v.pipe(v.array(vSampleRequest), v.minLength(1), v.maxLength(200)),
+});
+
+/**
+ * SampleSummary
+ */
+export const vSampleSummary = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  index: v.pipe(v.number(), v.integer()),
+  code: v.string(),
+  species: vSpecies,
+  animalRef: v.string(),
+  animalId: v.nullable(v.pipe(v.string(), v.uuid())),
+  sampleType: v.string(),
+  analysisCodes: v.array(v.string()),
+  status: vSampleStatus,
+  receivedAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
+  notTestedReason: v.nullable(v.string()),
+});
+
+/**
+ * SampleSheet
+ *
+ * Everything that the result form of one sample shows.
+ */
+export const vSampleSheet = v.object({
+  orderId: v.pipe(v.string(), v.uuid()),
+  sample: vSampleSummary,
+  fields: v.array(vResultField),
+  missingValueCount: v.pipe(v.number(), v.integer()),
+  editRefusal: v.nullable(v.string()),
+  canCloseAsNotTested: v.boolean(),
+  canReopen: v.boolean(),
+});
+
+/**
+ * SubmittedSample
+ */
+export const vSubmittedSample = v.object({
+  code: v.string(),
+  animalRef: v.string(),
+});
+
+/**
+ * SubmittedOrder
+ */
+export const vSubmittedOrder = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  code: v.string(),
+  status: vOrderStatus,
+  isJoint: v.boolean(),
+  samples: v.array(vSubmittedSample),
+});
+
+/**
+ * TimelineEvent
+ */
+export const vTimelineEvent = v.object({
+  type: v.picklist([
+    'created',
+    'approved',
+    'rejected',
+    'cancelled',
+    'started',
+    'published',
+  ]),
+  actorName: v.string(),
+  reason: v.nullable(v.string()),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/**
+ * OrderDetail
+ */
+export const vOrderDetail = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  code: v.string(),
+  status: vOrderStatus,
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  species: vSpecies,
+  analyses: v.array(vAnalysisName),
+  sampleCount: v.pipe(v.number(), v.integer()),
+  finishedSampleCount: v.nullable(v.pipe(v.number(), v.integer())),
+  isJoint: v.boolean(),
+  createdByName: v.string(),
+  createdByRole: vRole,
+  rejectReason: v.nullable(v.string()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  expectedReportDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  notes: v.string(),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  canCancel: v.boolean(),
+  hasResultAccess: v.boolean(),
+  reportId: v.nullable(v.pipe(v.string(), v.uuid())),
+  timeline: v.array(vTimelineEvent),
+  samples: v.array(vOrderSample),
+});
+
+/**
+ * WorkCounts
+ *
+ * Numbers of orders.
+ */
+export const vWorkCounts = v.object({
+  expected: v.pipe(v.number(), v.integer()),
+  testing: v.pipe(v.number(), v.integer()),
+  readyToPublish: v.pipe(v.number(), v.integer()),
+  overdue: v.pipe(v.number(), v.integer()),
+});
+
+/**
+ * WorkStage
+ */
+export const vWorkStage = v.picklist([
+  'expected',
+  'testing',
+  'ready_to_publish',
+]);
+
+/**
+ * WorklistOrder
+ */
+export const vWorklistOrder = v.object({
+  id: v.pipe(v.string(), v.uuid()),
+  code: v.string(),
+  status: vOrderStatus,
+  businessId: v.pipe(v.string(), v.uuid()),
+  businessName: v.string(),
+  farmId: v.pipe(v.string(), v.uuid()),
+  farmName: v.string(),
+  species: vSpecies,
+  analyses: v.array(vAnalysisName),
+  sampleCount: v.pipe(v.number(), v.integer()),
+  finishedSampleCount: v.nullable(v.pipe(v.number(), v.integer())),
+  isJoint: v.boolean(),
+  createdByName: v.string(),
+  createdByRole: vRole,
+  rejectReason: v.nullable(v.string()),
+  dispatchDate: v.pipe(v.string(), v.isoDate()),
+  expectedReportDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  isOverdue: v.boolean(),
+});
+
+/**
+ * Page[WorklistOrder]
+ */
+export const vPageWorklistOrder = v.object({
+  items: v.array(vWorklistOrder),
+  nextCursor: v.nullable(v.string()),
+});
+
+/** @typedef {v.InferOutput<typeof vAnalysisName>} AnalysisName */
+/** @typedef {v.InferOutput<typeof vBusinessRequest>} BusinessRequest */
+/** @typedef {v.InferOutput<typeof vBusinessSummary>} BusinessSummary */
+/** @typedef {v.InferOutput<typeof vCodeRequest>} CodeRequest */
+/** @typedef {v.InferOutput<typeof vCodeVerification>} CodeVerification */
+/** @typedef {v.InferOutput<typeof vCommentsRequest>} CommentsRequest */
+/** @typedef {v.InferOutput<typeof vDispatchOptions>} DispatchOptions */
+/** @typedef {v.InferOutput<typeof vFieldError>} FieldError */
+/** @typedef {v.InferOutput<typeof vErrorResponse>} ErrorResponse */
+/** @typedef {v.InferOutput<typeof vFinding>} Finding */
+/** @typedef {v.InferOutput<typeof vFlag>} Flag */
+/** @typedef {v.InferOutput<typeof vOrderCounts>} OrderCounts */
+/** @typedef {v.InferOutput<typeof vOrderStatus>} OrderStatus */
+/** @typedef {v.InferOutput<typeof vOwnBusiness>} OwnBusiness */
+/** @typedef {v.InferOutput<typeof vPageBusinessSummary>} PageBusinessSummary */
+/** @typedef {v.InferOutput<typeof vReasonRequest>} ReasonRequest */
+/** @typedef {v.InferOutput<typeof vRegistration>} Registration */
+/** @typedef {v.InferOutput<typeof vReportStatus>} ReportStatus */
+/** @typedef {v.InferOutput<typeof vResultEntry>} ResultEntry */
+/** @typedef {v.InferOutput<typeof vResultEntries>} ResultEntries */
+/** @typedef {v.InferOutput<typeof vResultType>} ResultType */
+/** @typedef {v.InferOutput<typeof vResultDetail>} ResultDetail */
+/** @typedef {v.InferOutput<typeof vRole>} Role */
+/** @typedef {v.InferOutput<typeof vProfile>} Profile */
+/** @typedef {v.InferOutput<typeof vSampleSelection>} SampleSelection */
+/** @typedef {v.InferOutput<typeof vSampleStatus>} SampleStatus */
+/** @typedef {v.InferOutput<typeof vSavedResult>} SavedResult */
+/** @typedef {v.InferOutput<typeof vResultField>} ResultField */
+/** @typedef {v.InferOutput<typeof vSignedInSession>} SignedInSession */
+/** @typedef {v.InferOutput<typeof vCodeVerificationResult>} CodeVerificationResult */
+/** @typedef {v.InferOutput<typeof vSpecies>} Species */
+/** @typedef {v.InferOutput<typeof vAnalysisSummary>} AnalysisSummary */
+/** @typedef {v.InferOutput<typeof vFarmRequest>} FarmRequest */
+/** @typedef {v.InferOutput<typeof vBusinessRegistration>} BusinessRegistration */
+/** @typedef {v.InferOutput<typeof vFarmSummary>} FarmSummary */
+/** @typedef {v.InferOutput<typeof vLabSample>} LabSample */
+/** @typedef {v.InferOutput<typeof vLabOrder>} LabOrder */
+/** @typedef {v.InferOutput<typeof vCodeMatch>} CodeMatch */
+/** @typedef {v.InferOutput<typeof vOrderSample>} OrderSample */
+/** @typedef {v.InferOutput<typeof vOrderSummary>} OrderSummary */
+/** @typedef {v.InferOutput<typeof vPageAnalysisSummary>} PageAnalysisSummary */
+/** @typedef {v.InferOutput<typeof vPageFarmSummary>} PageFarmSummary */
+/** @typedef {v.InferOutput<typeof vPageOrderSummary>} PageOrderSummary */
+/** @typedef {v.InferOutput<typeof vReceipt>} Receipt */
+/** @typedef {v.InferOutput<typeof vReportHeadline>} ReportHeadline */
+/** @typedef {v.InferOutput<typeof vReportSummary>} ReportSummary */
+/** @typedef {v.InferOutput<typeof vHomeSummary>} HomeSummary */
+/** @typedef {v.InferOutput<typeof vPageReportSummary>} PageReportSummary */
+/** @typedef {v.InferOutput<typeof vSampleDetail>} SampleDetail */
+/** @typedef {v.InferOutput<typeof vReportDetail>} ReportDetail */
+/** @typedef {v.InferOutput<typeof vSampleRequest>} SampleRequest */
+/** @typedef {v.InferOutput<typeof vOrderRequest>} OrderRequest */
+/** @typedef {v.InferOutput<typeof vSampleSummary>} SampleSummary */
+/** @typedef {v.InferOutput<typeof vSampleSheet>} SampleSheet */
+/** @typedef {v.InferOutput<typeof vSubmittedSample>} SubmittedSample */
+/** @typedef {v.InferOutput<typeof vSubmittedOrder>} SubmittedOrder */
+/** @typedef {v.InferOutput<typeof vTimelineEvent>} TimelineEvent */
+/** @typedef {v.InferOutput<typeof vOrderDetail>} OrderDetail */
+/** @typedef {v.InferOutput<typeof vWorkCounts>} WorkCounts */
+/** @typedef {v.InferOutput<typeof vWorkStage>} WorkStage */
+/** @typedef {v.InferOutput<typeof vWorklistOrder>} WorklistOrder */
+/** @typedef {v.InferOutput<typeof vPageWorklistOrder>} PageWorklistOrder */
