@@ -18,17 +18,19 @@ from zebulab.adapters.pdf.text import Column, Line, join_columns, layout_text
 from zebulab.domain.wording import format_count
 from zebulab.schemas.samples import SampleDetail
 
-CODE_COLUMN = Column(INSET, 104)
-ANIMAL_COLUMN = Column(108, 202)
-ANALYTE_COLUMN = Column(208, 288)
+CODE_COLUMN = Column(INSET, 105)
+ANIMAL_COLUMN = Column(109, 193)
+ANALYTE_COLUMN = Column(197, 279)
 # With several analyses, the animal ID moves below the code to make room for analysis names.
-WIDE_ANALYTE_COLUMN = Column(108, 288)
+WIDE_ANALYTE_COLUMN = Column(109, 279)
 RESULT_COLUMNS = ResultColumns(
-    value=Column(294, 348),
-    unit=Column(352, 388),
-    reference=Column(392, 460),
-    flag=Column(466, CONTENT_RIGHT + 4),
+    value=Column(283, 339),
+    unit=Column(343, 390),
+    reference=Column(394, 461),
+    flag=Column(468, CONTENT_RIGHT + 4),
 )
+# At this size a code with the longest prefix fits CODE_COLUMN.
+CODE_STYLE = styles.CODE._replace(size=7)
 SINGLE_ANALYSIS_HEADER = build_column_header(
     {"Sample": CODE_COLUMN, "Animal or lot": ANIMAL_COLUMN, "Analyte": ANALYTE_COLUMN},
     RESULT_COLUMNS,
@@ -68,7 +70,7 @@ def build_herd_table(
         )
         continuation = f"{sample.code} (continued)"
         continued_row = Row(
-            layout_text(continuation, FULL_WIDTH, styles.CODE)
+            layout_text(continuation, FULL_WIDTH, CODE_STYLE)
             + layout_text(sample.animal_ref, FULL_WIDTH, styles.CELL)
         )
         rows += split_row(row, [*headers, continued_row])
@@ -77,7 +79,7 @@ def build_herd_table(
 
 def layout_sample(sample: SampleDetail, analysis_names: dict[str, str]) -> list[Line]:
     has_single_analysis = len(sample.analysis_codes) == 1
-    code = layout_text(sample.code, CODE_COLUMN, styles.CODE)
+    code = layout_text(sample.code, CODE_COLUMN, CODE_STYLE)
     if has_single_analysis:
         identity = join_columns(code, layout_text(sample.animal_ref, ANIMAL_COLUMN, styles.CELL))
         analyte_column = ANALYTE_COLUMN

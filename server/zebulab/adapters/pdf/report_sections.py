@@ -71,7 +71,8 @@ def layout_fields(fields: dict[str, str], column: Column) -> list[Line]:
                 layout_text(label, column, styles.MUTED),
                 layout_text(value, value_column, styles.BODY),
             )
-    return lines
+    # One cell_key keeps the fields of this column together in copied text.
+    return [[span._replace(cell_key=column) for span in line] for line in lines]
 
 
 def build_finding(report: ReportDetail) -> list[Row]:

@@ -73,14 +73,17 @@ def layout_result(result: ResultDetail, columns: ResultColumns) -> list[Line]:
     )
 
 
-def layout_flag(flag: Flag, column: Column) -> list[Line]:
+def get_flag_style(flag: Flag) -> styles.TextStyle:
     """Only a flag that needs attention is bold and on a badge, so it stands out in greyscale."""
     tone = FLAG_TONES[flag]
     if flag in UNREMARKABLE_FLAGS:
-        style = styles.CELL._replace(colour=tone.foreground)
-    else:
-        style = styles.BOLD_CELL._replace(colour=tone.foreground, badge_colour=tone.background)
-    return layout_text(f"{FLAG_SYMBOLS.get(flag, '')} {flag.capitalize()}", column, style)
+        return styles.CELL._replace(colour=tone.foreground)
+    return styles.BOLD_CELL._replace(colour=tone.foreground, badge_colour=tone.background)
+
+
+def layout_flag(flag: Flag, column: Column) -> list[Line]:
+    label = f"{FLAG_SYMBOLS.get(flag, '')} {flag.capitalize()}"
+    return layout_text(label, column, get_flag_style(flag))
 
 
 def layout_missing_results(sample: SampleDetail, column: Column) -> list[Line]:

@@ -30,6 +30,8 @@ class Span(NamedTuple):
     width: float
     text: str
     style: TextStyle
+    cell_key: object
+    """Shared by the lines of one wrapped text."""
 
 
 Line = list[Span]
@@ -37,9 +39,10 @@ Line = list[Span]
 
 def layout_text(text: str, column: Column, style: TextStyle) -> list[Line]:
     lines = []
+    cell_key = object()
     for line, width in wrap_text(text, style.font, style.size, column.right - column.left):
         x = column.right - width if column.is_right_aligned else column.left
-        lines.append([Span(x, width, line, style)])
+        lines.append([Span(x, width, line, style, cell_key)])
     return lines
 
 
