@@ -26,7 +26,7 @@ export const test = baseTest.extend({
   /** Opens the app on another phone, in a new session of `email`. */
   openApp: async ({ browser, preparePage }, provide) => {
     const contexts = [];
-    await provide(async (email, { path = '/', beforeLoad } = {}) => {
+    await provide(async (email, { beforeLoad } = {}) => {
       const { token } = await signIn(email);
       const localStorage = [{ name: TOKEN_KEY, value: token }];
       const context = await browser.newContext({
@@ -38,7 +38,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await preparePage(await context.newPage());
       await beforeLoad?.(page);
-      await page.goto(path);
+      await page.goto('/');
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));
