@@ -1,0 +1,1 @@
+"""Demo data, created through the server's own services and dated relative to today."""

@@ -1,0 +1,40 @@
+"""Seed the database that DATABASE_URL names, unless it already has a user."""
+
+import asyncio
+import json
+from pathlib import Path
+
+from sqlalchemy import exists, select
+
+from seed.accounts import seed_accounts
+from seed.context import SeedContext
+from seed.order_plans import list_order_plans
+from seed.orders import seed_orders
+from zebulab.database import open_standalone_session
+from zebulab.models.accounts import User
+from zebulab.schemas.catalogue import AnalysisDefinition
+from zebulab.services.catalogue import save_analysis
+from zebulab.settings import Settings
+
+CATALOGUE_PATH = Path(__file__).with_name("catalogue.json")
+
+
+async def seed_catalogue(context: SeedContext) -> None:
+    for analysis in json.loads(CATALOGUE_PATH.read_bytes())["analyses"]:
+        await save_analysis(context.session, definition=AnalysisDefinition(**analysis))
+
+
+async def main() -> None:
+    settings = Settings()
+    async with open_standalone_session(settings) as session:
+        if await session.scalar(select(exists(User))):
+            return
+        context = SeedContext(session, settings)
+        await seed_catalogue(context)
+        await seed_accounts(context)
+        await seed_orders(context, list_order_plans())
+        await session.commit()
+    print("Seeded the demo lab.")
+
+
+asyncio.run(main())

@@ -1,0 +1,153 @@
+"""The demo lab's orders, as data."""
+
+from dataclasses import dataclass, field
+from typing import Literal
+
+
+@dataclass(frozen=True)
+class OrderPlan:
+    days_ago: int
+    farm_name: str
+    species: str
+    sample_type: str
+    analysis_codes: list[str]
+    animal_refs: list[str]
+    stage: Literal["pending", "cancelled", "testing", "ready", "delivered"] = "delivered"
+    notes: str = ""
+    comments: str = ""
+    # Sample indexes, from 1. A positive sample of an analyte with a range is high.
+    positive_indexes: tuple[int, ...] = ()
+    inconclusive_indexes: tuple[int, ...] = ()
+    missing_indexes: tuple[int, ...] = ()
+    # By analyte code. They apply to every sample.
+    values: dict[str, str] = field(default_factory=dict)
+    # How many samples are final at the stage "testing".
+    final_count: int = 0
+
+
+def list_tags(herd_mark: int, count: int) -> list[str]:
+    return [f"UK {herd_mark} {index * 3 % 7 + 1}00{388 + index}" for index in range(count)]
+
+
+def list_numbered(label: str, count: int) -> list[str]:
+    return [f"{label} {number}" for number in range(1, count + 1)]
+
+
+COWS = list_tags(123456, 60)
+EWES = list_tags(704218, 20)
+DAIRY = ("Millbrook Dairy", "cattle")
+KENNELS = "Millbrook Kennels"
+FLOCK = ("High Fell Flock", "sheep")
+FINISHERS = ("Oakridge Finishers", "pig")
+SOWS = ("Oakridge Breeding Unit", "pig")
+YARD = ("Wye Valley Yard", "horse")
+LAYERS = ("Larkhill Layers", "poultry")
+
+
+def list_published_plans() -> list[OrderPlan]:
+    bulk_milk_plans = [
+        OrderPlan(days_ago, *DAIRY, "bulk_tank_milk", ["SCC-BULK"], ["Bulk tank"])
+        for days_ago in range(355, 30, -30)
+    ]
+    return [
+        *bulk_milk_plans,
+        OrderPlan(300, *FLOCK, "serum", ["SRLV-AB"], EWES),
+        OrderPlan(240, *FINISHERS, "serum", ["PRRS-AB"], list_numbered("Pen", 30)),
+        OrderPlan(210, *YARD, "serum", ["EIA-AGID"], ["Juniper", "Clover", "Major Tom"]),
+        OrderPlan(170, *DAIRY, "ear_notch", ["BVD-AG"], list_tags(123457, 14)),
+        OrderPlan(
+            150,
+            *LAYERS,
+            "serum",
+            ["NDV-AB", "IBV-AB"],
+            ["House 3"] * 20,
+            positive_indexes=tuple(range(1, 20)),
+        ),
+        OrderPlan(
+            120,
+            *FLOCK,
+            "faeces",
+            ["FEC"],
+            EWES[:10],
+            positive_indexes=(2, 7),
+            missing_indexes=(10,),
+            comments="Two counts are above the threshold.",
+        ),
+        OrderPlan(75, KENNELS, "cat", "serum", ["FELV-FIV", "TT4"], ["Mabel"]),
+        OrderPlan(
+            60, *SOWS, "oral_fluid", ["PRRS-PCR"], list_numbered("Room", 6), positive_indexes=(4,)
+        ),
+        OrderPlan(
+            45,
+            *DAIRY,
+            "milk",
+            ["MAST-CULT"],
+            COWS[4:5],
+            positive_indexes=(1,),
+            values={
+                "ORGANISM": "Streptococcus uberis",
+                "PEN": "S",
+                "AMP": "S",
+                "ERY": "R",
+                "TET": "I",
+            },
+        ),
+        OrderPlan(33, *YARD, "edta_blood", ["CBC"], ["Juniper"]),
+        OrderPlan(28, KENNELS, "dog", "edta_blood", ["CBC"], ["Tess"]),
+        OrderPlan(
+            19,
+            *DAIRY,
+            "serum",
+            ["MAP-AB"],
+            COWS,
+            positive_indexes=(7, 11, 32, 48),
+            inconclusive_indexes=(19, 53),
+            comments="Retest the two inconclusive animals in 8 to 12 weeks.",
+        ),
+        OrderPlan(
+            3,
+            KENNELS,
+            "dog",
+            "serum",
+            ["CHEM-SA"],
+            ["Bruno"],
+            values={"CREA": "2.4", "BUN": "39", "ALB": "2.1", "TBIL": "<0.1"},
+            comments="No haemolysis or lipaemia. Creatinine was confirmed on a second run.",
+        ),
+    ]
+
+
+def list_open_plans() -> list[OrderPlan]:
+    return [
+        OrderPlan(40, *FLOCK, "faeces", ["FEC"], EWES[:4], "cancelled"),
+        OrderPlan(8, *SOWS, "serum", ["PRRS-AB", "MHYO-AB"], list_numbered("Sow", 12), "testing"),
+        OrderPlan(
+            3,
+            *DAIRY,
+            "serum",
+            ["BVD-AG"],
+            COWS[:24],
+            "testing",
+            positive_indexes=(3,),
+            missing_indexes=(24,),
+            final_count=15,
+        ),
+        OrderPlan(2, *YARD, "serum", ["CHEM-LA"], ["Clover"], "ready", values={"CK": "910"}),
+        OrderPlan(2, KENNELS, "dog", "serum", ["CHEM-SA"], ["Tess", "Moss"], "testing"),
+        OrderPlan(
+            1,
+            *FLOCK,
+            "faeces",
+            ["FEC"],
+            EWES[10:],
+            "pending",
+            notes="Lambs were drenched three weeks ago.",
+        ),
+        OrderPlan(0, *LAYERS, "boot_swab", ["SALM-CULT"], ["House 1", "House 2"], "pending"),
+    ]
+
+
+def list_order_plans() -> list[OrderPlan]:
+    """Oldest first, so that codes rise with the date."""
+    plans = [*list_published_plans(), *list_open_plans()]
+    return sorted(plans, key=lambda plan: -plan.days_ago)
