@@ -28,7 +28,7 @@ const registrationSchema = v.object({
   role: v.message(vRegistration.entries.role, 'Choose your role.'),
 });
 
-export function RegistrationScreen({ route }) {
+export function RegistrationScreen({ navigation, route }) {
   const { email, registrationToken } = route.params;
   const { tw } = useTheme();
   const { signIn } = useAuth();
@@ -36,13 +36,21 @@ export function RegistrationScreen({ route }) {
     resolver: valibotResolver(registrationSchema),
     defaultValues: { displayName: '', role: null },
   });
-  const { discardSheetProps } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheetProps, allowLeaving } = useDiscardGuard(
+    form.formState.isDirty,
+  );
   const [submitForm, { isLoading }] = useFormSubmit(
     form,
     useRegisterMutation(),
     {
       buildArgument: values => ({ ...values, registrationToken }),
       onSuccess: signIn,
+      onError(error) {
+        if (error.code === 'registration_expired') {
+          allowLeaving();
+          navigation.goBack();
+        }
+      },
     },
   );
 

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { CLIENT, LAB_USER, VET } from '../../../dev/testing/accountFixtures';
+import { FakeApi } from '../../../dev/testing/FakeApi';
+import { pressControl, startApp } from '../../../dev/testing/appDriver';
+
+let api;
+
+beforeEach(() => {
+  api = new FakeApi();
+});
+
+async function openProfile(user, serviceOverrides) {
+  const services = await startApp({ api, user, ...serviceOverrides });
+  await pressControl('Profile', 'tab');
+  return services;
+}
+
+async function signOut() {
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+}
+
+it.each([
+  ['Client', CLIENT],
+  ['Veterinarian', VET],
+  ['Lab staff', LAB_USER],
+])('shows the name and the role %s', async (expectedRole, user) => {
+  await openProfile(user);
+  expect(screen.getByText(user.displayName)).toBeOnTheScreen();
+  expect(screen.getByText(expectedRole)).toBeOnTheScreen();
+});
+
+it('offers no business to a veterinarian', async () => {
+  await openProfile(VET);
+  expect(screen.queryByText('Business and farms')).not.toBeOnTheScreen();
+});
+
+it('keeps the theme after a restart', async () => {
+  const { keyValueStore } = await openProfile(CLIENT);
+  await pressControl('Dark', 'radio');
+  screen.unmount();
+  await openProfile(CLIENT, { keyValueStore });
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+it('never writes the token to the key-value store', async () => {
+  const { keyValueStore, tokenStore } = await openProfile(CLIENT);
+  await pressControl('Dark', 'radio');
+  expect([...keyValueStore.items.values()].join()).not.toContain(
+    tokenStore.token,
+  );
+});
+
+it('revokes the session and returns to Sign-in', async () => {
+  api.respond('POST /auth/signout', '', 204);
+  await openProfile(CLIENT);
+  await signOut();
+  expect(api.getRequests('POST /auth/signout')).toHaveLength(1);
+  expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+it('clears the token when the lab is unreachable', async () => {
+  api.disconnect('POST /auth/signout');
+  const { tokenStore } = await openProfile(CLIENT);
+  await signOut();
+  expect(tokenStore.token).toBeNull();
+});
