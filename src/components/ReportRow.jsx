@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { formatRelativeDay } from '../utils/dates';
+import { joinDetails } from '../utils/text';
+import { AppText } from './AppText';
+import { FindingBadge } from './FindingBadge';
+import { SpeciesTile } from './SpeciesTile';
+import { Touchable } from './Touchable';
+
+/**
+ * A row without horizontal padding, for a Card.
+ * @param {object} props
+ * @param {object} props.report A `ReportSummary`.
+ * @param {() => void} props.onPress
+ * @param {boolean} [props.hasOrderCode]
+ */
+export function ReportRow({ report, onPress, hasOrderCode = false }) {
+  const { tw } = useTheme();
+  const { headline } = report;
+  return (
+    <Touchable onPress={onPress} style={tw`flex-row gap-3 py-3`}>
+      <SpeciesTile species={headline.species} />
+      <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-0.5`}>
+          <AppText weight="semibold" style={tw`shrink grow`}>
+            {headline.animalRef ?? report.farmName}
+          </AppText>
+          <FindingBadge finding={headline.finding} />
+        </View>
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          {joinDetails(
+            report.analyses.map(analysis => analysis.name).join(', '),
+            !hasOrderCode && formatRelativeDay(report.publishedAt),
+          )}
+        </AppText>
+        {hasOrderCode && (
+          <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
+            <AppText variant="caption" tone="muted" isMono>
+              {report.orderCode}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+              {formatRelativeDay(report.publishedAt)}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
