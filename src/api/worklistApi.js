@@ -1,0 +1,21 @@
+import { baseApi, LIST_ID } from './baseApi';
+import { vPageWorklistOrder, vWorkCounts } from './generated/schemas';
+import { buildPagedQuery } from './pagination';
+
+export const worklistApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getWorkCounts: build.query({
+      query: () => '/lab/work-counts',
+      responseSchema: vWorkCounts,
+      providesTags: [{ type: 'Order', id: LIST_ID }],
+    }),
+    listWorklist: build.infiniteQuery({
+      ...buildPagedQuery('/lab/worklist'),
+      responseSchema: vPageWorklistOrder,
+      providesTags: [{ type: 'Order', id: LIST_ID }],
+    }),
+  }),
+});
+
+export const { useGetWorkCountsQuery, useListWorklistInfiniteQuery } =
+  worklistApi;
