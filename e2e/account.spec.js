@@ -1,6 +1,7 @@
 import {
   createClient,
   createEmail,
+  createUser,
   expect,
   expectRequestFailure,
   test,
@@ -32,6 +33,14 @@ test('a new client signs up with a business and a farm', async ({ page }) => {
   await expect(
     page.getByRole('button', { name: 'Łąka Żółta Sheep' }),
   ).toBeVisible();
+});
+
+test('a missing species scrolls into view on Finish', async ({ openApp }) => {
+  const page = await openApp((await createUser({ role: 'client' })).email);
+  await page.getByLabel('Business name').fill('Morgan Dairy');
+  await page.getByLabel('Farm or site name').fill('Oak Farm');
+  await page.getByRole('button', { name: 'Finish' }).click();
+  await expect(page.getByText('Choose at least one species.')).toBeInViewport();
 });
 
 test('a wrong code is refused and the right one still works', async ({

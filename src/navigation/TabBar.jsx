@@ -26,7 +26,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
     <View
       role="tablist"
       style={[
-        tw`-mt-3 flex-row rounded-t-3xl bg-card px-2`,
+        tw`-mt-2 flex-row rounded-t-3xl bg-card px-2`,
         {
           paddingBottom: Math.max(insets.bottom - 6, 2),
           boxShadow: `0 -2px 12px ${colors.black}1F`,

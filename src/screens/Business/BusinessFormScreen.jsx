@@ -17,6 +17,7 @@ export function BusinessFormScreen({ route }) {
     <EditorScreen
       title="Edit business"
       form={form}
+      lastFieldName="taxId"
       mutation={updateMutation}
       buildArgument={values => ({ businessId: business.id, ...values })}
       successMessage="Business saved"

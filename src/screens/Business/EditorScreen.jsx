@@ -8,12 +8,14 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { useToast } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScrollToLastField } from '../../hooks/useScrollToLastField';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 /** A form screen that saves through `mutation` and then goes back. */
 export function EditorScreen({
   title,
   form,
+  lastFieldName,
   mutation,
   buildArgument,
   successMessage,
@@ -25,6 +27,7 @@ export function EditorScreen({
   const { discardSheetProps, allowLeaving } = useDiscardGuard(
     form.formState.isDirty,
   );
+  const scrollRef = useScrollToLastField(form, lastFieldName);
   const [submitForm, { isLoading }] = useFormSubmit(form, mutation, {
     buildArgument,
     onSuccess() {
@@ -37,7 +40,7 @@ export function EditorScreen({
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScrollScreen>{children}</ScrollScreen>
+      <ScrollScreen ref={scrollRef}>{children}</ScrollScreen>
       <ActionBar note={isOffline && 'Saving needs a connection.'}>
         <Button
           label="Save"

@@ -28,6 +28,7 @@ export function FarmFormScreen({ route }) {
   return (
     <EditorScreen
       form={form}
+      lastFieldName="species"
       successMessage="Farm or site saved"
       {...editorProps}
     >

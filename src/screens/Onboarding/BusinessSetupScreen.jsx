@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScrollToLastField } from '../../hooks/useScrollToLastField';
 import { BusinessFields, businessSchema } from '../Business/BusinessFields';
 import { EMPTY_FARM, FarmFields, farmSchema } from '../Business/FarmFields';
 import { SignOutButton } from '../Profile/SignOutButton';
@@ -22,6 +23,7 @@ export function BusinessSetupScreen() {
     resolver: valibotResolver(setupSchema),
     defaultValues: { name: '', taxId: '', farm: EMPTY_FARM },
   });
+  const scrollRef = useScrollToLastField(form, 'farm.species');
   const [submitForm, { isLoading }] = useFormSubmit(
     form,
     useRegisterBusinessMutation(),
@@ -30,7 +32,7 @@ export function BusinessSetupScreen() {
   return (
     <Screen>
       <ScreenHeader title="Your business" leading="none" />
-      <ScrollScreen>
+      <ScrollScreen ref={scrollRef}>
         <OnboardingIntro
           title="Who are the results for?"
           message="A farm, a clinic or a household with pets. You can change these details later."

@@ -17,6 +17,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScrollToLastField } from '../../hooks/useScrollToLastField';
 import { OnboardingIntro } from './OnboardingIntro';
 import { RoleSelector } from './RoleSelector';
 
@@ -39,6 +40,7 @@ export function RegistrationScreen({ navigation, route }) {
   const { discardSheetProps, allowLeaving } = useDiscardGuard(
     form.formState.isDirty,
   );
+  const scrollRef = useScrollToLastField(form, 'role');
   const [submitForm, { isLoading }] = useFormSubmit(
     form,
     useRegisterMutation(),
@@ -57,7 +59,7 @@ export function RegistrationScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="New account" />
-      <ScrollScreen>
+      <ScrollScreen ref={scrollRef}>
         <OnboardingIntro
           title="Welcome to Zebu Lab"
           message={`You are creating an account for ${email}.`}

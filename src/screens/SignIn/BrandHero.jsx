@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Gradient } from '../../components/Gradient';
@@ -6,6 +6,8 @@ import { Logo } from '../../components/Logo';
 import { SpeciesIcon } from '../../components/SpeciesIcon';
 import { useTheme } from '../../context/ThemeContext';
 
+// On a shorter window the watermarks would touch the logo.
+const MIN_WATERMARK_WINDOW_HEIGHT = 660;
 const WATERMARKS = [
   { species: 'cat', size: 38, position: { left: '44%', top: '12%' } },
   { species: 'cattle', size: 68, position: { left: '6%', top: '16%' } },
@@ -19,6 +21,8 @@ const WATERMARKS = [
 export function BrandHero() {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasWatermarks =
+    useWindowDimensions().height >= MIN_WATERMARK_WINDOW_HEIGHT;
   return (
     <View
       style={[
@@ -27,11 +31,12 @@ export function BrandHero() {
       ]}
     >
       <Gradient />
-      {WATERMARKS.map(({ species, size, position }) => (
-        <View key={species} style={[tw`absolute opacity-10`, position]}>
-          <SpeciesIcon species={species} size={size} tone="white" />
-        </View>
-      ))}
+      {hasWatermarks &&
+        WATERMARKS.map(({ species, size, position }) => (
+          <View key={species} style={[tw`absolute opacity-10`, position]}>
+            <SpeciesIcon species={species} size={size} tone="white" />
+          </View>
+        ))}
       <View>
         <Logo size={88} tone="white" />
       </View>
