@@ -57,7 +57,7 @@ const { result } = concurrently(
     { name: 'inbox', command: 'node dev/inbox/main.mjs' },
     {
       name: 'metro',
-      command: `react-native start --no-interactive --port ${DEV_PORTS.metro}`,
+      command: `react-native start --config dev/metro.config.js --no-interactive --port ${DEV_PORTS.metro}`,
     },
     { name: 'preview', command: 'vite --config dev/preview/vite.config.mjs' },
   ],

@@ -47,6 +47,7 @@ main {
 }
 
 .phone iframe {
+  background: var(--background);
   display: block;
   width: 100%;
   height: 100%;
