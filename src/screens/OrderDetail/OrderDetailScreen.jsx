@@ -1,0 +1,41 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useGetOrderQuery } from '../../api/ordersApi';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { CancelOrderBar } from './CancelOrderBar';
+import { SampleList } from './SampleList';
+
+export function OrderDetailScreen({ navigation, route }) {
+  const query = useGetOrderQuery(route.params.orderId);
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  function renderContent(order) {
+    const { canCancel, reportId } = order;
+    return (
+      <>
+        <SampleList order={order} {...pullToRefresh} />
+        {canCancel && <CancelOrderBar order={order} />}
+        {reportId !== null && (
+          <ActionBar>
+            <Button
+              label="Open report"
+              icon={FileText}
+              onPress={() => navigation.navigate('Report', { reportId })}
+            />
+          </ActionBar>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Order" />
+      <QueryView query={query}>{renderContent}</QueryView>
+    </Screen>
+  );
+}

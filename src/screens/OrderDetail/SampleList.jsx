@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import Lock from 'lucide-react-native/icons/lock';
+import { RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useTheme } from '../../context/ThemeContext';
+import { OrderSummaryCard } from './OrderSummaryCard';
+import { SampleCard } from './SampleCard';
+
+const STATUSES_WITH_RESULTS = ['in_progress', 'delivered'];
+
+function ListHeader({ order }) {
+  const { tw } = useTheme();
+  const areResultsHidden =
+    !order.hasResultAccess && STATUSES_WITH_RESULTS.includes(order.status);
+  return (
+    <View style={tw`gap-3`}>
+      <OrderSummaryCard order={order} />
+      {areResultsHidden && (
+        <Notice
+          tone="muted"
+          icon={Lock}
+          message={`${order.businessName} has not shared this order’s results with you.`}
+        />
+      )}
+      <SectionHeader title="Samples" />
+    </View>
+  );
+}
+
+/** The order's summary above its virtualised samples. */
+export function SampleList({ order, isRefreshing, onRefresh }) {
+  const { tw, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      data={order.samples}
+      keyExtractor={sample => sample.id}
+      renderItem={({ item }) => <SampleCard sample={item} order={order} />}
+      ListHeaderComponent={<ListHeader order={order} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={tw.style('p-4', {
+        paddingBottom: insets.bottom + 16,
+      })}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+    />
+  );
+}
