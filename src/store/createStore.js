@@ -4,6 +4,7 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { networkSlice } from './networkSlice';
+import { orderDraftSlice } from './orderDraftSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionListener';
 import { selectToken, sessionSlice } from './sessionSlice';
@@ -13,6 +14,7 @@ const PERSISTED_SLICES = [preferencesSlice.reducerPath];
 const rootReducer = combineSlices(
   baseApi,
   networkSlice,
+  orderDraftSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -1,0 +1,119 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  groupAdded,
+  groupSelected,
+  STEP,
+  stepOpened,
+} from '../../store/orderDraftSlice';
+import { AnimalEntry } from './AnimalEntry';
+import { GroupBar } from './GroupBar';
+import { GroupSettings } from './GroupSettings';
+import { OrderTotals } from './OrderTotals';
+import { SampleRow } from './SampleRow';
+import { commitAnimalInput, validateSamples } from './draftValidation';
+import { buildSampleRows } from './sampleRows';
+import { useDraftField } from './useDraftField';
+
+function renderScrollComponent(scrollProps) {
+  return <ScrollScreen {...scrollProps} />;
+}
+
+function renderRow({ item }) {
+  return (
+    <SampleRow
+      id={item.id}
+      tubeLabel={item.tubeLabel}
+      animalRef={item.animalRef}
+      repeatedTubeLabel={item.repeatedTubeLabel}
+    />
+  );
+}
+
+export function SamplesStep({ farms, analyses }) {
+  const { tw } = useTheme();
+  const dispatch = useDispatch();
+  const listRef = useRef(null);
+  const farmId = useDraftField('farmId');
+  const samples = useDraftField('samples');
+  const groupId = useDraftField('activeGroupId');
+  const rows = useMemo(
+    () => buildSampleRows(samples, groupId),
+    [samples, groupId],
+  );
+  const farmSpecies = farms.find(farm => farm.id === farmId)?.species ?? [];
+
+  function scrollToTop() {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  // Typed text belongs to the group that is being left.
+  function switchGroup(action) {
+    if (dispatch(commitAnimalInput())) {
+      dispatch(action);
+    }
+    scrollToTop();
+  }
+
+  function handleContinue() {
+    if (dispatch(validateSamples())) {
+      dispatch(stepOpened(STEP.dispatch));
+    } else {
+      scrollToTop();
+    }
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        renderScrollComponent={renderScrollComponent}
+        // Clipping the header would take the focus from its field.
+        removeClippedSubviews={false}
+        contentContainerStyle={tw`gap-0`}
+        ListHeaderComponent={
+          <View style={tw`gap-3`}>
+            <GroupBar onSelect={id => switchGroup(groupSelected(id))} />
+            <GroupSettings
+              key={groupId}
+              farmSpecies={farmSpecies}
+              analyses={analyses}
+            />
+            <AnimalEntry rows={rows} />
+          </View>
+        }
+        ListFooterComponent={
+          <>
+            <Card style={tw`rounded-t-none border-t-0 p-0 pt-4`} />
+            {rows.length > 0 && (
+              <View style={tw`mt-3 gap-1.5`}>
+                <Button
+                  label="Add another group"
+                  icon={Plus}
+                  variant="secondary"
+                  onPress={() => switchGroup(groupAdded())}
+                />
+                <AppText variant="caption" tone="muted" style={tw`text-center`}>
+                  For another species, sample type or set of analyses.
+                </AppText>
+              </View>
+            )}
+          </>
+        }
+      />
+      <ActionBar note={<OrderTotals analyses={analyses} />}>
+        <Button label="Continue" onPress={handleContinue} />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,170 @@
+import { createSlice, nanoid } from '@reduxjs/toolkit';
+
+import { signedOut } from './sessionSlice';
+
+export const STEP = { farm: 0, samples: 1, dispatch: 2, review: 3 };
+
+/**
+ * @typedef {object} OrderDraft
+ * @property {string | null} ownerId The user's ID; null when no draft is open.
+ * @property {string | null} idempotencyKey Constant across edits and retries.
+ * @property {number} step A value of `STEP`.
+ * @property {string | null} farmId
+ * @property {{ id: number, species: string | null, sampleType: string | null, analysisCodes: string[] }[]} groups
+ * @property {number} activeGroupId
+ * @property {{ id: number, groupId: number, animalRef: string }[]} samples In tube order.
+ * @property {string} animalInput Text that has been typed but not added to `samples`.
+ * @property {string | null} dispatchDate YYYY-MM-DD.
+ * @property {string} notes
+ * @property {Record<string, string>} errors Messages by field name, or by `buildErrorKey`.
+ * @property {number} lastId The last ID assigned to a group or sample.
+ */
+
+function createGroup(id, species) {
+  return { id, species, sampleType: null, analysisCodes: [] };
+}
+
+/** @type {OrderDraft} */
+const initialState = {
+  ownerId: null,
+  idempotencyKey: null,
+  step: STEP.farm,
+  farmId: null,
+  groups: [createGroup(1, null)],
+  activeGroupId: 1,
+  samples: [],
+  animalInput: '',
+  dispatchDate: null,
+  notes: '',
+  errors: {},
+  lastId: 1,
+};
+
+/** The key in `errors` of a field of the group or sample with this `id`. */
+export function buildErrorKey(id, field) {
+  return `${id}.${field}`;
+}
+
+export function getActiveGroup(draft) {
+  return draft.groups.find(group => group.id === draft.activeGroupId);
+}
+
+function prepareIdempotencyKey(payload) {
+  return { payload: { ...payload, idempotencyKey: nanoid() } };
+}
+
+export const orderDraftSlice = createSlice({
+  name: 'orderDraft',
+  initialState,
+  reducers: {
+    /** Resumes the draft of `ownerId`, and replaces that of any other user. */
+    draftOpened: {
+      prepare: prepareIdempotencyKey,
+      reducer: (state, { payload }) =>
+        state.ownerId === payload.ownerId
+          ? state
+          : { ...initialState, ...payload },
+    },
+    draftCleared: () => initialState,
+    idempotencyKeyRenewed: {
+      prepare: prepareIdempotencyKey,
+      reducer(state, { payload }) {
+        state.idempotencyKey = payload.idempotencyKey;
+      },
+    },
+    stepOpened(state, { payload: step }) {
+      state.step = step;
+    },
+    farmSelected(state, { payload: farm }) {
+      const [firstGroup] = state.groups;
+      const isUnused = !firstGroup.sampleType && state.samples.length === 0;
+      if (farm.id !== state.farmId && isUnused) {
+        firstGroup.species = farm.species[0];
+      }
+      state.farmId = farm.id;
+      delete state.errors.farmId;
+    },
+    /** @param {{ payload: { field: 'animalInput' | 'dispatchDate' | 'notes', value: string } }} action */
+    fieldChanged(state, { payload: { field, value } }) {
+      state[field] = value;
+      delete state.errors[field];
+    },
+    groupAdded(state) {
+      state.lastId += 1;
+      state.groups.push(
+        createGroup(state.lastId, getActiveGroup(state).species),
+      );
+      state.activeGroupId = state.lastId;
+    },
+    groupSelected(state, { payload: groupId }) {
+      state.activeGroupId = groupId;
+    },
+    activeGroupChanged(state, { payload: changes }) {
+      const group = Object.assign(getActiveGroup(state), changes);
+      delete state.errors[buildErrorKey(group.id, 'sampleType')];
+      delete state.errors[buildErrorKey(group.id, 'analysisCodes')];
+    },
+    activeGroupRemoved(state) {
+      const groupId = state.activeGroupId;
+      state.groups = state.groups.filter(group => group.id !== groupId);
+      state.samples = state.samples.filter(
+        sample => sample.groupId !== groupId,
+      );
+      state.activeGroupId = state.groups[state.groups.length - 1].id;
+      state.animalInput = '';
+      delete state.errors.animalInput;
+    },
+    /** Appends `{ animalRef }` items to the active group. */
+    samplesAdded(state, { payload: animals }) {
+      animals.forEach(animal => {
+        state.lastId += 1;
+        state.samples.push({
+          ...animal,
+          id: state.lastId,
+          groupId: state.activeGroupId,
+        });
+      });
+      delete state.errors[buildErrorKey(state.activeGroupId, 'samples')];
+    },
+    sampleRemoved(state, { payload: sampleId }) {
+      state.samples = state.samples.filter(sample => sample.id !== sampleId);
+      delete state.errors.animalInput;
+    },
+    /** Records the messages, and opens the step and group of the first one. */
+    errorsFound(state, { payload: errors }) {
+      errors.forEach(({ key, message }) => {
+        state.errors[key] = message;
+      });
+      state.step = errors[0].step;
+      state.activeGroupId = errors[0].groupId ?? state.activeGroupId;
+    },
+  },
+  // An expired session keeps the draft.
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  selectors: {
+    selectDraft: state => state,
+    selectActiveGroup: getActiveGroup,
+    selectHasDraftContent: state =>
+      state.samples.length > 0 ||
+      state.animalInput.trim() !== '' ||
+      state.groups.some(group => group.sampleType !== null),
+  },
+});
+
+export const {
+  draftOpened,
+  draftCleared,
+  idempotencyKeyRenewed,
+  stepOpened,
+  farmSelected,
+  fieldChanged,
+  groupAdded,
+  groupSelected,
+  activeGroupChanged,
+  activeGroupRemoved,
+  samplesAdded,
+  sampleRemoved,
+  errorsFound,
+} = orderDraftSlice.actions;
+export const { selectDraft, selectActiveGroup, selectHasDraftContent } =
+  orderDraftSlice.selectors;
