@@ -1,0 +1,46 @@
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function getAnimalField(page) {
+  return page.getByRole('textbox', { name: 'Animal ID or lot' });
+}
+
+export async function openWizard(page) {
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await page.getByRole('button', { name: 'New order' }).last().click();
+}
+
+export async function chooseAnalysis(
+  page,
+  sampleType = 'Serum',
+  analysis = 'BVD antibodies',
+) {
+  await page.getByRole('button', { name: 'Sample type' }).click();
+  await page.getByRole('radio', { name: sampleType }).click();
+  await page.getByRole('button', { name: 'Analyses' }).click();
+  await page.getByRole('checkbox', { name: analysis }).click();
+  await pressButton(page, 'Done');
+}
+
+/** Focuses the field once and then only types, as a tag reader does. */
+export async function typeAnimals(page, animalRefs) {
+  await getAnimalField(page).click();
+  for (const animalRef of animalRefs) {
+    await page.keyboard.type(`${animalRef}\n`);
+  }
+}
+
+/** Stops on the samples step. The client must have one farm, with cattle first. */
+export async function fillSamples(page, animalRefs) {
+  await openWizard(page);
+  await pressButton(page, 'Continue');
+  await chooseAnalysis(page);
+  await typeAnimals(page, animalRefs);
+}
+
+export async function continueToReview(page) {
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Tomorrow');
+  await pressButton(page, 'Continue');
+}
