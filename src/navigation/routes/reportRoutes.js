@@ -1,5 +1,18 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { DocumentScreen } from '../../screens/Document/DocumentScreen';
+import { PublishScreen } from '../../screens/Publish/PublishScreen';
+import { ReportPreviewScreen } from '../../screens/Publish/ReportPreviewScreen';
+import { ReportScreen } from '../../screens/Report/ReportScreen';
+import { ReportsScreen } from '../../screens/Reports/ReportsScreen';
+import { ALL_ROLES, CUSTOMER_ROLES, LAB_ROLES } from '../roles';
+
 /** @type {import('./index').AreaRoutes} */
 export const reportRoutes = {
-  tabs: [],
-  screens: [],
+  tabs: [{ name: 'Reports', component: ReportsScreen, icon: FileText, roles: CUSTOMER_ROLES }],
+  screens: [
+    { name: 'Report', component: ReportScreen, roles: ALL_ROLES },
+    { name: 'Document', component: DocumentScreen, roles: ALL_ROLES },
+    { name: 'Publish', component: PublishScreen, roles: LAB_ROLES },
+    { name: 'ReportPreview', component: ReportPreviewScreen, roles: LAB_ROLES },
+  ],
 };

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { usePublishReportMutation } from '../../api/publicationApi';
+import { buildReportPdfRequest } from '../../api/reportsApi';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useTheme } from '../../context/ThemeContext';
+import { useToast } from '../../context/ToastContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { ReportSummaryCard } from '../Report/ReportSummaryCard';
+import { CommentsField } from './CommentsField';
+import { useCommentsAutosave } from './useCommentsAutosave';
+
+/** @param {{order: object, preview: object}} props A `LabOrder` and its draft `ReportDetail`. */
+export function PublishForm({ order, preview }) {
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showToast } = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const autosave = useCommentsAutosave(order);
+  const { discardSheetProps } = useDiscardGuard(autosave.hasUnsavedChanges);
+  const [publishReport, { isLoading }] = useMutationRunner(usePublishReportMutation(), {
+    onSuccess() {
+      setIsConfirming(false);
+      showToast({ tone: 'success', message: 'Report published' });
+      navigation.goBack();
+    },
+    onError: () => setIsConfirming(false),
+    onRetry: confirmPublication,
+  });
+
+  // A back action waits for the autosave, and asks only when it cannot complete.
+  useEffect(() => {
+    if (discardSheetProps.isVisible && !autosave.hasUnsavedChanges) {
+      discardSheetProps.onConfirm();
+    }
+  });
+
+  async function runAfterSave(action) {
+    Keyboard.dismiss();
+    if (await autosave.saveComments()) {
+      action();
+    }
+  }
+
+  function confirmPublication() {
+    runAfterSave(() => setIsConfirming(true));
+  }
+
+  function openAfterSave(routeName, params) {
+    runAfterSave(() => navigation.navigate(routeName, params));
+  }
+
+  const refusal = order.publishRefusal ?? (isOffline ? 'Publishing needs a connection.' : null);
+  return (
+    <>
+      <ScrollScreen>
+        <ReportSummaryCard report={preview} hasFinding={order.publishRefusal === null} />
+        <CommentsField autosave={autosave} isEditable={order.editRefusal === null} />
+        <Card style={tw`py-1`}>
+          <ListRow
+            icon={Eye}
+            title="Preview report"
+            subtitle="As the client will see it"
+            onPress={() => openAfterSave('ReportPreview', { orderId: order.id })}
+          />
+          <Divider />
+          <ListRow
+            icon={FileText}
+            title="Preview PDF"
+            subtitle="Marked as a draft until published"
+            onPress={() => openAfterSave('Document', { title: order.code, ...buildReportPdfRequest(preview) })}
+          />
+        </Card>
+      </ScrollScreen>
+      <ActionBar note={refusal}>
+        <Button label="Publish report" icon={Send} isDisabled={refusal !== null} isLoading={isLoading} onPress={confirmPublication} />
+      </ActionBar>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Publish this report?"
+        message={`${order.businessName} will be able to read report ${order.code} straight away. A published report cannot be edited.`}
+        confirmLabel="Publish"
+        isLoading={isLoading}
+        onConfirm={() => publishReport(order.id)}
+        onClose={() => setIsConfirming(false)}
+      />
+      <ConfirmSheet {...discardSheetProps} isVisible={discardSheetProps.isVisible && autosave.isSaveBlocked} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { useTheme } from '../../context/ThemeContext';
+import { ReportListRow } from './ReportListRow';
+import { buildReportRows, isFlaggedSample } from './reportRows';
+import { ReportSummaryCard } from './ReportSummaryCard';
+import { ResultFilter } from './ResultFilter';
+
+// A report with more samples opens on its flagged ones.
+const MAX_UNFILTERED_SAMPLE_COUNT = 10;
+
+const renderRow = ({ item }) => <ReportListRow row={item} />;
+
+/** The summary, comments and results of a `ReportDetail`, as one virtualised list. */
+export function ReportContent({ report }) {
+  const { tw } = useTheme();
+  const { samples, comments, amendmentReason } = report;
+  const [isFilterSelected, setIsFilterSelected] = useState(samples.length > MAX_UNFILTERED_SAMPLE_COUNT);
+  const hasFlags = samples.some(isFlaggedSample);
+  const isFlaggedOnly = hasFlags && isFilterSelected;
+  const rows = useMemo(() => buildReportRows(report, { isFlaggedOnly }), [report, isFlaggedOnly]);
+
+  const header = (
+    <View style={tw`gap-3`}>
+      <ReportSummaryCard report={report} />
+      {Boolean(amendmentReason) && <Notice tone="amber" title="Reason for the amendment" message={amendmentReason} />}
+      {comments !== '' && (
+        <Notice>
+          <AppText role="heading" variant="overline" tone="primary">Lab comments</AppText>
+          <AppText selectable>{comments}</AppText>
+        </Notice>
+      )}
+      {hasFlags && <ResultFilter samples={samples} isFlaggedOnly={isFlaggedOnly} onChange={setIsFilterSelected} />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      ListHeaderComponent={header}
+      // Changing the filter must not scroll its chips out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={tw`p-4`}
+    />
+  );
+}

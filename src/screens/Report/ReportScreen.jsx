@@ -1,0 +1,35 @@
+import Share from 'lucide-react-native/icons/share';
+import { ActivityIndicator } from 'react-native';
+import { buildReportPdfRequest, useGetReportQuery } from '../../api/reportsApi';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useTheme } from '../../context/ThemeContext';
+import { isAccessDenied } from '../../api/errors';
+import { useFileDownload } from '../../hooks/useFileDownload';
+import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { usePdfActions } from '../Document/usePdfActions';
+import { ReportViewer } from './ReportViewer';
+
+function SharePdfButton({ report }) {
+  const { tw, colors } = useTheme();
+  const { sharePdf } = usePdfActions();
+  const [downloadPdf, { isLoading }] = useMutationRunner(useFileDownload(), { onSuccess: sharePdf });
+  return isLoading ? (
+    <ActivityIndicator aria-label="Preparing the PDF" color={colors.primary} style={tw`w-12`} />
+  ) : (
+    <IconButton icon={Share} label="Share PDF" size={48} onPress={() => downloadPdf(buildReportPdfRequest(report))} />
+  );
+}
+
+export function ReportScreen({ route }) {
+  const query = useGetReportQuery(route.params.reportId);
+  const isShareable = query.currentData && !(query.error && isAccessDenied(query.error));
+  return (
+    <Screen>
+      <ScreenHeader title="Report" right={isShareable && <SharePdfButton report={query.currentData} />} />
+      <QueryView query={query}>{report => <ReportViewer report={report} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+const ATTENTION_FLAGS = ['positive', 'high', 'low', 'inconclusive'];
+const SUMMARY_ORDER = [...ATTENTION_FLAGS, 'negative', 'normal', 'no_flag', 'not_tested', 'not_final'];
+
+export function isFlaggedResult(result) {
+  return ATTENTION_FLAGS.includes(result.flag);
+}
+
+export function isFlaggedSample(sample) {
+  return sample.results.some(isFlaggedResult);
+}
+
+/** Returns a representative result when all samples of a herd measure one analyte against one reference. */
+export function findHerdResult({ samples, analyses }) {
+  const results = samples.flatMap(sample => sample.results);
+  const isUniform = results.every(
+    ({ analyteCode, referenceText, unit }) =>
+      analyteCode === results[0].analyteCode &&
+      referenceText === results[0].referenceText &&
+      unit === results[0].unit,
+  );
+  return samples.length > 1 && analyses.length === 1 && isUniform ? results[0] : undefined;
+}
+
+function getOutcome({ status, results: [result] }) {
+  if (!result) {
+    return status === 'not_tested' ? 'not_tested' : 'not_final';
+  }
+  return result.value === null ? 'not_tested' : (result.flag ?? 'no_flag');
+}
+
+/** Counts samples of at most one result each, by flag or by the reason that they have none. */
+export function countOutcomes(samples) {
+  const outcomes = samples.map(getOutcome);
+  return SUMMARY_ORDER.map(outcome => ({
+    outcome,
+    count: outcomes.filter(item => item === outcome).length,
+  })).filter(({ count }) => count > 0);
+}
+
+function markCardEdges(rows) {
+  return rows.map((row, index) => ({
+    ...row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+    hasDivider: index > 0 && rows[index - 1].type !== 'analysis',
+  }));
+}
+
+/** Returns one array of rows for each analysis of `sample` that has a result to show. */
+function buildAnalysisGroups(report, sample, isShown) {
+  return sample.analysisCodes.flatMap(code => {
+    const { name } = report.analyses.find(analysis => analysis.code === code);
+    const key = `${sample.id}/${code}`;
+    const resultRows = sample.results
+      .filter(result => result.analysisCode === code && isShown(result))
+      .map(result => ({ type: 'result', key: `${key}/${result.analyteCode}`, result }));
+    return resultRows.length > 0 ? [[{ type: 'analysis', key, name }, ...resultRows]] : [];
+  });
+}
+
+function buildCards(report, isFlaggedOnly) {
+  if (report.samples.length === 1) {
+    const [sample] = report.samples;
+    return sample.results.length === 0
+      ? [[{ type: 'sample', key: sample.id, sample }]]
+      : buildAnalysisGroups(report, sample, result => !isFlaggedOnly || isFlaggedResult(result));
+  }
+
+  const samples = isFlaggedOnly ? report.samples.filter(isFlaggedSample) : report.samples;
+  if (findHerdResult(report)) {
+    return [samples.map(sample => ({ type: 'herdSample', key: sample.id, sample }))];
+  }
+  // A flagged sample keeps all of its results: a positive culture needs its organism.
+  return samples.map(sample => [
+    { type: 'sample', key: sample.id, sample },
+    ...buildAnalysisGroups(report, sample, () => true).flat(),
+  ]);
+}
+
+/** Flattens a `ReportDetail` into list rows. Each run from `isFirst` to `isLast` is drawn as one card. */
+export function buildReportRows(report, { isFlaggedOnly = false } = {}) {
+  return buildCards(report, isFlaggedOnly).flatMap(markCardEdges);
+}

@@ -1,0 +1,14 @@
+import { formatFlag } from '../../utils/labels';
+
+/** "Range 44–159", "Reference: Negative ≤ 0.39", or '' without a reference. */
+export function formatReference({ refLow, refHigh, referenceText }) {
+  if (referenceText === '') {
+    return '';
+  }
+  return refLow === null && refHigh === null ? `Reference: ${referenceText}` : `Range ${referenceText}`;
+}
+
+/** False for a value such as "Positive", which its flag badge already shows. */
+export function hasDistinctValue({ value, flag }) {
+  return value !== null && (flag === null || value !== formatFlag(flag));
+}
