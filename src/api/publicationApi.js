@@ -19,7 +19,10 @@ export const publicationApi = baseApi.injectEndpoints({
       invalidatesTags: (_data, error, { orderId }) =>
         error?.status === 409 ? [{ type: 'Order', id: orderId }] : [],
       // Patches the cache, so that an autosave does not reload every sample.
-      async onQueryStarted({ orderId, comments }, { dispatch, queryFulfilled }) {
+      async onQueryStarted(
+        { orderId, comments },
+        { dispatch, queryFulfilled },
+      ) {
         const response = await queryFulfilled.catch(() => null);
         if (!response) {
           return;
@@ -34,11 +37,18 @@ export const publicationApi = baseApi.injectEndpoints({
       },
     }),
     publishReport: build.mutation({
-      query: orderId => ({ url: `/lab/orders/${orderId}/publish`, method: 'POST' }),
+      query: orderId => ({
+        url: `/lab/orders/${orderId}/publish`,
+        method: 'POST',
+      }),
       responseSchema: vLabOrder,
       invalidatesTags: ['Order', 'Report'],
     }),
   }),
 });
 
-export const { useGetReportPreviewQuery, useSaveCommentsMutation, usePublishReportMutation } = publicationApi;
+export const {
+  useGetReportPreviewQuery,
+  useSaveCommentsMutation,
+  usePublishReportMutation,
+} = publicationApi;

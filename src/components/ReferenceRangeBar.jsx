@@ -24,7 +24,11 @@ export function ReferenceRangeBar({ result }) {
   const comparatorIcon = COMPARATOR_ICONS[result.value[0]];
 
   function renderZone(width, color) {
-    return width > 0 && <View style={[tw`h-1.5 rounded-full bg-${color}`, { flex: width }]} />;
+    return (
+      width > 0 && (
+        <View style={[tw`h-1.5 rounded-full bg-${color}`, { flex: width }]} />
+      )
+    );
   }
 
   return (

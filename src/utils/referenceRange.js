@@ -37,14 +37,24 @@ export function computeRangeLayout({ numericValue, refLow, refHigh, flag }) {
 
   switch (flag) {
     case 'low':
-      return buildLayout(0, bandStart, 1 - compressDistance(low - numericValue, span));
+      return buildLayout(
+        0,
+        bandStart,
+        1 - compressDistance(low - numericValue, span),
+      );
     case 'high':
-      return buildLayout(bandEnd, 1, compressDistance(numericValue - refHigh, span));
+      return buildLayout(
+        bandEnd,
+        1,
+        compressDistance(numericValue - refHigh, span),
+      );
     case 'normal':
       return buildLayout(
         bandStart,
         bandEnd,
-        refHigh === null ? compressDistance(numericValue - low, span) : (numericValue - low) / span,
+        refHigh === null
+          ? compressDistance(numericValue - low, span)
+          : (numericValue - low) / span,
       );
     default:
       return null;

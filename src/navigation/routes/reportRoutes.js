@@ -8,7 +8,14 @@ import { ALL_ROLES, CUSTOMER_ROLES, LAB_ROLES } from '../roles';
 
 /** @type {import('./index').AreaRoutes} */
 export const reportRoutes = {
-  tabs: [{ name: 'Reports', component: ReportsScreen, icon: FileText, roles: CUSTOMER_ROLES }],
+  tabs: [
+    {
+      name: 'Reports',
+      component: ReportsScreen,
+      icon: FileText,
+      roles: CUSTOMER_ROLES,
+    },
+  ],
   screens: [
     { name: 'Report', component: ReportScreen, roles: ALL_ROLES },
     { name: 'Document', component: DocumentScreen, roles: ALL_ROLES },

@@ -10,7 +10,12 @@ import { PdfDocument } from './PdfDocument';
 function PageSkeleton() {
   const { tw } = useTheme();
   return (
-    <Card accessible role="progressbar" aria-label="Loading" style={tw`gap-4 p-6`}>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={tw`gap-4 p-6`}
+    >
       <Skeleton style={tw`h-8 w-2/5`} />
       <Skeleton style={tw`w-3/4`} />
       <Skeleton style={tw`w-3/5`} />

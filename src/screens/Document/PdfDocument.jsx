@@ -36,7 +36,12 @@ export function PdfDocument({ file, onReload }) {
           icon={FileX}
           title="Could not open the PDF"
           message="The file may be damaged. Retry to download it again."
-          action={{ label: 'Retry', icon: RotateCw, isLoading: status === 'reloading', onPress: reloadFile }}
+          action={{
+            label: 'Retry',
+            icon: RotateCw,
+            isLoading: status === 'reloading',
+            onPress: reloadFile,
+          }}
         />
       </ScrollScreen>
     );
@@ -46,19 +51,37 @@ export function PdfDocument({ file, onReload }) {
       <View style={tw`flex-1`}>
         <PdfView
           uri={file.uri}
-          onPageChange={(page, pageCount) => setPageLabel(`Page ${page} of ${pageCount}`)}
+          onPageChange={(page, pageCount) =>
+            setPageLabel(`Page ${page} of ${pageCount}`)
+          }
           onError={() => setStatus('failed')}
           style={tw`flex-1 bg-background`}
         />
         {pageLabel && (
-          <View style={[tw`absolute bottom-3 self-center rounded-full bg-ink px-3 py-1.5`, { pointerEvents: 'none' }]}>
-            <AppText variant="badge" tone="card">{pageLabel}</AppText>
+          <View
+            style={[
+              tw`absolute bottom-3 self-center rounded-full bg-ink px-3 py-1.5`,
+              { pointerEvents: 'none' },
+            ]}
+          >
+            <AppText variant="badge" tone="card">
+              {pageLabel}
+            </AppText>
           </View>
         )}
       </View>
       <ActionBar>
-        <Button label="Share" icon={Share} variant="secondary" onPress={() => sharePdf(file)} />
-        <Button label="Download" icon={Download} onPress={() => exportPdf(file)} />
+        <Button
+          label="Share"
+          icon={Share}
+          variant="secondary"
+          onPress={() => sharePdf(file)}
+        />
+        <Button
+          label="Download"
+          icon={Download}
+          onPress={() => exportPdf(file)}
+        />
       </ActionBar>
     </>
   );

@@ -12,7 +12,10 @@ export function usePdfActions() {
     try {
       await fileStorage.shareFile({ path, mimeType: PDF_MIME_TYPE });
     } catch {
-      showToast({ tone: 'error', message: 'Could not share the PDF. Please try again.' });
+      showToast({
+        tone: 'error',
+        message: 'Could not share the PDF. Please try again.',
+      });
     }
   }
 
@@ -22,7 +25,10 @@ export function usePdfActions() {
         showToast({ tone: 'success', message: 'PDF saved' });
       }
     } catch {
-      showToast({ tone: 'error', message: 'Could not save the PDF. Try another location.' });
+      showToast({
+        tone: 'error',
+        message: 'Could not save the PDF. Try another location.',
+      });
     }
   }
 

@@ -14,7 +14,9 @@ function getHint({ comments, hasUnsavedChanges, isSaveBlocked }) {
   if (hasUnsavedChanges) {
     return 'Saving…';
   }
-  return comments.trim() === '' ? 'Optional. Shown in the report and its PDF.' : 'Saved';
+  return comments.trim() === ''
+    ? 'Optional. Shown in the report and its PDF.'
+    : 'Saved';
 }
 
 /** @param {{autosave: object, isEditable: boolean}} props `autosave` is the result of `useCommentsAutosave`. */
@@ -32,9 +34,20 @@ export function CommentsField({ autosave, isEditable }) {
         value={autosave.comments}
         onChangeText={autosave.changeComments}
         hint={getHint(autosave)}
-        error={error ? `Not saved. ${error.fields[0]?.message ?? error.reason}` : undefined}
+        error={
+          error
+            ? `Not saved. ${error.fields[0]?.message ?? error.reason}`
+            : undefined
+        }
       />
-      {error && isEditable && <Button label="Retry" variant="link" style={tw`self-start`} onPress={autosave.saveComments} />}
+      {error && isEditable && (
+        <Button
+          label="Retry"
+          variant="link"
+          style={tw`self-start`}
+          onPress={autosave.saveComments}
+        />
+      )}
     </Card>
   );
 }

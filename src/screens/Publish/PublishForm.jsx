@@ -31,15 +31,18 @@ export function PublishForm({ order, preview }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const autosave = useCommentsAutosave(order);
   const { discardSheetProps } = useDiscardGuard(autosave.hasUnsavedChanges);
-  const [publishReport, { isLoading }] = useMutationRunner(usePublishReportMutation(), {
-    onSuccess() {
-      setIsConfirming(false);
-      showToast({ tone: 'success', message: 'Report published' });
-      navigation.goBack();
+  const [publishReport, { isLoading }] = useMutationRunner(
+    usePublishReportMutation(),
+    {
+      onSuccess() {
+        setIsConfirming(false);
+        showToast({ tone: 'success', message: 'Report published' });
+        navigation.goBack();
+      },
+      onError: () => setIsConfirming(false),
+      onRetry: confirmPublication,
     },
-    onError: () => setIsConfirming(false),
-    onRetry: confirmPublication,
-  });
+  );
 
   // A back action waits for the autosave, and asks only when it cannot complete.
   useEffect(() => {
@@ -63,30 +66,51 @@ export function PublishForm({ order, preview }) {
     runAfterSave(() => navigation.navigate(routeName, params));
   }
 
-  const refusal = order.publishRefusal ?? (isOffline ? 'Publishing needs a connection.' : null);
+  const refusal =
+    order.publishRefusal ??
+    (isOffline ? 'Publishing needs a connection.' : null);
   return (
     <>
       <ScrollScreen>
-        <ReportSummaryCard report={preview} hasFinding={order.publishRefusal === null} />
-        <CommentsField autosave={autosave} isEditable={order.editRefusal === null} />
+        <ReportSummaryCard
+          report={preview}
+          hasFinding={order.publishRefusal === null}
+        />
+        <CommentsField
+          autosave={autosave}
+          isEditable={order.editRefusal === null}
+        />
         <Card style={tw`py-1`}>
           <ListRow
             icon={Eye}
             title="Preview report"
             subtitle="As the client will see it"
-            onPress={() => openAfterSave('ReportPreview', { orderId: order.id })}
+            onPress={() =>
+              openAfterSave('ReportPreview', { orderId: order.id })
+            }
           />
           <Divider />
           <ListRow
             icon={FileText}
             title="Preview PDF"
             subtitle="Marked as a draft until published"
-            onPress={() => openAfterSave('Document', { title: order.code, ...buildReportPdfRequest(preview) })}
+            onPress={() =>
+              openAfterSave('Document', {
+                title: order.code,
+                ...buildReportPdfRequest(preview),
+              })
+            }
           />
         </Card>
       </ScrollScreen>
       <ActionBar note={refusal}>
-        <Button label="Publish report" icon={Send} isDisabled={refusal !== null} isLoading={isLoading} onPress={confirmPublication} />
+        <Button
+          label="Publish report"
+          icon={Send}
+          isDisabled={refusal !== null}
+          isLoading={isLoading}
+          onPress={confirmPublication}
+        />
       </ActionBar>
       <ConfirmSheet
         isVisible={isConfirming}
@@ -97,7 +121,10 @@ export function PublishForm({ order, preview }) {
         onConfirm={() => publishReport(order.id)}
         onClose={() => setIsConfirming(false)}
       />
-      <ConfirmSheet {...discardSheetProps} isVisible={discardSheetProps.isVisible && autosave.isSaveBlocked} />
+      <ConfirmSheet
+        {...discardSheetProps}
+        isVisible={discardSheetProps.isVisible && autosave.isSaveBlocked}
+      />
     </>
   );
 }

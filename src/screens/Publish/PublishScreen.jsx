@@ -8,11 +8,16 @@ import { PublishForm } from './PublishForm';
 
 export function PublishScreen({ route }) {
   const { orderId } = route.params;
-  const query = combineQueries(useGetLabOrderQuery(orderId), useGetReportPreviewQuery(orderId));
+  const query = combineQueries(
+    useGetLabOrderQuery(orderId),
+    useGetReportPreviewQuery(orderId),
+  );
   return (
     <Screen>
       <ScreenHeader title="Publish" />
-      <QueryView query={query}>{([order, preview]) => <PublishForm order={order} preview={preview} />}</QueryView>
+      <QueryView query={query}>
+        {([order, preview]) => <PublishForm order={order} preview={preview} />}
+      </QueryView>
     </Screen>
   );
 }

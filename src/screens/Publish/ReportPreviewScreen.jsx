@@ -9,7 +9,9 @@ export function ReportPreviewScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title="Preview" />
-      <QueryView query={query}>{report => <ReportViewer report={report} />}</QueryView>
+      <QueryView query={query}>
+        {report => <ReportViewer report={report} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -14,12 +14,15 @@ export function useCommentsAutosave(order) {
   const [draft, setDraft] = useState(null);
   const [error, setError] = useState(null);
   const lastSaveRef = useRef(null);
-  const [sendComments, { isLoading }] = useMutationRunner(useSaveCommentsMutation(), {
-    onError(saveError) {
-      setError(saveError);
-      return true;
+  const [sendComments, { isLoading }] = useMutationRunner(
+    useSaveCommentsMutation(),
+    {
+      onError(saveError) {
+        setError(saveError);
+        return true;
+      },
     },
-  });
+  );
 
   const comments = draft ?? order.comments;
   const hasUnsavedChanges = isLoading || comments.trim() !== order.comments;

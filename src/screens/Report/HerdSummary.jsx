@@ -15,15 +15,21 @@ export function HerdSummary({ samples, herdResult }) {
       <View style={tw`flex-row flex-wrap gap-x-3 gap-y-2`}>
         {countOutcomes(samples).map(({ outcome, count }) => (
           <View key={outcome} accessible style={tw`min-w-16 grow`}>
-            <AppText variant="display" tone={FLAG_TONES[outcome] ?? 'muted'}>{count}</AppText>
-            <AppText variant="caption" tone="muted">{formatEnumValue(outcome)}</AppText>
+            <AppText variant="display" tone={FLAG_TONES[outcome] ?? 'muted'}>
+              {count}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+              {formatEnumValue(outcome)}
+            </AppText>
           </View>
         ))}
       </View>
       {herdResult.resultType === 'numeric' && (
         <AppText variant="caption" tone="muted">
           {joinDetails(
-            herdResult.unit ? `Values in ${herdResult.unit}` : herdResult.analyteName,
+            herdResult.unit
+              ? `Values in ${herdResult.unit}`
+              : herdResult.analyteName,
             formatReference(herdResult) || 'No reference range',
           )}
         </AppText>

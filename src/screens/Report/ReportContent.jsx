@@ -18,22 +18,41 @@ const renderRow = ({ item }) => <ReportListRow row={item} />;
 export function ReportContent({ report }) {
   const { tw } = useTheme();
   const { samples, comments, amendmentReason } = report;
-  const [isFilterSelected, setIsFilterSelected] = useState(samples.length > MAX_UNFILTERED_SAMPLE_COUNT);
+  const [isFilterSelected, setIsFilterSelected] = useState(
+    samples.length > MAX_UNFILTERED_SAMPLE_COUNT,
+  );
   const hasFlags = samples.some(isFlaggedSample);
   const isFlaggedOnly = hasFlags && isFilterSelected;
-  const rows = useMemo(() => buildReportRows(report, { isFlaggedOnly }), [report, isFlaggedOnly]);
+  const rows = useMemo(
+    () => buildReportRows(report, { isFlaggedOnly }),
+    [report, isFlaggedOnly],
+  );
 
   const header = (
     <View style={tw`gap-3`}>
       <ReportSummaryCard report={report} />
-      {Boolean(amendmentReason) && <Notice tone="amber" title="Reason for the amendment" message={amendmentReason} />}
+      {Boolean(amendmentReason) && (
+        <Notice
+          tone="amber"
+          title="Reason for the amendment"
+          message={amendmentReason}
+        />
+      )}
       {comments !== '' && (
         <Notice>
-          <AppText role="heading" variant="overline" tone="primary">Lab comments</AppText>
+          <AppText role="heading" variant="overline" tone="primary">
+            Lab comments
+          </AppText>
           <AppText selectable>{comments}</AppText>
         </Notice>
       )}
-      {hasFlags && <ResultFilter samples={samples} isFlaggedOnly={isFlaggedOnly} onChange={setIsFilterSelected} />}
+      {hasFlags && (
+        <ResultFilter
+          samples={samples}
+          isFlaggedOnly={isFlaggedOnly}
+          onChange={setIsFilterSelected}
+        />
+      )}
     </View>
   );
 

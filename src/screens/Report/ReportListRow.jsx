@@ -9,11 +9,17 @@ function RowContent({ row }) {
   const { tw } = useTheme();
   switch (row.type) {
     case 'analysis':
-      return <AppText role="heading" variant="overline" style={tw`-mb-1 pt-3`}>{row.name}</AppText>;
+      return (
+        <AppText role="heading" variant="overline" style={tw`-mb-1 pt-3`}>
+          {row.name}
+        </AppText>
+      );
     case 'result':
       return <ResultRow result={row.result} />;
     default:
-      return <SampleRow sample={row.sample} isCompact={row.type === 'herdSample'} />;
+      return (
+        <SampleRow sample={row.sample} isCompact={row.type === 'herdSample'} />
+      );
   }
 }
 

@@ -15,21 +15,38 @@ import { ReportViewer } from './ReportViewer';
 function SharePdfButton({ report }) {
   const { tw, colors } = useTheme();
   const { sharePdf } = usePdfActions();
-  const [downloadPdf, { isLoading }] = useMutationRunner(useFileDownload(), { onSuccess: sharePdf });
+  const [downloadPdf, { isLoading }] = useMutationRunner(useFileDownload(), {
+    onSuccess: sharePdf,
+  });
   return isLoading ? (
-    <ActivityIndicator aria-label="Preparing the PDF" color={colors.primary} style={tw`w-12`} />
+    <ActivityIndicator
+      aria-label="Preparing the PDF"
+      color={colors.primary}
+      style={tw`w-12`}
+    />
   ) : (
-    <IconButton icon={Share} label="Share PDF" size={48} onPress={() => downloadPdf(buildReportPdfRequest(report))} />
+    <IconButton
+      icon={Share}
+      label="Share PDF"
+      size={48}
+      onPress={() => downloadPdf(buildReportPdfRequest(report))}
+    />
   );
 }
 
 export function ReportScreen({ route }) {
   const query = useGetReportQuery(route.params.reportId);
-  const isShareable = query.currentData && !(query.error && isAccessDenied(query.error));
+  const isShareable =
+    query.currentData && !(query.error && isAccessDenied(query.error));
   return (
     <Screen>
-      <ScreenHeader title="Report" right={isShareable && <SharePdfButton report={query.currentData} />} />
-      <QueryView query={query}>{report => <ReportViewer report={report} />}</QueryView>
+      <ScreenHeader
+        title="Report"
+        right={isShareable && <SharePdfButton report={query.currentData} />}
+      />
+      <QueryView query={query}>
+        {report => <ReportViewer report={report} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -27,18 +27,36 @@ function describeSubject({ samples, analyses, farmName, orderCode }) {
     const [{ animalRef, species, sampleType, code }] = samples;
     return {
       title: animalRef,
-      subtitle: joinDetails(formatSpecies(species), formatSampleType(sampleType), farmName),
+      subtitle: joinDetails(
+        formatSpecies(species),
+        formatSampleType(sampleType),
+        farmName,
+      ),
       code,
     };
   }
   const sampleCount = formatCount(samples.length, 'sample');
   return analyses.length === 1
-    ? { title: analyses[0].name, subtitle: joinDetails(farmName, sampleCount), code: orderCode }
-    : { title: farmName, subtitle: joinDetails(sampleCount, formatCount(analyses.length, 'analysis', 'analyses')), code: orderCode };
+    ? {
+        title: analyses[0].name,
+        subtitle: joinDetails(farmName, sampleCount),
+        code: orderCode,
+      }
+    : {
+        title: farmName,
+        subtitle: joinDetails(
+          sampleCount,
+          formatCount(analyses.length, 'analysis', 'analyses'),
+        ),
+        code: orderCode,
+      };
 }
 
 /** @param {{report: object, hasFinding?: boolean}} props A herd test shows its counts instead of the finding. */
-export function ReportSummaryCard({ report, hasFinding = report.samples.length > 1 }) {
+export function ReportSummaryCard({
+  report,
+  hasFinding = report.samples.length > 1,
+}) {
   const { tw } = useTheme();
   const { title, subtitle, code } = describeSubject(report);
   const herdResult = findHerdResult(report);
@@ -46,10 +64,16 @@ export function ReportSummaryCard({ report, hasFinding = report.samples.length >
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row gap-3`}>
         <SpeciesTile species={report.headline.species} />
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
+        <View
+          style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
+        >
           <View style={tw`shrink grow basis-36`}>
-            <AppText role="heading" variant="heading">{title}</AppText>
-            <AppText variant="caption" tone="muted">{subtitle}</AppText>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+              {subtitle}
+            </AppText>
           </View>
           <Badge {...getStatusBadge(report)} />
         </View>
@@ -57,12 +81,21 @@ export function ReportSummaryCard({ report, hasFinding = report.samples.length >
       {herdResult ? (
         <HerdSummary samples={report.samples} herdResult={herdResult} />
       ) : (
-        hasFinding && <FindingBadge finding={report.headline.finding} style={tw`self-start`} />
+        hasFinding && (
+          <FindingBadge
+            finding={report.headline.finding}
+            style={tw`self-start`}
+          />
+        )
       )}
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-        <AppText variant="caption" tone="muted" isMono selectable>{code}</AppText>
+        <AppText variant="caption" tone="muted" isMono selectable>
+          {code}
+        </AppText>
         {report.status === 'published' && (
-          <AppText variant="caption" tone="muted">{formatDateTime(report.publishedAt)}</AppText>
+          <AppText variant="caption" tone="muted">
+            {formatDateTime(report.publishedAt)}
+          </AppText>
         )}
       </View>
     </Card>

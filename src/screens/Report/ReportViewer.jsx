@@ -10,7 +10,10 @@ export function ReportViewer({ report }) {
   const navigation = useNavigation();
 
   function openPdf() {
-    navigation.navigate('Document', { title: report.orderCode, ...buildReportPdfRequest(report) });
+    navigation.navigate('Document', {
+      title: report.orderCode,
+      ...buildReportPdfRequest(report),
+    });
   }
 
   return (

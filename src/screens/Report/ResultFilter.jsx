@@ -5,11 +5,16 @@ import { isFlaggedResult, isFlaggedSample } from './reportRows';
 function buildLabels(samples) {
   if (samples.length > 1) {
     const flaggedCount = samples.filter(isFlaggedSample).length;
-    return { all: `All samples ${samples.length}`, flagged: `Flagged ${flaggedCount}` };
+    return {
+      all: `All samples ${samples.length}`,
+      flagged: `Flagged ${flaggedCount}`,
+    };
   }
   const [{ results }] = samples;
   const flaggedResults = results.filter(isFlaggedResult);
-  const isRangeOnly = flaggedResults.every(({ flag }) => flag === 'low' || flag === 'high');
+  const isRangeOnly = flaggedResults.every(
+    ({ flag }) => flag === 'low' || flag === 'high',
+  );
   return {
     all: `All results ${results.length}`,
     flagged: `${isRangeOnly ? 'Out of range' : 'Flagged'} ${flaggedResults.length}`,
@@ -20,8 +25,16 @@ export function ResultFilter({ samples, isFlaggedOnly, onChange }) {
   const labels = buildLabels(samples);
   return (
     <ChipRow isWrapping>
-      <Chip label={labels.all} isSelected={!isFlaggedOnly} onPress={() => onChange(false)} />
-      <Chip label={labels.flagged} isSelected={isFlaggedOnly} onPress={() => onChange(true)} />
+      <Chip
+        label={labels.all}
+        isSelected={!isFlaggedOnly}
+        onPress={() => onChange(false)}
+      />
+      <Chip
+        label={labels.flagged}
+        isSelected={isFlaggedOnly}
+        onPress={() => onChange(true)}
+      />
     </ChipRow>
   );
 }

@@ -25,20 +25,35 @@ export function ResultRow({ result }) {
   const caption = buildCaption(result);
   const isText = result.resultType === 'text';
   const hasInlineValue = !isText && hasDistinctValue(result);
-  const badge = result.value === null ? <Badge label="Not tested" tone="amber" /> : result.flag !== 'normal' && <FlagBadge flag={result.flag} />;
+  const badge =
+    result.value === null ? (
+      <Badge label="Not tested" tone="amber" />
+    ) : (
+      result.flag !== 'normal' && <FlagBadge flag={result.flag} />
+    );
 
   return (
     <View accessible style={tw`gap-1 py-3`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
-        <View style={tw`shrink flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
-          <AppText weight="semibold" style={tw`shrink`}>{result.analyteName}</AppText>
+      <View
+        style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}
+      >
+        <View
+          style={tw`shrink flex-row flex-wrap items-center gap-x-2 gap-y-1`}
+        >
+          <AppText weight="semibold" style={tw`shrink`}>
+            {result.analyteName}
+          </AppText>
           {hasInlineValue && badge}
         </View>
         {hasInlineValue ? <ResultValue result={result} /> : badge}
       </View>
       {isText && result.value !== null && <AppText>{result.value}</AppText>}
       <ReferenceRangeBar result={result} />
-      {caption !== '' && <AppText variant="caption" tone="muted">{caption}</AppText>}
+      {caption !== '' && (
+        <AppText variant="caption" tone="muted">
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -12,27 +12,43 @@ import { ResultValue } from './ResultValue';
 export function SampleRow({ sample, isCompact = false }) {
   const { tw } = useTheme();
   const result = isCompact ? sample.results[0] : undefined;
-  const notTestedReason = sample.status === 'not_tested' ? sample.notTestedReason : result?.notTestedReason;
+  const notTestedReason =
+    sample.status === 'not_tested'
+      ? sample.notTestedReason
+      : result?.notTestedReason;
   const isUnfinished = !['final', 'not_tested'].includes(sample.status);
 
   return (
     <View accessible style={tw`gap-1 py-3`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
         <View style={tw`shrink grow`}>
-          <AppText variant={isCompact ? 'body' : 'heading'} weight="semibold">{sample.animalRef}</AppText>
+          <AppText variant={isCompact ? 'body' : 'heading'} weight="semibold">
+            {sample.animalRef}
+          </AppText>
           <AppText variant="caption" tone="muted">
-            <AppText variant="caption" tone="muted" isMono>{isCompact ? `S${sample.index}` : sample.code}</AppText>
-            {!isCompact && ` · ${joinDetails(formatSpecies(sample.species), formatSampleType(sample.sampleType))}`}
+            <AppText variant="caption" tone="muted" isMono>
+              {isCompact ? `S${sample.index}` : sample.code}
+            </AppText>
+            {!isCompact &&
+              ` · ${joinDetails(formatSpecies(sample.species), formatSampleType(sample.sampleType))}`}
           </AppText>
         </View>
         <View style={tw`max-w-full flex-row flex-wrap items-center gap-2`}>
-          {result && hasDistinctValue(result) && <ResultValue result={result} hasUnit={false} />}
+          {result && hasDistinctValue(result) && (
+            <ResultValue result={result} hasUnit={false} />
+          )}
           {result && <FlagBadge flag={result.flag} />}
-          {Boolean(notTestedReason) && <Badge label="Not tested" tone="amber" />}
+          {Boolean(notTestedReason) && (
+            <Badge label="Not tested" tone="amber" />
+          )}
           {isUnfinished && <Badge label="Not final" tone="blue" />}
         </View>
       </View>
-      {Boolean(notTestedReason) && <AppText variant="caption" tone="muted">{notTestedReason}</AppText>}
+      {Boolean(notTestedReason) && (
+        <AppText variant="caption" tone="muted">
+          {notTestedReason}
+        </AppText>
+      )}
     </View>
   );
 }

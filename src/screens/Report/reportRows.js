@@ -1,5 +1,12 @@
 const ATTENTION_FLAGS = ['positive', 'high', 'low', 'inconclusive'];
-const SUMMARY_ORDER = [...ATTENTION_FLAGS, 'negative', 'normal', 'no_flag', 'not_tested', 'not_final'];
+const SUMMARY_ORDER = [
+  ...ATTENTION_FLAGS,
+  'negative',
+  'normal',
+  'no_flag',
+  'not_tested',
+  'not_final',
+];
 
 export function isFlaggedResult(result) {
   return ATTENTION_FLAGS.includes(result.flag);
@@ -18,7 +25,9 @@ export function findHerdResult({ samples, analyses }) {
       referenceText === results[0].referenceText &&
       unit === results[0].unit,
   );
-  return samples.length > 1 && analyses.length === 1 && isUniform ? results[0] : undefined;
+  return samples.length > 1 && analyses.length === 1 && isUniform
+    ? results[0]
+    : undefined;
 }
 
 function getOutcome({ status, results: [result] }) {
@@ -53,8 +62,14 @@ function buildAnalysisGroups(report, sample, isShown) {
     const key = `${sample.id}/${code}`;
     const resultRows = sample.results
       .filter(result => result.analysisCode === code && isShown(result))
-      .map(result => ({ type: 'result', key: `${key}/${result.analyteCode}`, result }));
-    return resultRows.length > 0 ? [[{ type: 'analysis', key, name }, ...resultRows]] : [];
+      .map(result => ({
+        type: 'result',
+        key: `${key}/${result.analyteCode}`,
+        result,
+      }));
+    return resultRows.length > 0
+      ? [[{ type: 'analysis', key, name }, ...resultRows]]
+      : [];
   });
 }
 
@@ -63,12 +78,20 @@ function buildCards(report, isFlaggedOnly) {
     const [sample] = report.samples;
     return sample.results.length === 0
       ? [[{ type: 'sample', key: sample.id, sample }]]
-      : buildAnalysisGroups(report, sample, result => !isFlaggedOnly || isFlaggedResult(result));
+      : buildAnalysisGroups(
+          report,
+          sample,
+          result => !isFlaggedOnly || isFlaggedResult(result),
+        );
   }
 
-  const samples = isFlaggedOnly ? report.samples.filter(isFlaggedSample) : report.samples;
+  const samples = isFlaggedOnly
+    ? report.samples.filter(isFlaggedSample)
+    : report.samples;
   if (findHerdResult(report)) {
-    return [samples.map(sample => ({ type: 'herdSample', key: sample.id, sample }))];
+    return [
+      samples.map(sample => ({ type: 'herdSample', key: sample.id, sample })),
+    ];
   }
   // A flagged sample keeps all of its results: a positive culture needs its organism.
   return samples.map(sample => [

@@ -5,7 +5,9 @@ export function formatReference({ refLow, refHigh, referenceText }) {
   if (referenceText === '') {
     return '';
   }
-  return refLow === null && refHigh === null ? `Reference: ${referenceText}` : `Range ${referenceText}`;
+  return refLow === null && refHigh === null
+    ? `Reference: ${referenceText}`
+    : `Range ${referenceText}`;
 }
 
 /** False for a value such as "Positive", which its flag badge already shows. */

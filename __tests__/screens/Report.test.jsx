@@ -1,0 +1,159 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildPage, CLIENT, FARM } from '../../dev/testing/accountFixtures';
+import {
+  flushRequests,
+  pressControl,
+  startApp,
+} from '../../dev/testing/appDriver';
+import { FakeApi } from '../../dev/testing/FakeApi';
+import {
+  buildReport,
+  buildReportSample,
+  buildResult,
+  REPORT_ID,
+} from '../../dev/testing/reportFixtures';
+
+const HIGH_UREA = buildResult({
+  analyteCode: 'UREA',
+  analyteName: 'Urea',
+  value: '212',
+  numericValue: 212,
+  flag: 'high',
+});
+
+async function openReports(report = buildReport()) {
+  const api = new FakeApi()
+    .respond('GET /farms', buildPage([FARM]))
+    .respond('GET /reports', buildPage([report]))
+    .respond(`GET /reports/${REPORT_ID}`, report);
+  const services = await startApp({ api, user: CLIENT });
+  await pressControl('Reports', 'tab');
+  return { api, services };
+}
+
+async function openReport(samples) {
+  const context = await openReports(buildReport({ samples }));
+  await pressControl(/Bruno/);
+  return context;
+}
+
+const openResults = (...results) =>
+  openReport([buildReportSample(1, { results })]);
+
+const buildHerd = sampleCount =>
+  Array.from({ length: sampleCount }, (_, index) =>
+    buildReportSample(index + 1),
+  );
+
+describe('Reports', () => {
+  it('requests the reports of the selected farm', async () => {
+    const { api } = await openReports();
+    await pressControl(/Filter by farm/);
+    fireEvent.press(screen.getByText(FARM.name));
+    await flushRequests();
+    expect(api.getRequests('GET /reports').at(-1).params.farmId).toBe(FARM.id);
+  });
+});
+
+describe('Report', () => {
+  it('shows the value, unit, range and flag', async () => {
+    await openResults(HIGH_UREA);
+    for (const text of ['212 µmol/L', 'Range 44–159', 'High']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('does not call a result without a flag normal', async () => {
+    await openResults(buildResult({ value: '<100', flag: null }));
+    expect(screen.getByText('<100 µmol/L')).toBeOnTheScreen();
+    expect(screen.queryByText(/normal/i)).toBeNull();
+  });
+
+  it('shows why an analyte was not tested', async () => {
+    await openResults(
+      buildResult({
+        value: null,
+        numericValue: null,
+        flag: null,
+        notTestedReason: 'Haemolysed',
+      }),
+    );
+    expect(screen.getByText('Haemolysed')).toBeOnTheScreen();
+  });
+
+  it('shows why a sample was not tested', async () => {
+    await openReport([
+      buildReportSample(1),
+      buildReportSample(2, {
+        status: 'not_tested',
+        notTestedReason: 'Tube broken',
+        results: [],
+      }),
+    ]);
+    expect(screen.getByText('Tube broken')).toBeOnTheScreen();
+  });
+
+  it('hides normal results under the flagged filter', async () => {
+    await openResults(buildResult(), HIGH_UREA);
+    await pressControl('Out of range 1');
+    expect(screen.getByText('Urea')).toBeOnTheScreen();
+    expect(screen.queryByText('Creatinine')).toBeNull();
+  });
+
+  it('opens a large herd on its flagged samples', async () => {
+    await openReport([
+      ...buildHerd(59),
+      buildReportSample(60, { results: [buildResult({ flag: 'high' })] }),
+    ]);
+    expect(screen.getByText('Animal 60')).toBeOnTheScreen();
+    expect(screen.queryByText('Animal 1')).toBeNull();
+  });
+
+  it('mounts only the rows near the viewport for 200 samples', async () => {
+    await openReport(buildHerd(200));
+    expect(screen.getAllByText(/^Animal \d+$/).length).toBeLessThan(30);
+  });
+
+  it('shares the PDF under the order code', async () => {
+    const { services } = await openReport();
+    await pressControl('Share PDF');
+    expect(services.fileStorage.sharedFiles).toEqual([
+      {
+        path: expect.stringMatching(/\/ZL-2027-000097\.pdf$/),
+        mimeType: 'application/pdf',
+      },
+    ]);
+  });
+});
+
+describe('Document', () => {
+  async function openPdf() {
+    const { services } = await openReport();
+    await pressControl('View PDF');
+    return services.fileStorage;
+  }
+
+  it('shows the page counter', async () => {
+    await openPdf();
+    fireEvent(screen.getByTestId('pdf-view'), 'pageChange', 2, 3);
+    expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('exports the file on Download', async () => {
+    const fileStorage = await openPdf();
+    await pressControl('Download');
+    expect(fileStorage.exportedFiles).toHaveLength(1);
+  });
+
+  it('downloads a damaged file again on Retry', async () => {
+    const fileStorage = await openPdf();
+    fireEvent(
+      screen.getByTestId('pdf-view'),
+      'error',
+      new Error('Invalid PDF'),
+    );
+    await pressControl('Retry');
+    expect(fileStorage.downloadRequests).toHaveLength(2);
+    expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,96 @@
+import {
+  blockRequests,
+  buildSamples,
+  createClient,
+  createOrder,
+  expect,
+  finaliseSamples,
+  publishReport,
+  TEST_LOGINS,
+  test,
+} from '../support';
+
+async function openReports(openApp, email) {
+  const page = await openApp(email);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  return page;
+}
+
+async function openReport(openApp, client, order) {
+  const page = await openReports(openApp, client.email);
+  await page.getByRole('button', { name: order.code }).click();
+  await expect(page.getByRole('button', { name: 'View PDF' })).toBeVisible();
+  return page;
+}
+
+test('list', async ({ openApp, capture }) => {
+  const page = await openReports(openApp, TEST_LOGINS.client);
+  await expect(page.getByRole('button', { name: /ZL-/ }).first()).toBeVisible();
+  await capture(page);
+});
+
+test('empty', async ({ openApp, capture }) => {
+  const page = await openReports(openApp, (await createClient()).email);
+  await expect(page.getByText('No reports yet')).toBeVisible();
+  await capture(page);
+});
+
+test('one animal', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, {
+    status: 'delivered',
+    samples: buildSamples(1, {
+      species: 'dog',
+      animalRef: 'Bruno',
+      analysisCodes: ['CHEM-SA'],
+    }),
+    values: { GLU: '<20', BUN: '48', CREA: '14.2', PHOS: '4.1' },
+    comments: 'Azotaemia. Repeat with urinalysis in two weeks.',
+  });
+  const page = await openReport(openApp, client, order);
+  await capture(page);
+
+  const restoreApi = await blockRequests(page, '/reports/*/pdf');
+  await page.getByRole('button', { name: 'View PDF' }).click();
+  await expect(page.getByText('Could not reach the lab')).toBeVisible();
+  await capture(page, { name: 'pdf unreachable' });
+
+  await restoreApi();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText(/^Page 1 of \d$/)).toBeVisible();
+  await capture(page, { name: 'pdf' });
+});
+
+test('herd', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, {
+    status: 'in_progress',
+    samples: buildSamples(12, { analysisCodes: ['MAP-AB'] }),
+  });
+  await finaliseSamples(order, order.samples.slice(0, 2), { RATIO: '1.04' });
+  await finaliseSamples(order, order.samples.slice(2, 3), { RATIO: '0.5' });
+  await finaliseSamples(order, order.samples.slice(3), { RATIO: '0.08' });
+  await publishReport(
+    order,
+    'Retest the inconclusive animal in 8 to 12 weeks.',
+  );
+  await capture(await openReport(openApp, client, order));
+});
+
+test('cultures', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, {
+    status: 'delivered',
+    samples: buildSamples(2, {
+      sampleType: 'milk',
+      analysisCodes: ['MAST-CULT', 'SCC'],
+    }),
+    values: {
+      GROWTH: 'Heavy growth',
+      ORGANISM: 'Staphylococcus aureus',
+      PEN: 'Resistant',
+      SCC: '840',
+    },
+  });
+  await capture(await openReport(openApp, client, order));
+});

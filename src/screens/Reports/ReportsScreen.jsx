@@ -1,0 +1,76 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useListReportsInfiniteQuery } from '../../api/reportsApi';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { FarmFilterButton } from '../../components/FarmFilterButton';
+import { PagedList } from '../../components/PagedList';
+import { ReportRow } from '../../components/ReportRow';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useAuth } from '../../context/AuthContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+
+/** The filter is the route's param `farmId`. */
+export function ReportsScreen({ navigation, route }) {
+  const { tw } = useTheme();
+  const { user } = useAuth();
+  const { farmId = null } = route.params ?? {};
+  const query = useListReportsInfiniteQuery({ farmId });
+  useRefetchOnFocus(query.refetch);
+
+  const empty = farmId ? (
+    <EmptyState
+      icon={SearchX}
+      title="No reports for this farm"
+      message="Try another farm or site."
+      action={{
+        label: 'Show all reports',
+        variant: 'secondary',
+        onPress: () => navigation.setParams({ farmId: null }),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={FileText}
+      title="No reports yet"
+      message={
+        user.role === 'client'
+          ? 'A report appears here as soon as the lab has finished an order.'
+          : 'A report appears here when a client shares it with you.'
+      }
+      action={{
+        label: 'View orders',
+        variant: 'secondary',
+        onPress: () => navigation.navigate('Orders'),
+      }}
+    />
+  );
+
+  return (
+    <Screen>
+      <TabHeader title="Reports">
+        <FarmFilterButton
+          farmId={farmId}
+          onChange={value => navigation.setParams({ farmId: value })}
+        />
+      </TabHeader>
+      <PagedList
+        query={query}
+        empty={empty}
+        renderItem={({ item: report }) => (
+          <Card style={tw`py-1`}>
+            <ReportRow
+              report={report}
+              hasOrderCode
+              onPress={() =>
+                navigation.navigate('Report', { reportId: report.id })
+              }
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
