@@ -50,7 +50,10 @@ test('one animal', async ({ openApp, capture }) => {
   const page = await openReport(openApp, client, order);
   await capture(page);
 
-  const restoreApi = await blockRequests(page, '/reports/*/pdf');
+  const restoreApi = await blockRequests(
+    page,
+    `/reports/${order.reportId}/pdf`,
+  );
   await page.getByRole('button', { name: 'View PDF' }).click();
   await expect(page.getByText('Could not reach the lab')).toBeVisible();
   await capture(page, { name: 'pdf unreachable' });

@@ -59,10 +59,8 @@ export function PdfDocument({ file, onReload }) {
         />
         {pageLabel && (
           <View
-            style={[
-              tw`absolute bottom-3 self-center rounded-full bg-ink px-3 py-1.5`,
-              { pointerEvents: 'none' },
-            ]}
+            pointerEvents="none"
+            style={tw`absolute bottom-3 self-center rounded-full bg-ink px-3 py-1.5`}
           >
             <AppText variant="badge" tone="card">
               {pageLabel}
