@@ -1,5 +1,32 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import House from 'lucide-react-native/icons/house';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { EnterResultsScreen } from '../../screens/EnterResults/EnterResultsScreen';
+import { LabHomeScreen } from '../../screens/LabHome/LabHomeScreen';
+import { LabOrderScreen } from '../../screens/LabOrder/LabOrderScreen';
+import { ReceiveScreen } from '../../screens/Receive/ReceiveScreen';
+import { WorklistScreen } from '../../screens/Worklist/WorklistScreen';
+import { LAB_ROLES } from '../roles';
+
 /** @type {import('./index').AreaRoutes} */
 export const labRoutes = {
-  tabs: [],
-  screens: [],
+  tabs: [
+    { name: 'Home', component: LabHomeScreen, icon: House, roles: LAB_ROLES },
+    {
+      name: 'Receive',
+      component: ReceiveScreen,
+      icon: ScanLine,
+      roles: LAB_ROLES,
+    },
+    {
+      name: 'Worklist',
+      component: WorklistScreen,
+      icon: FlaskConical,
+      roles: LAB_ROLES,
+    },
+  ],
+  screens: [
+    { name: 'LabOrder', component: LabOrderScreen, roles: LAB_ROLES },
+    { name: 'EnterResults', component: EnterResultsScreen, roles: LAB_ROLES },
+  ],
 };

@@ -1,0 +1,70 @@
+import { CommonActions } from '@react-navigation/native';
+import { combineQueries } from '../../api/combineQueries';
+import { useGetLabOrderQuery } from '../../api/labOrdersApi';
+import { useGetSampleSheetQuery } from '../../api/resultsApi';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { findNextOpenSample } from '../LabOrder/labSamples';
+import { SampleSheetView } from './SampleSheetView';
+import { SampleSwitcher } from './SampleSwitcher';
+import { useFinaliseSample } from './useFinaliseSample';
+import { useResultDrafts } from './useResultDrafts';
+
+/** Route params: `{ orderId, sampleId }`. */
+export function EnterResultsScreen({ navigation, route }) {
+  const { orderId, sampleId } = route.params;
+  const orderQuery = useGetLabOrderQuery(orderId);
+  const query = combineQueries(useGetSampleSheetQuery(sampleId), orderQuery);
+  const samples = orderQuery.currentData?.samples ?? [];
+  const currentIndex = samples.findIndex(sample => sample.id === sampleId);
+
+  const { drafts, draftStore, leaveSample, discardSheetProps } =
+    useResultDrafts(orderId);
+  const { finaliseSample, isFinalising } = useFinaliseSample({
+    orderId,
+    sampleId,
+    draftStore,
+    onFinalised() {
+      const nextSample = findNextOpenSample(samples, currentIndex);
+      if (nextSample) {
+        openSample(nextSample.id);
+      } else {
+        navigation.goBack();
+      }
+    },
+  });
+
+  function openSample(id) {
+    leaveSample(CommonActions.setParams({ sampleId: id }));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Enter results">
+        {currentIndex >= 0 && (
+          <SampleSwitcher
+            samples={samples}
+            currentIndex={currentIndex}
+            isDisabled={isFinalising}
+            onSelect={openSample}
+          />
+        )}
+      </ScreenHeader>
+      <QueryView query={query}>
+        {([sheet]) => (
+          <SampleSheetView
+            key={sampleId}
+            sheet={sheet}
+            drafts={drafts}
+            draftStore={draftStore}
+            isFinalising={isFinalising}
+            onFinalise={finaliseSample}
+          />
+        )}
+      </QueryView>
+      <ConfirmSheet {...discardSheetProps} />
+    </Screen>
+  );
+}

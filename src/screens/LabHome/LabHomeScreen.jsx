@@ -1,0 +1,115 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { View } from 'react-native';
+import { combineQueries } from '../../api/combineQueries';
+import {
+  useGetWorkCountsQuery,
+  useListWorklistInfiniteQuery,
+} from '../../api/worklistApi';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CountTile } from '../../components/CountTile';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TabHeader } from '../../components/TabHeader';
+import { useAuth } from '../../context/AuthContext';
+import { useTheme } from '../../context/ThemeContext';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { formatGreeting } from '../Home/greeting';
+import { WorklistCard } from '../Worklist/WorklistCard';
+import { WORK_STAGES } from '../Worklist/workStages';
+
+const DUE_ORDER_COUNT = 3;
+
+export function LabHomeScreen({ navigation }) {
+  const { tw } = useTheme();
+  const { user } = useAuth();
+  const query = combineQueries(
+    useGetWorkCountsQuery(),
+    useListWorklistInfiniteQuery({ stage: 'testing' }),
+  );
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  useRefetchOnFocus(query.refetch);
+
+  function openWorklist(stage) {
+    navigation.navigate('Worklist', { stage });
+  }
+
+  function renderContent([counts, worklist]) {
+    const dueOrders = worklist.pages[0].items.slice(0, DUE_ORDER_COUNT);
+    // Each stage lists its overdue orders first.
+    const overdueStage =
+      counts.overdue > 0 && !dueOrders[0]?.isOverdue
+        ? 'ready_to_publish'
+        : 'testing';
+    return (
+      <ScrollScreen {...pullToRefresh}>
+        <View style={tw`flex-row flex-wrap gap-3`}>
+          {Object.entries(WORK_STAGES).map(
+            ([stage, { label, countKey, icon, tone }]) => (
+              <CountTile
+                key={stage}
+                label={label}
+                count={counts[countKey]}
+                icon={icon}
+                tone={tone}
+                onPress={() => openWorklist(stage)}
+              />
+            ),
+          )}
+          <CountTile
+            label="Overdue"
+            count={counts.overdue}
+            icon={ClockAlert}
+            tone="violet"
+            onPress={() => openWorklist(overdueStage)}
+          />
+        </View>
+        <Button
+          label="Receive samples"
+          icon={ScanLine}
+          onPress={() => navigation.navigate('Receive')}
+        />
+        {dueOrders.length === 0 ? (
+          <EmptyState
+            icon={WORK_STAGES.testing.icon}
+            {...WORK_STAGES.testing.empty}
+          />
+        ) : (
+          <SectionHeader
+            title="Due next"
+            action={{
+              label: 'See all',
+              onPress: () => openWorklist('testing'),
+            }}
+          />
+        )}
+        {dueOrders.map(order => (
+          <WorklistCard key={order.id} order={order} />
+        ))}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader
+        title={
+          <>
+            <AppText variant="caption" tone="muted" numberOfLines={1}>
+              {formatGreeting(user.displayName)}
+            </AppText>
+            <AppText role="heading" variant="title">
+              Work waiting
+            </AppText>
+          </>
+        }
+      />
+      <QueryView query={query}>{renderContent}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { OrderCard } from '../../components/OrderCard';
+import { formatCount, joinDetails } from '../../utils/text';
+import { formatOrderDeadline } from '../LabOrder/formatOrderDeadline';
+
+/** @param {{order: import('../../api/generated/schemas').WorklistOrder}} props */
+export function WorklistCard({ order }) {
+  const navigation = useNavigation();
+  return (
+    <OrderCard
+      order={order}
+      details={joinDetails(
+        formatCount(order.sampleCount, 'sample'),
+        formatOrderDeadline(order),
+      )}
+      badge={
+        order.isOverdue ? (
+          <Badge label="Overdue" tone="red" icon={ClockAlert} />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate('LabOrder', { orderId: order.id })}
+    >
+      <AppText variant="caption" numberOfLines={2}>
+        {order.analyses.map(analysis => analysis.name).join(', ')}
+      </AppText>
+    </OrderCard>
+  );
+}
