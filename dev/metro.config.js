@@ -11,7 +11,6 @@ const UNWATCHED_DIRECTORIES = [
   'node_modules/.vite',
   'node_modules/.vite-temp',
   'screenshots',
-  'server',
   'test-results',
 ];
 
