@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
@@ -16,6 +16,7 @@ import {
 } from '../../store/orderDraftSlice';
 import { AnimalEntry } from './AnimalEntry';
 import { GroupBar } from './GroupBar';
+import { GroupPickers } from './GroupPickers';
 import { GroupSettings } from './GroupSettings';
 import { OrderTotals } from './OrderTotals';
 import { SampleRow } from './SampleRow';
@@ -42,6 +43,7 @@ export function SamplesStep({ farms, analyses }) {
   const { tw } = useTheme();
   const dispatch = useDispatch();
   const listRef = useRef(null);
+  const [openPicker, setOpenPicker] = useState(null);
   const farmId = useDraftField('farmId');
   const samples = useDraftField('samples');
   const groupId = useDraftField('activeGroupId');
@@ -85,9 +87,9 @@ export function SamplesStep({ farms, analyses }) {
           <View style={tw`gap-3`}>
             <GroupBar onSelect={id => switchGroup(groupSelected(id))} />
             <GroupSettings
-              key={groupId}
               farmSpecies={farmSpecies}
               analyses={analyses}
+              onOpenPicker={setOpenPicker}
             />
             <AnimalEntry rows={rows} />
           </View>
@@ -114,6 +116,11 @@ export function SamplesStep({ farms, analyses }) {
       <ActionBar note={<OrderTotals analyses={analyses} />}>
         <Button label="Continue" onPress={handleContinue} />
       </ActionBar>
+      <GroupPickers
+        analyses={analyses}
+        openPicker={openPicker}
+        onClose={() => setOpenPicker(null)}
+      />
     </>
   );
 }
