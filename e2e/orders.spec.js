@@ -216,3 +216,40 @@ test('scrolls to the last of 200 samples', async ({ openApp }) => {
 
   await expect(lastSample).toContainText('Cow 200');
 });
+
+test('replaces the filter of a visited list from a count tile', async ({
+  openApp,
+}) => {
+  const client = await createClient();
+  const order = await createOrder(client);
+  const page = await openApp(client.email);
+  await page.getByRole('button', { name: 'Delivered, 0' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await page.getByRole('button', { name: 'Pending, 1' }).click();
+
+  await expect(getOrderCards(page)).toContainText(order.code);
+});
+
+test('opens the report of a delivered order', async ({ openApp }) => {
+  const client = await createClient();
+  const comments = 'Retest the herd in spring.';
+  const order = await createOrder(client, { status: 'delivered', comments });
+  const page = await openApp(client.email);
+  await openOrder(page, order);
+
+  await page.getByRole('button', { name: 'Open report' }).click();
+
+  await expect(page.getByText(comments)).toBeVisible();
+});
+
+test('opens a latest report from Home', async ({ openApp }) => {
+  const client = await createClient();
+  const comments = 'Retest the herd in spring.';
+  await createOrder(client, { status: 'delivered', comments });
+  const page = await openApp(client.email);
+
+  await page.getByRole('button', { name: /^Oak Farm/ }).click();
+
+  await expect(page.getByText(comments)).toBeVisible();
+});

@@ -39,7 +39,7 @@ export function CancelOrderBar({ order }) {
       <ConfirmSheet
         isVisible={isSheetVisible}
         title="Cancel this order?"
-        message={`The lab will not accept samples for ${order.code}. This cannot be undone.`}
+        message="The lab will not accept its samples. This cannot be undone."
         confirmLabel="Yes, cancel order"
         cancelLabel="Keep order"
         isDestructive

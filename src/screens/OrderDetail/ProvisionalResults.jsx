@@ -13,7 +13,7 @@ function ResultRow({ result }) {
   const hasUnit = unit !== '' && /\d/.test(value);
   return (
     <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-0.5`}>
-      <AppText style={tw`shrink grow basis-24 text-[14px]`}>
+      <AppText style={tw`shrink grow basis-20 text-[14px]`}>
         {analyteName}
       </AppText>
       <View style={tw`max-w-full flex-row flex-wrap items-center gap-x-2`}>
