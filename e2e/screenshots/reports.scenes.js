@@ -9,6 +9,7 @@ import {
   TEST_LOGINS,
   test,
 } from '../support';
+import { openLabOrder, pressButton } from '../support/labScreens';
 
 async function openReports(openApp, email) {
   const page = await openApp(email);
@@ -96,4 +97,19 @@ test('cultures', async ({ openApp, capture }) => {
     },
   });
   await capture(await openReport(openApp, client, order));
+});
+
+test('publish', async ({ openApp, capture }) => {
+  const order = await createOrder(await createClient(), { status: 'in_progress' });
+  await finaliseSamples(order, order.samples, { RATIO: '1.2' });
+  const page = await openApp(TEST_LOGINS.lab);
+  await openLabOrder(page, order);
+  await pressButton(page, 'Review and publish');
+  await page.getByRole('textbox', { name: 'Lab comments' }).fill('Both cows have met the virus.');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await capture(page);
+
+  await pressButton(page, 'Publish report');
+  await expect(page.getByText('Publish this report?')).toBeVisible();
+  await capture(page, { name: 'publish confirmation' });
 });
