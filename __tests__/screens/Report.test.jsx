@@ -109,6 +109,21 @@ describe('Report', () => {
     expect(screen.queryByText('Animal 1')).toBeNull();
   });
 
+  it('opens a large herd on all samples when one was not tested', async () => {
+    await openReport([
+      ...buildHerd(58),
+      buildReportSample(59, {
+        status: 'not_tested',
+        notTestedReason: 'Tube broken',
+        results: [],
+      }),
+      buildReportSample(60, { results: [buildResult({ flag: 'high' })] }),
+    ]);
+    expect(
+      screen.getByRole('button', { name: 'All samples 60' }),
+    ).toBeSelected();
+  });
+
   it('mounts only the rows near the viewport for 200 samples', async () => {
     await openReport(buildHerd(200));
     expect(screen.getAllByText(/^Animal \d+$/).length).toBeLessThan(30);

@@ -74,10 +74,7 @@ test('herd', async ({ openApp, capture }) => {
   await finaliseSamples(order, order.samples.slice(0, 2), { RATIO: '1.04' });
   await finaliseSamples(order, order.samples.slice(2, 3), { RATIO: '0.5' });
   await finaliseSamples(order, order.samples.slice(3), { RATIO: '0.08' });
-  await publishReport(
-    order,
-    'Retest the inconclusive animal in 8 to 12 weeks.',
-  );
+  await publishReport(order, 'Confirm the three positive cows by faecal PCR.');
   await capture(await openReport(openApp, client, order));
 });
 
@@ -100,12 +97,16 @@ test('cultures', async ({ openApp, capture }) => {
 });
 
 test('publish', async ({ openApp, capture }) => {
-  const order = await createOrder(await createClient(), { status: 'in_progress' });
+  const order = await createOrder(await createClient(), {
+    status: 'in_progress',
+  });
   await finaliseSamples(order, order.samples, { RATIO: '1.2' });
   const page = await openApp(TEST_LOGINS.lab);
   await openLabOrder(page, order);
   await pressButton(page, 'Review and publish');
-  await page.getByRole('textbox', { name: 'Lab comments' }).fill('Both cows have met the virus.');
+  await page
+    .getByRole('textbox', { name: 'Lab comments' })
+    .fill('Both cows have met the virus.');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await capture(page);
 

@@ -60,9 +60,9 @@ export function PdfDocument({ file, onReload }) {
         {pageLabel && (
           <View
             pointerEvents="none"
-            style={tw`absolute bottom-3 self-center rounded-full bg-ink px-3 py-1.5`}
+            style={tw`absolute bottom-3 self-center rounded-full border border-outline bg-night px-3 py-1.5`}
           >
-            <AppText variant="badge" tone="card">
+            <AppText variant="badge" tone="white">
               {pageLabel}
             </AppText>
           </View>

@@ -7,6 +7,10 @@ import { joinDetails } from '../../utils/text';
 import { countOutcomes } from './reportRows';
 import { formatReference } from './resultText';
 
+function formatAnalyte({ analyteName, unit }) {
+  return analyteName.includes(unit) ? analyteName : `${analyteName} (${unit})`;
+}
+
 /** The counts of a herd test, and the analyte, unit and reference that its rows share with `herdResult`. */
 export function HerdSummary({ samples, herdResult }) {
   const { tw } = useTheme();
@@ -27,9 +31,7 @@ export function HerdSummary({ samples, herdResult }) {
       {herdResult.resultType === 'numeric' && (
         <AppText variant="caption" tone="muted">
           {joinDetails(
-            herdResult.unit
-              ? `Values in ${herdResult.unit}`
-              : herdResult.analyteName,
+            formatAnalyte(herdResult),
             formatReference(herdResult) || 'No reference range',
           )}
         </AppText>

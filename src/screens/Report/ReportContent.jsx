@@ -9,7 +9,7 @@ import { buildReportRows, isFlaggedSample } from './reportRows';
 import { ReportSummaryCard } from './ReportSummaryCard';
 import { ResultFilter } from './ResultFilter';
 
-// A report with more samples opens on its flagged ones.
+// A report with more samples opens on its flagged ones, unless that would hide an untested sample.
 const MAX_UNFILTERED_SAMPLE_COUNT = 10;
 
 const renderRow = ({ item }) => <ReportListRow row={item} />;
@@ -19,7 +19,8 @@ export function ReportContent({ report }) {
   const { tw } = useTheme();
   const { samples, comments, amendmentReason } = report;
   const [isFilterSelected, setIsFilterSelected] = useState(
-    samples.length > MAX_UNFILTERED_SAMPLE_COUNT,
+    samples.length > MAX_UNFILTERED_SAMPLE_COUNT &&
+      samples.every(sample => sample.status === 'final'),
   );
   const hasFlags = samples.some(isFlaggedSample);
   const isFlaggedOnly = hasFlags && isFilterSelected;

@@ -10,7 +10,7 @@ function RowContent({ row }) {
   switch (row.type) {
     case 'analysis':
       return (
-        <AppText role="heading" variant="overline" style={tw`-mb-1 pt-3`}>
+        <AppText role="heading" variant="overline" style={tw`pt-3`}>
           {row.name}
         </AppText>
       );
