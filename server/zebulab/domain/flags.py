@@ -34,9 +34,12 @@ def compute_flag(analyte: AnalyteDefinition, species: Species, number: Decimal) 
 def compute_censored_flag(
     analyte: AnalyteDefinition, species: Species, comparator: str, limit: Decimal
 ) -> Flag | None:
-    """Return the flag shared by every value that "<limit" or ">limit" allows, else None."""
+    """Return the flag shared by every value that "<limit" or ">limit" allows, else None.
+
+    Values are taken at the analyte's decimal places, so "<200" lies within a range of 0-199.
+    """
     reference_range = analyte.find_reference_range(species)
-    intervals: list[Interval] = [reference_range] if reference_range else [*analyte.bands]
+    intervals = [item for item in (reference_range, *analyte.bands) if item]
     bounds = [bound for interval in intervals for bound in get_bounds(interval)]
     step = analyte.decimal_step
     is_rounded = limit % step == 0
@@ -49,8 +52,14 @@ def compute_censored_flag(
         lowest = limit + step if is_rounded else limit.quantize(step, ROUND_HALF_UP)
         highest = INFINITY
 
-    # The flag changes only at a bound, so these numbers cover every flag in between.
-    numbers = [lowest, highest, *(bound for bound in bounds if lowest < bound < highest)]
+    # The flag changes only at a bound, so the rounded numbers next to each bound cover every flag.
+    adjacent_numbers = (
+        bound.quantize(step) + offset
+        for bound in bounds
+        if bound.is_finite()
+        for offset in (-step, 0, step)
+    )
+    numbers = [lowest, highest, *(item for item in adjacent_numbers if lowest < item < highest)]
     flags = {compute_flag(analyte, species, number) for number in numbers}
     return flags.pop() if len(flags) == 1 else None
 
