@@ -6,6 +6,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from html import escape
 
 import aiosmtplib
+from email_validator import validate_email
 
 from zebulab.settings import Settings
 
@@ -39,7 +40,8 @@ async def send_mail(
 ) -> None:
     message = EmailMessage()
     message["From"] = settings.mail_from
-    message["To"] = recipient
+    # An SMTP server without SMTPUTF8 accepts an international domain only as Punycode.
+    message["To"] = validate_email(recipient, check_deliverability=False).ascii_email
     message["Subject"] = subject
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].partition("@")[2])
