@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from zebulab.api.dependencies import LabDep, SessionDep, SettingsDep
+from zebulab.domain.fields import MultiLine
 from zebulab.schemas.lab_orders import CodeMatch, Receipt, SampleSelection
 from zebulab.services.lab import orders, receiving
 
@@ -12,7 +13,7 @@ router = APIRouter()
 
 @router.get("/lookup")
 async def look_up_code(
-    code: Annotated[str, Query(max_length=500)], session: SessionDep
+    code: Annotated[str, Query(max_length=500), MultiLine], session: SessionDep
 ) -> CodeMatch:
     """Finds an order code or a sample code. It receives nothing."""
     return await orders.look_up_code(session, code=code)
