@@ -12,11 +12,15 @@ ALGORITHM = "HS256"
 Audience = Literal["session", "registration"]
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def sign_token(
     settings: Settings, *, audience: Audience, subject: str, expires_at: datetime
 ) -> str:
     claims = {"aud": audience, "sub": subject, "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def read_token_subject(settings: Settings, *, audience: Audience, token: str) -> str | None:
@@ -24,7 +28,7 @@ def read_token_subject(settings: Settings, *, audience: Audience, token: str) ->
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             [ALGORITHM],
             audience=audience,
             # Expiry is compared with the application's clock below.
