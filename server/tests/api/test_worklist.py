@@ -1,0 +1,37 @@
+import pytest
+
+from tests.support.responses import get_values
+from zebulab.domain.enums import OrderStatus
+
+
+@pytest.fixture
+def orders_by_status(orders):
+    statuses = [*OrderStatus, "ready_to_publish"]
+    return {status: orders.create_with_status(status) for status in statuses}
+
+
+def test_list_worklist_holds_the_orders_of_each_stage(lab, orders_by_status):
+    statuses = {
+        "expected": "pending",
+        "testing": "in_progress",
+        "ready_to_publish": "ready_to_publish",
+    }
+
+    for stage, status in statuses.items():
+        items = lab.list_items("/lab/worklist", stage=stage)
+        assert get_values(items, "id") == [orders_by_status[status]["id"]]
+
+
+@pytest.mark.usefixtures("orders_by_status")
+def test_count_work_omits_closed_and_unapproved_orders(lab):
+    counts = lab.get_json("/lab/work-counts")
+
+    assert counts == {"expected": 1, "testing": 1, "readyToPublish": 1, "overdue": 0}
+
+
+@pytest.mark.parametrize(("day_count", "expected_count"), [(1, 0), (2, 1)])
+def test_count_work_is_overdue_after_expected_date(lab, orders, clock, day_count, expected_count):
+    orders.create_in_progress()
+    clock.advance(days=day_count)
+
+    assert lab.get_json("/lab/work-counts")["overdue"] == expected_count
