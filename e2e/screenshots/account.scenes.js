@@ -7,13 +7,13 @@ import {
   holdRequests,
   setOffline,
   test,
-} from './support';
+} from '../support';
 import {
   buildWrongCode,
   enterCode,
   registerClient,
   requestCode,
-} from './support/signUp';
+} from '../support/signUp';
 
 const LONG_NAME = 'Llanfairpwllgwyngyll Pedigree Livestock and Equine Partners';
 
