@@ -4,7 +4,7 @@ import {
 } from '../../../src/screens/Receive/receiveLog';
 
 it('moves a repeated code to the top with its latest outcome', () => {
-  const entries = [{ code: 'B' }, { code: 'A', label: 'Not yet received' }];
+  const entries = [{ code: 'B' }, { code: 'A', label: 'Sample found' }];
 
   expect(addLogEntry(entries, { code: 'A', label: 'Received' })).toEqual([
     { code: 'A', label: 'Received' },

@@ -10,9 +10,10 @@ import { joinDetails } from '../../utils/text';
 import { DraftError } from './DraftError';
 import { ResultInput } from './ResultInput';
 
-function describeReference({ referenceText, unit, isRequired }) {
+// The reference of a choice is one of its options, and would read as the result.
+function describeReference({ resultType, referenceText, unit, isRequired }) {
   return joinDetails(
-    [referenceText, unit].filter(Boolean).join(' '),
+    resultType !== 'choice' && [referenceText, unit].filter(Boolean).join(' '),
     !isRequired && 'Optional',
   );
 }
@@ -55,17 +56,21 @@ export function ResultRow({
   return (
     <View role="group" aria-label={analyteName} style={tw`gap-2 py-3`}>
       <View style={tw`flex-row flex-wrap items-center justify-end gap-2`}>
-        <View style={tw`shrink grow basis-18`}>
-          <AppText weight="semibold">{analyteName}</AppText>
-          {reference !== '' && (
-            <AppText variant="caption" tone="muted">
-              {reference}
-            </AppText>
-          )}
+        <View
+          style={tw`shrink grow basis-26 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
+        >
+          <View style={tw`shrink grow basis-30`}>
+            <AppText weight="semibold">{analyteName}</AppText>
+            {reference !== '' && (
+              <AppText variant="caption" tone="muted">
+                {reference}
+              </AppText>
+            )}
+          </View>
+          {/* The flag belongs to the saved value, so it is hidden beside a draft. */}
+          {!draft && <FlagBadge flag={cell.result?.flag} />}
+          {notTestedReason && <Badge label="Not tested" />}
         </View>
-        {/* The flag belongs to the saved value, so it is hidden beside a draft. */}
-        {!draft && <FlagBadge flag={cell.result?.flag} />}
-        {notTestedReason && <Badge label="Not tested" />}
         {isNumeric && input}
         {!isEditable && !notTestedReason && resultType !== 'text' && (
           <AppText variant="heading" style={tw`min-w-12 text-right`}>

@@ -3,10 +3,10 @@ import { formatEnumValue } from '../../utils/labels';
 
 const SAMPLE_STATUS_TONES = {
   expected: 'amber',
-  received: 'primary',
+  received: 'muted',
   processing: 'blue',
   final: 'green',
-  not_tested: 'muted',
+  not_tested: 'red',
 };
 
 /** @param {{status: keyof typeof SAMPLE_STATUS_TONES}} props */

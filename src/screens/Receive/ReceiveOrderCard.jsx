@@ -13,7 +13,7 @@ function getReceiveLabel(expectedCount, sampleCount) {
   }
   return expectedCount === sampleCount
     ? `Receive all ${expectedCount}`
-    : `Receive the other ${expectedCount}`;
+    : `Receive the remaining ${expectedCount}`;
 }
 
 /** @param {{onReceive: (samples: object[]) => void}} props */

@@ -24,7 +24,7 @@ export function buildMatchEntry({ order, sampleId }) {
   }
   return {
     code,
-    label: sample ? 'Not yet received' : 'Order found',
+    label: sample ? 'Sample found' : 'Order found',
     kind: 'info',
   };
 }
