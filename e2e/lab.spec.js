@@ -164,6 +164,12 @@ test.describe('results', () => {
     await expect(page.getByText('3 of 5 saved')).toBeVisible();
     await expect(getResultRow(page, 'β-hydroxybutyrate')).toContainText('High');
     await expect(getResultInput(page, 'Albumin')).toBeFocused();
+    const { fields } = await getSampleSheet(order.samples[0]);
+    expect(fields.slice(0, 3).map(field => field.result.value)).toEqual([
+      '3.10',
+      '0.20',
+      '5',
+    ]);
   });
 
   test('keeps an invalid value in its field and the sample open', async ({

@@ -8,6 +8,7 @@ const MAX_VALUE_LENGTH = 500;
 const NUMBER_WIDTH = 92;
 const WORD_WIDTH = 136;
 
+// No selectTextOnFocus: a selection applied after the first keystroke turns "3.1" into ".1".
 const NUMERIC_PROPS = {
   // The decimal keypads lack "<", ">" and the minus. Android's password layout has a number row.
   keyboardType: Platform.select({
@@ -17,7 +18,6 @@ const NUMERIC_PROPS = {
   autoCorrect: false,
   autoCapitalize: 'none',
   autoComplete: 'off',
-  selectTextOnFocus: true,
 };
 
 /** The input of a numeric or text analyte. Other props, `ref` included, go to TextInput. */
