@@ -1,15 +1,21 @@
 """The API application. Run it with `uvicorn --factory zebulab.main:create_app`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from zebulab.adapters.event_bus import EventBus
+from zebulab.adapters.task_queue import TaskQueue, create_celery
 from zebulab.api.error_handlers import add_error_handlers
+from zebulab.api.live_events import webhooks
 from zebulab.api.middleware import DefaultHeadersMiddleware
 from zebulab.api.routes import router
+from zebulab.api.socket_registry import SocketRegistry
 from zebulab.database import create_database_engine
+from zebulab.services.dispatch import Dispatcher
 from zebulab.settings import Settings
 
 MAX_BODY_BYTES = 1024 * 1024
@@ -19,7 +25,14 @@ MAX_BODY_BYTES = 1024 * 1024
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings = app.state.settings = app.state.settings or Settings()
     app.state.engine = create_database_engine(settings, pool_size=settings.database_pool_size)
+    event_bus = EventBus(settings)
+    app.state.dispatcher = Dispatcher(event_bus, TaskQueue(create_celery(settings)))
+    app.state.socket_registry = SocketRegistry()
+    forwarding = asyncio.create_task(app.state.socket_registry.forward_events(event_bus))
     yield
+    forwarding.cancel()
+    await asyncio.wait([forwarding])
+    await event_bus.close()
     await app.state.engine.dispose()
 
 
@@ -32,6 +45,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs=None,
+        webhooks=webhooks,
     )
     app.state.settings = settings
     app.add_middleware(DefaultHeadersMiddleware)

@@ -14,7 +14,15 @@ export const LIST_ID = 'LIST';
  */
 export const baseApi = createApi({
   baseQuery: axiosBaseQuery,
-  tagTypes: ['User', 'Business', 'Catalogue', 'Order', 'Report'],
+  tagTypes: [
+    'User',
+    'Business',
+    'Catalogue',
+    'Order',
+    'Report',
+    'VetLink',
+    'Notification',
+  ],
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   onSchemaFailure: (error, { endpoint }) =>

@@ -1,6 +1,21 @@
 from fastapi import APIRouter
 
-from zebulab.api import auth, businesses, catalogue, health, home, lab, orders, profile, reports
+from zebulab.api import (
+    approvals,
+    auth,
+    businesses,
+    catalogue,
+    health,
+    home,
+    lab,
+    live_events,
+    notifications,
+    orders,
+    profile,
+    report_shares,
+    reports,
+    vet_links,
+)
 from zebulab.schemas.common import ErrorResponse
 
 router = APIRouter(responses={"default": {"model": ErrorResponse, "description": "Refusal"}})
@@ -11,5 +26,10 @@ router.include_router(businesses.router)
 router.include_router(catalogue.router)
 router.include_router(home.router)
 router.include_router(orders.router)
+router.include_router(approvals.router)
 router.include_router(reports.router)
+router.include_router(report_shares.router)
+router.include_router(vet_links.router)
+router.include_router(notifications.router)
+router.include_router(live_events.router)
 router.include_router(lab.router)

@@ -29,6 +29,15 @@ def get_cancel_refusal(status: OrderStatus) -> str | None:
     return "This order can no longer be cancelled: the lab has received a sample."
 
 
+def get_approval_refusal(status: OrderStatus) -> str | None:
+    """Return why the client can neither approve nor reject the order."""
+    if status == OrderStatus.AWAITING_APPROVAL:
+        return None
+    if status in (OrderStatus.CANCELLED, OrderStatus.REJECTED):
+        return f"This order has already been {status}."
+    return "This order no longer needs approval."
+
+
 def get_receive_refusal(status: OrderStatus, business_name: str) -> str | None:
     if status == OrderStatus.AWAITING_APPROVAL:
         return f"This order is awaiting approval. Contact {business_name} before testing."

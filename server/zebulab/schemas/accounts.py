@@ -34,6 +34,8 @@ class Profile(CamelModel):
     role: Role
     display_name: str
     created_at: datetime
+    alerts_enabled: bool
+    emails_enabled: bool
     business: OwnBusiness | None
     """None for a client who has not registered one, and for other roles."""
 

@@ -1,6 +1,7 @@
 from pydantic import Field
 
 from zebulab.domain.fields import CamelModel
+from zebulab.schemas.orders import OrderSummary
 from zebulab.schemas.reports import ReportSummary
 
 
@@ -15,3 +16,6 @@ class OrderCounts(CamelModel):
 class HomeSummary(CamelModel):
     counts: OrderCounts
     latest_reports: list[ReportSummary]
+    recent_rejections: list[OrderSummary] = Field(
+        description="A veterinarian's own orders that were rejected in the last 7 days."
+    )

@@ -18,6 +18,12 @@ class OrderQuery(FarmFilter, PageQuery):
     )
 
 
+class ApprovalRequest(CamelModel):
+    share_results: bool = Field(
+        default=False, description="Shares the results with the veterinarian who placed the order."
+    )
+
+
 class OrderSummary(CamelModel):
     id: UUID
     code: str
@@ -65,6 +71,7 @@ class OrderDetail(OrderSummary):
     notes: str
     updated_at: datetime
     can_cancel: bool
+    can_approve: bool
     has_result_access: bool
     report_id: UUID | None = Field(description="Set when the caller may open the report.")
     timeline: list[TimelineEvent]

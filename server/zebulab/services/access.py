@@ -13,8 +13,10 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     and_,
+    any_,
     bindparam,
     exists,
+    func,
     or_,
     select,
     true,
@@ -22,6 +24,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from zebulab.domain.enums import ReportStatus, Role, VetLinkStatus
+from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, VetLink
 from zebulab.models.orders import Order
 from zebulab.models.reports import Report, ReportShare
@@ -30,6 +33,7 @@ from zebulab.services.queries import AnySelect
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 # Aliases keep these subqueries from correlating with a caller's own use of the tables.
+Viewer = aliased(User, name="viewer")
 OwnBusiness = aliased(Business, name="own_business")
 OwnLink = aliased(VetLink, name="own_link")
 OwnShare = aliased(ReportShare, name="own_share")
@@ -87,3 +91,32 @@ def select_visible_reports(role: Role, *columns: Any) -> AnySelect:
         .select_from(Report)
         .where(Report.published_at.is_not(None), has_result_access(role))
     )
+
+
+def select_visible_links(role: Role, *columns: Any) -> AnySelect:
+    """Select open invitations and active links. An invitation belongs to its address."""
+    if role == Role.VET:
+        viewer_email = select(Viewer.email).where(Viewer.id == VIEWER_ID).scalar_subquery()
+        is_visible = VetLink.email == viewer_email
+    else:
+        is_visible = is_business_visible(role, VetLink.business_id)
+    return (
+        select(*columns)
+        .select_from(VetLink)
+        .where(is_visible, VetLink.status != VetLinkStatus.REVOKED)
+    )
+
+
+# The inverse of select_visible_orders: the customers who may see each of "order_ids".
+SELECT_ORDER_AUDIENCE = (
+    select(
+        Report.order_id,
+        Report.id.label("report_id"),
+        Business.owner_user_id,
+        select(func.array_agg(VetLink.vet_user_id))
+        .where(VetLink.business_id == Business.id, VetLink.status == VetLinkStatus.ACTIVE)
+        .label("vet_user_ids"),
+    )
+    .join(Business, Business.id == Report.business_id)
+    .where(Report.order_id == any_(bindparam("order_ids")))
+)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,6 +9,7 @@ from zebulab.errors import ConflictError
 from zebulab.models.accounts import User
 from zebulab.models.businesses import Business
 from zebulab.schemas.accounts import Profile
+from zebulab.schemas.notifications import NotificationSettings, PushTokenRequest
 
 
 async def create_user(session: AsyncSession, *, email: str, role: Role, display_name: str) -> User:
@@ -30,3 +31,10 @@ async def get_profile(session: AsyncSession, *, user_id: UUID) -> Profile:
     )
     user, business = result.one()
     return Profile.model_validate({**vars(user), "business": business}, from_attributes=True)
+
+
+async def update_user(
+    session: AsyncSession, *, user_id: UUID, request: NotificationSettings | PushTokenRequest
+) -> None:
+    """The fields of `request` are columns of User."""
+    await session.execute(update(User).where(User.id == user_id).values(dict(request)))

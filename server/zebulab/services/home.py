@@ -1,21 +1,26 @@
 from collections import Counter
+from datetime import timedelta
 from functools import cache
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from zebulab.clock import get_now
 from zebulab.domain.enums import OrderStatus, Role
 from zebulab.domain.order_status import PENDING_STATUSES
 from zebulab.models.orders import Order
 from zebulab.schemas.businesses import FarmFilter
 from zebulab.schemas.home import HomeSummary, OrderCounts
 from zebulab.schemas.reports import ReportQuery
-from zebulab.services.access import Actor, select_visible_orders
+from zebulab.services.access import VIEWER_ID, Actor, select_visible_orders
 from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
-from zebulab.services.queries import AnySelect, fetch_rows
+from zebulab.services.order_list import select_filtered_orders
+from zebulab.services.queries import AnySelect, Row, fetch_rows
 from zebulab.services.reports import list_reports
 
 LATEST_REPORT_COUNT = 3
+RECENT_REJECTION_COUNT = 3
+RECENT_REJECTION_AGE = timedelta(days=7)
 
 
 @cache
@@ -42,10 +47,34 @@ async def count_orders(
     )
 
 
+@cache
+def select_recent_rejections(filter_names: tuple[str, ...]) -> AnySelect:
+    return (
+        select_filtered_orders(Role.VET, filter_names, OrderStatus.REJECTED)
+        .where(Order.created_by == VIEWER_ID, Order.updated_at > bindparam("earliest_time"))
+        .order_by(Order.updated_at.desc())
+        .limit(RECENT_REJECTION_COUNT)
+    )
+
+
+async def list_recent_rejections(
+    session: AsyncSession, *, actor: Actor, farm_filter: FarmFilter
+) -> list[Row]:
+    if actor.role != Role.VET:
+        return []
+    earliest_time = get_now() - RECENT_REJECTION_AGE
+    return await fetch_rows(
+        session,
+        select_recent_rejections(get_filter_names(farm_filter)),
+        {**dict(farm_filter), "viewer_id": actor.id, "earliest_time": earliest_time},
+    )
+
+
 async def get_home_summary(
     session: AsyncSession, *, actor: Actor, farm_filter: FarmFilter
 ) -> HomeSummary:
     report_query = ReportQuery(**dict(farm_filter), limit=LATEST_REPORT_COUNT)
     reports = await list_reports(session, actor=actor, query=report_query)
     counts = await count_orders(session, actor=actor, farm_filter=farm_filter)
-    return HomeSummary(counts=counts, latest_reports=reports.items)
+    rejections = await list_recent_rejections(session, actor=actor, farm_filter=farm_filter)
+    return HomeSummary(counts=counts, latest_reports=reports.items, recent_rejections=rejections)

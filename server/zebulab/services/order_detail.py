@@ -8,7 +8,11 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderEventType, OrderStatus, Role
-from zebulab.domain.order_status import get_cancel_refusal, is_allowed_to_cancel
+from zebulab.domain.order_status import (
+    get_approval_refusal,
+    get_cancel_refusal,
+    is_allowed_to_cancel,
+)
 from zebulab.models.accounts import User
 from zebulab.models.orders import Order, OrderEvent
 from zebulab.models.reports import Report, ReportRevision
@@ -66,6 +70,7 @@ async def get_order_detail(session: AsyncSession, *, actor: Actor, order_id: UUI
     return OrderDetail(
         **order,
         can_cancel=is_allowed and get_cancel_refusal(order["status"]) is None,
+        can_approve=actor.role == Role.CLIENT and get_approval_refusal(order["status"]) is None,
         timeline=await load_timeline(session, order),
         samples=await load_samples(session, order),
     )

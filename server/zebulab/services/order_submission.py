@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.clock import get_today
 from zebulab.domain.codes import format_sample_code
-from zebulab.domain.enums import OrderEventType, SampleStatus
+from zebulab.domain.enums import OrderEventType, OrderStatus, SampleStatus
 from zebulab.domain.order_status import get_initial_status
 from zebulab.errors import ConflictError
 from zebulab.models.orders import Order
@@ -19,6 +19,7 @@ from zebulab.schemas.order_submission import OrderRequest, SubmittedOrder
 from zebulab.services.access import Actor
 from zebulab.services.animal_identity import assign_animal_ids
 from zebulab.services.catalogue import load_analyses
+from zebulab.services.order_notifications import notify_approval_needed
 from zebulab.services.order_transitions import record_order_event
 from zebulab.services.order_validation import authorise_farm, validate_order
 from zebulab.services.queries import Row, build_bulk_insert, fetch_rows, get_table
@@ -109,6 +110,8 @@ async def create_order(
     await record_order_event(
         session, actor=actor, order_id=order_id, event_type=OrderEventType.CREATED
     )
+    if rows[0]["status"] == OrderStatus.AWAITING_APPROVAL:
+        await notify_approval_needed(session, order_id=order_id, business_id=business_id)
     return rows[0]
 
 

@@ -14,6 +14,7 @@ from zebulab.errors import ConflictError, ForbiddenError
 from zebulab.models.orders import Order, OrderEvent
 from zebulab.services.access import Actor, select_visible_orders
 from zebulab.services.queries import AnySelect, build_not_found_error, get_table
+from zebulab.services.side_effects import get_pending_side_effects
 
 INSERT_ORDER_EVENT = insert(get_table(OrderEvent))
 
@@ -47,6 +48,7 @@ async def record_order_event(
     sample_indexes: Iterable[int] = (),
     reason: str | None = None,
 ) -> None:
+    get_pending_side_effects(session).changed_order_ids.add(order_id)
     await session.execute(
         INSERT_ORDER_EVENT,
         {

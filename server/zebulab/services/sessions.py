@@ -11,9 +11,11 @@ from zebulab.clock import get_now
 from zebulab.errors import ForbiddenError, UnauthenticatedError
 from zebulab.models.accounts import User, UserSession
 from zebulab.schemas.accounts import SignedInSession
+from zebulab.schemas.live_events import LiveEvent, LiveEventType
 from zebulab.services.access import Actor
 from zebulab.services.accounts import get_profile
 from zebulab.services.queries import fetch_rows
+from zebulab.services.side_effects import queue_user_event
 from zebulab.services.tokens import read_token_subject, sign_token
 from zebulab.settings import Settings
 
@@ -58,3 +60,4 @@ async def authenticate_token(
 async def sign_out(session: AsyncSession, *, actor: SignedInActor) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == actor.session_id))
     await session.execute(update(User).where(User.id == actor.id).values(push_token=None))
+    queue_user_event(session, LiveEvent(type=LiveEventType.SESSIONS_REVOKED), actor.id)

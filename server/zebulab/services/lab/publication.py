@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, update
+from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderEventType, OrderStatus, ReportStatus
@@ -14,8 +14,10 @@ from zebulab.schemas.files import FileDownload
 from zebulab.schemas.reports import ReportDetail
 from zebulab.services.access import Actor
 from zebulab.services.lab.report_draft import build_draft_report, render_report_pdf
+from zebulab.services.order_notifications import notify_report_available
 from zebulab.services.order_transitions import change_order_status, lock_order
 from zebulab.services.queries import build_bulk_insert
+from zebulab.services.report_shares import insert_auto_shares, list_reader_ids
 from zebulab.settings import Settings
 
 
@@ -29,14 +31,18 @@ async def publish_report(
 
     report.status = ReportStatus.PUBLISHED
     await insert_revision(session, actor, report, await render_report_pdf(settings, report))
-    await session.execute(
-        update(Report)
-        .where(Report.id == report.id)
-        .values(
-            status=report.status,
-            revision_number=report.revision_number,
-            published_at=report.published_at,
-        )
+    report_row = await session.get_one(Report, report.id, populate_existing=True)
+    # Only the first publication auto-shares: a later one must not undo the client's choices.
+    if report_row.status == ReportStatus.DRAFT:
+        await insert_auto_shares(session, report=report_row)
+    report_row.status = report.status
+    report_row.revision_number = report.revision_number
+    report_row.published_at = report.published_at
+    await notify_report_available(
+        session,
+        report=report_row,
+        vet_user_ids=await list_reader_ids(session, report_id=report.id),
+        includes_client=True,
     )
     await change_order_status(
         session,

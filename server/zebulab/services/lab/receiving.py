@@ -12,6 +12,7 @@ from zebulab.models.businesses import Business
 from zebulab.services.access import Actor
 from zebulab.services.lab.locking import load_samples
 from zebulab.services.lab.sample_changes import change_samples
+from zebulab.services.order_notifications import notify_samples_received
 from zebulab.services.order_transitions import change_order_status, lock_order
 from zebulab.settings import Settings
 
@@ -46,6 +47,7 @@ async def receive_samples(
             status=OrderStatus.IN_PROGRESS,
             event_type=OrderEventType.STARTED,
         )
+        await notify_samples_received(session, order=order)
     await change_samples(
         session,
         actor=actor,

@@ -1,0 +1,134 @@
+"""The inbox."""
+
+from datetime import datetime
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.domain.enums import NotificationType, Role
+from zebulab.models.accounts import User
+from zebulab.models.businesses import Farm
+from zebulab.models.notifications import Notification
+from zebulab.models.orders import Order
+from zebulab.models.reports import Report
+from zebulab.schemas.common import Page, PageQuery
+from zebulab.schemas.live_events import LiveEvent, LiveEventType
+from zebulab.schemas.notifications import NotificationPayload, NotificationSummary, UnreadCount
+from zebulab.services.access import VIEWER_ID, Actor, select_visible_orders, select_visible_reports
+from zebulab.services.outbox import enqueue_user_email
+from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.queries import AnySelect, fetch_row, fetch_rows
+from zebulab.services.side_effects import queue_user_event
+
+NEWEST_FIRST = Keyset(Notification.created_at, Notification.id, is_descending=True)
+# The bell shows "99+" beyond this, so counting further is wasted.
+MAX_UNREAD_COUNT = 100
+
+
+@cache
+def select_notifications(role: Role) -> AnySelect:
+    """Select the viewer's notifications whose order, and report if any, they may still see."""
+    is_report_visible = (
+        select_visible_reports(role, Report.id).where(Report.id == Notification.report_id).exists()
+    )
+    return (
+        select_visible_orders(
+            role,
+            *Notification.__table__.columns,
+            Order.code.label("order_code"),
+            Farm.name.label("farm_name"),
+        )
+        .join(Notification, Notification.order_id == Order.id)
+        .join(Farm, Farm.id == Order.farm_id)
+        .where(
+            Notification.user_id == VIEWER_ID,
+            or_(Notification.report_id.is_(None), is_report_visible),
+        )
+    )
+
+
+@cache
+def select_one_notification(role: Role) -> AnySelect:
+    return select_notifications(role).where(Notification.id == bindparam("notification_id"))
+
+
+@cache
+def select_unread_count(role: Role) -> AnySelect:
+    unread = select_notifications(role).where(~Notification.read).limit(MAX_UNREAD_COUNT)
+    return select(func.count().label("count")).select_from(unread.subquery())
+
+
+async def list_notifications(
+    session: AsyncSession, *, actor: Actor, query: PageQuery
+) -> Page[NotificationSummary]:
+    return await fetch_page(
+        session,
+        select_notifications(actor.role),
+        {"viewer_id": actor.id},
+        keyset=NEWEST_FIRST,
+        query=query,
+        item_type=NotificationSummary,
+    )
+
+
+async def get_notification(
+    session: AsyncSession, *, actor: Actor, notification_id: UUID
+) -> NotificationSummary:
+    parameters = {"viewer_id": actor.id, "notification_id": notification_id}
+    statement = select_one_notification(actor.role)
+    row = await fetch_row(session, statement, parameters, object_name="notification")
+    return NotificationSummary(**row)
+
+
+async def count_unread(session: AsyncSession, *, actor: Actor) -> UnreadCount:
+    [row] = await fetch_rows(session, select_unread_count(actor.role), {"viewer_id": actor.id})
+    return UnreadCount(**row)
+
+
+async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUID) -> None:
+    await get_notification(session, actor=actor, notification_id=notification_id)
+    await session.execute(
+        update(Notification).where(Notification.id == notification_id).values(read=True)
+    )
+
+
+async def mark_all_read(session: AsyncSession, *, actor: Actor) -> None:
+    await session.execute(
+        update(Notification)
+        .where(Notification.user_id == actor.id, ~Notification.read)
+        .values(read=True)
+    )
+
+
+async def create_notification(
+    session: AsyncSession, *, payload: NotificationPayload, created_at: datetime
+) -> None:
+    """Idempotent. It is dropped when the user lost access while it waited in the outbox."""
+    user = await session.get_one(User, payload.user_id)
+    notification_id = await session.scalar(
+        insert(Notification)
+        .values(**dict(payload), created_at=created_at)
+        .on_conflict_do_nothing()
+        .returning(Notification.id)
+    )
+    if notification_id is None:
+        return
+    parameters = {"viewer_id": user.id, "notification_id": notification_id}
+    rows = await fetch_rows(session, select_one_notification(user.role), parameters)
+    if not rows or not user.active:
+        await session.execute(delete(Notification).where(Notification.id == notification_id))
+        return
+
+    notification = NotificationSummary(**rows[0])
+    event = LiveEvent(type=LiveEventType.NOTIFICATION_CREATED, notification_id=notification_id)
+    queue_user_event(session, event, user.id)
+    if notification.type != NotificationType.SAMPLES_RECEIVED:
+        await enqueue_user_email(
+            session,
+            user_id=user.id,
+            subject=f"{notification.title}: {notification.order_code}",
+            paragraphs=[notification.body, "Open the Zebu Lab app to see it."],
+        )

@@ -1,0 +1,58 @@
+"""The Celery worker. Run it with `celery --app zebulab.worker worker --beat`."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zebulab.adapters.event_bus import EventBus
+from zebulab.adapters.task_queue import DELIVERY_TASK_NAME, TaskQueue, create_celery
+from zebulab.database import open_standalone_session
+from zebulab.services.dispatch import Dispatcher
+from zebulab.services.outbox_delivery import deliver_message, list_due_message_ids
+from zebulab.settings import Settings
+
+SWEEP_INTERVAL_SECONDS = 5
+
+ResultT = TypeVar("ResultT")
+
+settings = Settings()
+app = create_celery(settings)
+task_queue = TaskQueue(app)
+# A task that is lost with its worker or with Redis needs no redelivery: the sweep repeats it.
+app.conf.beat_schedule = {
+    "sweep_outbox": {
+        "task": "sweep_outbox",
+        "schedule": SWEEP_INTERVAL_SECONDS,
+        "options": {"expires": SWEEP_INTERVAL_SECONDS},
+    },
+}
+
+
+def run_in_transaction(service: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    async def call_and_commit() -> ResultT:
+        event_bus = EventBus(settings)
+        try:
+            async with open_standalone_session(settings) as session:
+                result = await service(session)
+                await session.commit()
+                await Dispatcher(event_bus, task_queue).dispatch_side_effects(session)
+                return result
+        finally:
+            await event_bus.close()
+
+    return asyncio.run(call_and_commit())
+
+
+@app.task(name=DELIVERY_TASK_NAME)
+def deliver_outbox_message(message_id: str) -> None:
+    run_in_transaction(
+        lambda session: deliver_message(session, settings=settings, message_id=UUID(message_id))
+    )
+
+
+@app.task(name="sweep_outbox")
+def sweep_outbox() -> None:
+    task_queue.request_deliveries(run_in_transaction(list_due_message_ids))
