@@ -20,6 +20,8 @@ export const CLIENT = {
   displayName: 'Tom Hartley',
   createdAt: '2026-01-05T09:00:00Z',
   business: { id: BUSINESS.id, name: BUSINESS.name },
+  alertsEnabled: true,
+  emailsEnabled: true,
 };
 
 export const VET = {

@@ -75,6 +75,7 @@ export function buildOrderDetail(overrides) {
     updatedAt: CREATED_AT,
     notes: '',
     canCancel: true,
+    canApprove: false,
     hasResultAccess: true,
     reportId: null,
     timeline: [buildTimelineEvent('created')],

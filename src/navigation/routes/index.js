@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { homeRoutes } from './homeRoutes';
 import { labRoutes } from './labRoutes';
 import { newOrderRoutes } from './newOrderRoutes';
+import { notificationRoutes } from './notificationRoutes';
 import { orderRoutes } from './orderRoutes';
 import { reportRoutes } from './reportRoutes';
 
@@ -27,6 +28,7 @@ const AREAS = [
   orderRoutes,
   newOrderRoutes,
   reportRoutes,
+  notificationRoutes,
   accountRoutes,
 ];
 

@@ -1,0 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useListNotificationsInfiniteQuery } from '../../api/notificationsApi';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAuth } from '../../context/AuthContext';
+import { NotificationCard } from './NotificationCard';
+import { UnreadSummary } from './UnreadSummary';
+import { useOpenNotification } from './useOpenNotification';
+
+const EMPTY_MESSAGES = {
+  client:
+    'We’ll tell you here when an order needs your approval, samples reach the lab or a report is ready.',
+  vet: 'We’ll tell you here when your samples reach the lab or a client shares a report.',
+};
+
+export function NotificationsScreen({ navigation }) {
+  const { user } = useAuth();
+  const query = useListNotificationsInfiniteQuery();
+  const openNotification = useOpenNotification();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Notifications" />
+      <PagedList
+        query={query}
+        ListHeaderComponent={UnreadSummary}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title="No notifications yet"
+            message={EMPTY_MESSAGES[user.role]}
+            action={{
+              label: 'View orders',
+              variant: 'secondary',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Orders' }),
+            }}
+          />
+        }
+        renderItem={({ item }) => (
+          <NotificationCard
+            notification={item}
+            onOpen={() => openNotification(item)}
+            onShare={() => openNotification(item, { isSharing: true })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
