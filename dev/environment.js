@@ -49,6 +49,13 @@ function buildApiArguments(port) {
   ];
 }
 
+/** Arguments of `python` that run the worker and its sweep, with the schedule in memory. */
+const WORKER_ARGUMENTS = [
+  ...['-m', 'celery', '--quiet', '--app', 'zebulab.worker', 'worker'],
+  ...['--beat', '--scheduler', 'celery.beat:Scheduler', '--pool', 'solo'],
+  ...['--without-gossip', '--without-mingle', '--without-heartbeat'],
+];
+
 function exitWithError(message) {
   console.error(message);
   process.exit(1);
@@ -68,6 +75,7 @@ module.exports = {
   REDIS_URL,
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
+  WORKER_ARGUMENTS,
   buildApiArguments,
   buildServerEnvironment,
   checkPythonEnvironment,

@@ -9,6 +9,7 @@ import {
   PYTHON_PATH,
   REDIS_URL,
   SERVER_DIRECTORY,
+  WORKER_ARGUMENTS,
   buildApiArguments,
   buildServerEnvironment,
   checkPythonEnvironment,
@@ -51,6 +52,12 @@ const { result } = concurrently(
     {
       name: 'api',
       command: `.venv/bin/python ${apiArguments} --reload --reload-dir zebulab`,
+      cwd: SERVER_DIRECTORY,
+      env,
+    },
+    {
+      name: 'worker',
+      command: `.venv/bin/python ${WORKER_ARGUMENTS.join(' ')}`,
       cwd: SERVER_DIRECTORY,
       env,
     },

@@ -1,4 +1,4 @@
-// Playwright's web server. The API starts last, so its health check covers all three.
+// Playwright's web server. The API starts last, so its health check covers the app and the inbox.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -6,6 +6,7 @@ import { build, mergeConfig, preview } from 'vite';
 import {
   PYTHON_PATH,
   SERVER_DIRECTORY,
+  WORKER_ARGUMENTS,
   buildApiArguments,
   buildServerEnvironment,
   checkPythonEnvironment,
@@ -19,20 +20,34 @@ import {
   PORTS,
 } from './settings.js';
 
-async function runPython(pythonArguments) {
-  const child = spawn(PYTHON_PATH, pythonArguments, {
+async function runProcess(command, commandArguments, options) {
+  const child = spawn(command, commandArguments, {
+    stdio: 'inherit',
+    ...options,
+  });
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) {
+    process.exit(1);
+  }
+}
+
+function runPython(pythonArguments) {
+  return runProcess(PYTHON_PATH, pythonArguments, {
     cwd: SERVER_DIRECTORY,
     env: buildServerEnvironment({
       databaseUrl: E2E_DATABASE_URL,
       redisUrl: E2E_REDIS_URL,
       smtpPort: PORTS.smtp,
     }),
-    stdio: 'inherit',
   });
-  const [exitCode] = await once(child, 'exit');
-  if (exitCode !== 0) {
-    process.exit(1);
-  }
+}
+
+/** A private Redis keeps concurrent runs from consuming each other's tasks. */
+function runRedis() {
+  return runProcess('redis-server', [
+    ...['--bind', '127.0.0.1', '--port', String(PORTS.redis)],
+    ...['--save', '', '--loglevel', 'warning'],
+  ]);
 }
 
 async function serveApp() {
@@ -48,10 +63,17 @@ async function serveApp() {
   await preview(config);
 }
 
+async function runServer() {
+  await Promise.all([
+    runPython(['-m', 'prepare_database', '--recreate']),
+    startInbox(PORTS),
+    serveApp(),
+  ]);
+  await Promise.all([
+    runPython(WORKER_ARGUMENTS),
+    runPython([...buildApiArguments(PORTS.api), '--log-level', 'warning']),
+  ]);
+}
+
 checkPythonEnvironment();
-await Promise.all([
-  runPython(['-m', 'prepare_database', '--recreate']),
-  startInbox(PORTS),
-  serveApp(),
-]);
-await runPython([...buildApiArguments(PORTS.api), '--log-level', 'warning']);
+await Promise.all([runRedis(), runServer()]);
