@@ -4,7 +4,7 @@ import { vHomeSummary } from './generated/schemas';
 export const homeApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getHomeSummary: build.query({
-      query: () => '/home',
+      query: scope => ({ url: '/home', params: scope }),
       responseSchema: vHomeSummary,
       providesTags: [
         { type: 'Order', id: LIST_ID },

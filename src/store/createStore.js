@@ -3,16 +3,21 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
+import { farmScopeSlice } from './farmScopeSlice';
 import { networkSlice } from './networkSlice';
 import { orderDraftSlice } from './orderDraftSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionListener';
 import { selectToken, sessionSlice } from './sessionSlice';
 
-const PERSISTED_SLICES = [preferencesSlice.reducerPath];
+const PERSISTED_SLICES = [
+  farmScopeSlice.reducerPath,
+  preferencesSlice.reducerPath,
+];
 
 const rootReducer = combineSlices(
   baseApi,
+  farmScopeSlice,
   networkSlice,
   orderDraftSlice,
   preferencesSlice,

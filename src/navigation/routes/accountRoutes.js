@@ -2,8 +2,10 @@ import User from 'lucide-react-native/icons/user';
 import { BusinessFormScreen } from '../../screens/Business/BusinessFormScreen';
 import { BusinessScreen } from '../../screens/Business/BusinessScreen';
 import { FarmFormScreen } from '../../screens/Business/FarmFormScreen';
+import { BusinessesScreen } from '../../screens/Businesses/BusinessesScreen';
 import { ProfileScreen } from '../../screens/Profile/ProfileScreen';
-import { ALL_ROLES, CLIENT_ROLES } from '../roles';
+import { VeterinariansScreen } from '../../screens/Veterinarians/VeterinariansScreen';
+import { ALL_ROLES, CLIENT_ROLES, VET_ROLES } from '../roles';
 
 /** @type {import('./index').AreaRoutes} */
 export const accountRoutes = {
@@ -18,5 +20,11 @@ export const accountRoutes = {
       roles: CLIENT_ROLES,
     },
     { name: 'FarmForm', component: FarmFormScreen, roles: CLIENT_ROLES },
+    {
+      name: 'Veterinarians',
+      component: VeterinariansScreen,
+      roles: CLIENT_ROLES,
+    },
+    { name: 'Businesses', component: BusinessesScreen, roles: VET_ROLES },
   ],
 };

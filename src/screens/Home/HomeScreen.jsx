@@ -1,93 +1,86 @@
-import Building from 'lucide-react-native/icons/building';
 import { combineQueries } from '../../api/combineQueries';
 import { useListFarmsQuery } from '../../api/farmsApi';
 import { useGetHomeSummaryQuery } from '../../api/homeApi';
-import { AppText } from '../../components/AppText';
+import { groupLinks, useListVetLinksQuery } from '../../api/vetLinksApi';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useFarmScope } from '../../hooks/useFarmScope';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { formatCount } from '../../utils/text';
 import { NewOrderButton } from '../Orders/NewOrderButton';
 import { NoOrdersState } from '../Orders/NoOrdersState';
-import { formatGreeting } from './greeting';
+import { HomeLinks } from './HomeLinks';
 import { HomeSkeleton } from './HomeSkeleton';
+import { HomeTitle } from './HomeTitle';
+import { InvitationPrompt } from './InvitationPrompt';
 import { LatestReports } from './LatestReports';
 import { OrderCountTiles } from './OrderCountTiles';
-
-function HomeTitle({ user }) {
-  return (
-    <>
-      <AppText variant="caption" tone="muted" numberOfLines={1}>
-        {formatGreeting(user.displayName)}
-      </AppText>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-      >
-        {user.business?.name ?? 'All businesses'}
-      </AppText>
-    </>
-  );
-}
+import { RecentRejections } from './RecentRejections';
 
 export function HomeScreen({ navigation }) {
   const { tw } = useTheme();
   const { user } = useAuth();
-  const query = combineQueries(useGetHomeSummaryQuery(), useListFarmsQuery());
+  const isClient = user.role === 'client';
+  const [scope] = useFarmScope();
+  const farmsQuery = useListFarmsQuery();
+  const hasNoFarms = farmsQuery.data?.items.length === 0;
+  const query = combineQueries(
+    useGetHomeSummaryQuery(scope),
+    farmsQuery,
+    useListVetLinksQuery(),
+  );
   const pullToRefresh = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query.refetch);
 
-  function renderContent([{ counts, latestReports }, { items: farms }]) {
+  function openStatusList(status) {
+    if (isClient && status === 'awaiting_approval') {
+      navigation.navigate('Approvals');
+    } else {
+      navigation.navigate('Orders', { status, farmId: null });
+    }
+  }
+
+  function renderContent([summary, { items: farms }, { items: links }]) {
+    const { counts, latestReports, recentRejections } = summary;
+    const { activeLinks, invitations } = groupLinks(links);
     return (
       <ScrollScreen {...pullToRefresh}>
+        {!isClient && invitations.length > 0 && (
+          <InvitationPrompt invitations={invitations} />
+        )}
         {counts.total === 0 ? (
           <Card style={tw`py-2`}>
-            <NoOrdersState hasNoFarms={farms.length === 0}>
+            <NoOrdersState hasNoFarms={hasNoFarms}>
               <NewOrderButton style={tw`mt-2.5 self-stretch`} />
             </NoOrdersState>
           </Card>
         ) : (
           <>
-            <OrderCountTiles
-              counts={counts}
-              onSelect={status =>
-                navigation.navigate('Orders', { status, farmId: null })
-              }
-            />
+            <OrderCountTiles counts={counts} onSelect={openStatusList} />
             <NewOrderButton />
+            {recentRejections.length > 0 && (
+              <RecentRejections orders={recentRejections} />
+            )}
             <LatestReports reports={latestReports} />
           </>
         )}
-        {user.role === 'client' && (
-          <Card style={tw`py-0.5`}>
-            <ListRow
-              icon={Building}
-              title="Business and farms"
-              subtitle={formatCount(
-                farms.length,
-                'farm or site',
-                'farms and sites',
-              )}
-              onPress={() => navigation.navigate('Business')}
-            />
-          </Card>
-        )}
+        <HomeLinks
+          activeLinks={activeLinks}
+          invitations={invitations}
+          farmCount={farms.length}
+        />
       </ScrollScreen>
     );
   }
 
   return (
     <Screen>
-      <TabHeader title={<HomeTitle user={user} />} />
+      <TabHeader title={<HomeTitle hasNoFarms={hasNoFarms} />} />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {renderContent}
       </QueryView>

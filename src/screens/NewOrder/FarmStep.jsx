@@ -1,4 +1,5 @@
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
@@ -12,6 +13,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SpeciesTile } from '../../components/SpeciesTile';
 import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useFarmScope } from '../../hooks/useFarmScope';
+import { isFarmInScope } from '../../store/farmScopeSlice';
 import { farmSelected, STEP, stepOpened } from '../../store/orderDraftSlice';
 import { formatSpecies } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
@@ -24,8 +27,17 @@ export function FarmStep({ farms }) {
   const farmId = useDraftField('farmId');
   const error = useDraftError('farmId');
   const findFarm = id => farms.find(farm => farm.id === id);
+  const [scope] = useFarmScope();
+  const [isScopeIgnored, setIsScopeIgnored] = useState(false);
+  const scopedFarms = farms.filter(farm => isFarmInScope(farm, scope));
   const selectedFarm =
-    farmId === null && farms.length === 1 ? farms[0] : findFarm(farmId);
+    farmId === null && scopedFarms.length === 1
+      ? scopedFarms[0]
+      : findFarm(farmId);
+  // A resumed draft can have a farm outside the scope.
+  const listedFarms = isScopeIgnored
+    ? farms
+    : farms.filter(farm => isFarmInScope(farm, scope) || farm.id === farmId);
 
   function handleContinue() {
     dispatch(farmSelected(selectedFarm));
@@ -44,7 +56,7 @@ export function FarmStep({ farms }) {
     );
   }
 
-  const options = farms.map(farm => ({
+  const options = listedFarms.map(farm => ({
     value: farm.id,
     label: farm.name,
     subtitle: joinDetails(
@@ -68,6 +80,14 @@ export function FarmStep({ farms }) {
             onChange={id => dispatch(farmSelected(findFarm(id)))}
           />
         </Card>
+        {listedFarms.length < farms.length && (
+          <Button
+            label="Show all farms"
+            variant="link"
+            size="medium"
+            onPress={() => setIsScopeIgnored(true)}
+          />
+        )}
       </View>
       <ActionBar note={!selectedFarm && 'Choose a farm or site.'}>
         <Button

@@ -15,6 +15,7 @@ function formatLabellingHint(sampleCount) {
 
 export function OrderSentSummary({ order }) {
   const { tw, colors } = useTheme();
+  const needsApproval = order.status === 'awaiting_approval';
   return (
     <View style={tw`items-center gap-1.5 pb-3`}>
       <View style={tw`rounded-full bg-primary-tint p-3.5`}>
@@ -25,11 +26,11 @@ export function OrderSentSummary({ order }) {
           style={tw`rounded-full bg-primary p-4`}
         />
       </View>
-      <AppText role="heading" variant="display">
-        Order sent
+      <AppText role="heading" variant="display" style={tw`text-center`}>
+        {needsApproval ? 'Sent for approval' : 'Order sent'}
       </AppText>
       <AppText tone="muted" style={tw`text-center`}>
-        {order.status === 'awaiting_approval'
+        {needsApproval
           ? 'Your client needs to approve it before the lab can start.'
           : 'We’ll tell you when your samples arrive.'}
       </AppText>

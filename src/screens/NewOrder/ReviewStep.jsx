@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
@@ -6,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useAuth } from '../../context/AuthContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
   groupSelected,
@@ -22,10 +24,12 @@ import { buildSampleRows } from './sampleRows';
 
 export function ReviewStep({ farms, analyses, dispatchOptions, submission }) {
   const dispatch = useDispatch();
+  const needsApproval = useAuth().user.role === 'vet';
   const isOffline = useIsOffline();
   const { farmId, groups, samples, dispatchDate, notes } =
     useSelector(selectDraft);
   const { submitOrder, isSubmitting, unreachableReason } = submission;
+  const submitLabel = needsApproval ? 'Send for approval' : 'Send order';
   const farm = farms.find(({ id }) => id === farmId);
 
   function getEditProps(step, groupId) {
@@ -54,6 +58,14 @@ export function ReviewStep({ farms, analyses, dispatchOptions, submission }) {
   return (
     <>
       <ScrollScreen>
+        {needsApproval && (
+          <Notice
+            tone="violet"
+            icon={UserCheck}
+            title="Goes to your client for approval"
+            message="The lab can receive the samples once they approve the order."
+          />
+        )}
         <ReviewCard title="Farm or site" {...getEditProps(STEP.farm)}>
           <AppText weight="semibold">
             {farm?.name ?? 'No longer available'}
@@ -89,7 +101,7 @@ export function ReviewStep({ farms, analyses, dispatchOptions, submission }) {
       </ScrollScreen>
       <ActionBar note={renderNote()}>
         <Button
-          label={unreachableReason ? 'Retry' : 'Send order'}
+          label={unreachableReason ? 'Retry' : submitLabel}
           isDisabled={isOffline}
           isLoading={isSubmitting}
           onPress={submitOrder}

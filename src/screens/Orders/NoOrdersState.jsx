@@ -1,17 +1,11 @@
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { EmptyState } from '../../components/EmptyState';
+import { NoBusinessesState } from '../Businesses/NoBusinessesState';
 
 /** @param {{hasNoFarms: boolean, children?: import('react').ReactNode}} props `children` is shown only to a user who can order. */
 export function NoOrdersState({ hasNoFarms, children }) {
   if (hasNoFarms) {
-    return (
-      <EmptyState
-        icon={Stethoscope}
-        title="No farms yet"
-        message="When a client links you to their business, its farms and orders appear here."
-      />
-    );
+    return <NoBusinessesState />;
   }
   return (
     <EmptyState

@@ -6,21 +6,29 @@ import { OrderCard } from '../../components/OrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { useFarmFilter } from '../../hooks/useFarmFilter';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { ALL_FARMS_SCOPE, isScopeFiltered } from '../../store/farmScopeSlice';
 import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
 import { StatusFilter } from './StatusFilter';
 import { useHasNoFarms } from './useHasNoFarms';
 
-/** The filters are the route's params `status` and `farmId`, so that Home can set them. */
+/** The status filter is the route's param `status`, so that Home can set it. */
 export function OrdersScreen({ navigation, route }) {
-  const { status = null, farmId = null } = route.params ?? {};
-  const query = useListOrdersInfiniteQuery({ status, farmId });
+  const { status = null } = route.params ?? {};
+  const [scope, setScope] = useFarmFilter();
+  const query = useListOrdersInfiniteQuery({ status, ...scope });
   const hasNoFarms = useHasNoFarms();
   useRefetchOnFocus(query.refetch);
 
+  function clearFilters() {
+    navigation.setParams({ status: null });
+    setScope(ALL_FARMS_SCOPE);
+  }
+
   const empty =
-    status || farmId ? (
+    status || isScopeFiltered(scope) ? (
       <EmptyState
         icon={SearchX}
         title="No matching orders"
@@ -28,7 +36,7 @@ export function OrdersScreen({ navigation, route }) {
         action={{
           label: 'Show all orders',
           variant: 'secondary',
-          onPress: () => navigation.setParams({ status: null, farmId: null }),
+          onPress: clearFilters,
         }}
       />
     ) : (
@@ -43,10 +51,7 @@ export function OrdersScreen({ navigation, route }) {
       >
         {!hasNoFarms && (
           <>
-            <FarmFilterButton
-              farmId={farmId}
-              onChange={value => navigation.setParams({ farmId: value })}
-            />
+            <FarmFilterButton scope={scope} onChange={setScope} />
             <StatusFilter
               status={status}
               onChange={value => navigation.setParams({ status: value })}

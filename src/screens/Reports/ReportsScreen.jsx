@@ -10,25 +10,26 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useFarmFilter } from '../../hooks/useFarmFilter';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { ALL_FARMS_SCOPE, isScopeFiltered } from '../../store/farmScopeSlice';
 
-/** The filter is the route's param `farmId`. */
-export function ReportsScreen({ navigation, route }) {
+export function ReportsScreen({ navigation }) {
   const { tw } = useTheme();
   const { user } = useAuth();
-  const { farmId = null } = route.params ?? {};
-  const query = useListReportsInfiniteQuery({ farmId });
+  const [scope, setScope] = useFarmFilter();
+  const query = useListReportsInfiniteQuery(scope);
   useRefetchOnFocus(query.refetch);
 
-  const empty = farmId ? (
+  const empty = isScopeFiltered(scope) ? (
     <EmptyState
       icon={SearchX}
-      title="No reports for this farm"
+      title={`No reports for this ${scope.farmId ? 'farm' : 'business'}`}
       message="Try another farm or site."
       action={{
         label: 'Show all reports',
         variant: 'secondary',
-        onPress: () => navigation.setParams({ farmId: null }),
+        onPress: () => setScope(ALL_FARMS_SCOPE),
       }}
     />
   ) : (
@@ -51,10 +52,7 @@ export function ReportsScreen({ navigation, route }) {
   return (
     <Screen>
       <TabHeader title="Reports">
-        <FarmFilterButton
-          farmId={farmId}
-          onChange={value => navigation.setParams({ farmId: value })}
-        />
+        <FarmFilterButton scope={scope} onChange={setScope} />
       </TabHeader>
       <PagedList
         query={query}

@@ -1,0 +1,12 @@
+import { SwitchRow } from '../../components/SwitchRow';
+
+/** Props go to SwitchRow. */
+export function AutoShareSwitch(switchProps) {
+  return (
+    <SwitchRow
+      title="Auto-share reports"
+      subtitle="Covers every new report, and provisional results too."
+      {...switchProps}
+    />
+  );
+}

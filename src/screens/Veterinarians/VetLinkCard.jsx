@@ -1,0 +1,81 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import {
+  useRevokeVetLinkMutation,
+  useUpdateVetLinkMutation,
+} from '../../api/vetLinksApi';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { useTheme } from '../../context/ThemeContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { formatShortDate } from '../../utils/dates';
+import { AutoShareSwitch } from './AutoShareSwitch';
+import { EndLinkButton } from './EndLinkButton';
+
+function buildRevocationTexts({ status, vetName, email }) {
+  return status === 'active'
+    ? {
+        label: 'Unlink',
+        title: `Unlink ${vetName}?`,
+        message:
+          'They lose access to your orders and to every report you have shared, and can no longer order for you. Their orders that you have not approved are cancelled. Inviting them again restores none of this.',
+        confirmLabel: 'Unlink veterinarian',
+        successMessage: 'Veterinarian unlinked',
+      }
+    : {
+        label: 'Withdraw',
+        title: 'Withdraw the invitation?',
+        message: `${email} will no longer be able to accept it.`,
+        confirmLabel: 'Withdraw invitation',
+        successMessage: 'Invitation withdrawn',
+      };
+}
+
+export function VetLinkCard({ link }) {
+  const { tw } = useTheme();
+  const isOffline = useIsOffline();
+  const revokeMutation = useRevokeVetLinkMutation();
+  const [updateLink, { isLoading }] = useMutationRunner(
+    useUpdateVetLinkMutation(),
+  );
+  const name = link.vetName ?? link.email;
+
+  return (
+    <Card role="group" aria-label={name} style={tw`py-1`}>
+      {link.status === 'active' ? (
+        <ListRow
+          icon={Stethoscope}
+          title={name}
+          subtitle={link.email}
+          trailing={<Badge label="Active" tone="green" />}
+        />
+      ) : (
+        <ListRow
+          icon={Mail}
+          iconTone="amber"
+          title={name}
+          subtitle={`Invited ${formatShortDate(link.createdAt)}`}
+          trailing={<Badge label="Pending" tone="amber" />}
+        />
+      )}
+      <Divider />
+      <AutoShareSwitch
+        value={link.autoShare}
+        isDisabled={isOffline || isLoading}
+        onValueChange={autoShare => updateLink({ linkId: link.id, autoShare })}
+      />
+      <Divider />
+      <EndLinkButton
+        linkId={link.id}
+        mutation={revokeMutation}
+        texts={buildRevocationTexts(link)}
+        variant="link"
+        tone="red"
+        style={tw`self-start`}
+      />
+    </Card>
+  );
+}
