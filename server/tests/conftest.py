@@ -11,6 +11,8 @@ from tests.support.clock import START_TIME, Clock
 from tests.support.database import Database, create_temporary_database, run_alembic, seed_catalogue
 from tests.support.factories import Factory, OrderFactory
 from tests.support.mailbox import LOOPBACK_ADDRESS, run_smtp_server
+from tests.support.outbox import Outbox
+from tests.support.redis_keys import delete_redis_keys
 from zebulab.domain.enums import Role
 from zebulab.main import create_app
 from zebulab.settings import Settings
@@ -40,7 +42,7 @@ def shared_mailbox():
 @pytest.fixture(scope="session")
 def settings(database_url, shared_mailbox):
     """Change a value for one test with monkeypatch.setattr."""
-    return Settings(
+    settings = Settings(
         database_url=database_url,
         redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379"),
         secret_key=os.urandom(32).hex(),
@@ -53,6 +55,8 @@ def settings(database_url, shared_mailbox):
         lab_address="4 Mill Lane",
         lab_time_zone="Europe/Warsaw",
     )
+    yield settings
+    delete_redis_keys(settings)
 
 
 @pytest.fixture(scope="session")
@@ -90,6 +94,11 @@ def http(shared_http, database, mailbox, clock):
 @pytest.fixture
 def factory(http, database):
     return Factory(http, database)
+
+
+@pytest.fixture
+def outbox(http):
+    return Outbox(http)
 
 
 @pytest.fixture

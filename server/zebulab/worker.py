@@ -11,16 +11,25 @@ from zebulab.adapters.event_bus import EventBus
 from zebulab.adapters.task_queue import DELIVERY_TASK_NAME, TaskQueue, create_celery
 from zebulab.database import open_standalone_session
 from zebulab.services.dispatch import Dispatcher
-from zebulab.services.outbox_delivery import deliver_message, list_due_message_ids
+from zebulab.services.outbox_delivery import (
+    delete_delivered_messages,
+    deliver_message,
+    list_due_message_ids,
+)
 from zebulab.settings import Settings
 
 SWEEP_INTERVAL_SECONDS = 5
+PURGE_INTERVAL_SECONDS = 3600
 
 ResultT = TypeVar("ResultT")
 
 settings = Settings()
 app = create_celery(settings)
 task_queue = TaskQueue(app)
+# The default scheduler keeps a state file in the working directory, which is not needed here.
+app.conf.beat_scheduler = "celery.beat:Scheduler"
+# By default the worker exits after 100 failed attempts to reach Redis.
+app.conf.broker_connection_max_retries = None
 # A task that is lost with its worker or with Redis needs no redelivery: the sweep repeats it.
 app.conf.beat_schedule = {
     "sweep_outbox": {
@@ -28,6 +37,7 @@ app.conf.beat_schedule = {
         "schedule": SWEEP_INTERVAL_SECONDS,
         "options": {"expires": SWEEP_INTERVAL_SECONDS},
     },
+    "purge_outbox": {"task": "purge_outbox", "schedule": PURGE_INTERVAL_SECONDS},
 }
 
 
@@ -56,3 +66,8 @@ def deliver_outbox_message(message_id: str) -> None:
 @app.task(name="sweep_outbox")
 def sweep_outbox() -> None:
     task_queue.request_deliveries(run_in_transaction(list_due_message_ids))
+
+
+@app.task(name="purge_outbox")
+def purge_outbox() -> None:
+    run_in_transaction(delete_delivered_messages)

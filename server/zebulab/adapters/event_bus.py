@@ -3,17 +3,16 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Sequence
-from urllib.parse import urlsplit
 
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
+from zebulab.adapters.redis_options import REDIS_TIMEOUT_SECONDS, build_key_prefix
 from zebulab.schemas.live_events import AddressedEvent
 from zebulab.settings import Settings
 
-REDIS_TIMEOUT_SECONDS = 1
 RECONNECT_DELAY_SECONDS = 1
 PING_INTERVAL_SECONDS = 5
 
@@ -22,8 +21,7 @@ logger = logging.getLogger(__name__)
 
 class EventBus:
     def __init__(self, settings: Settings) -> None:
-        # Channels ignore the Redis database number, so the name keeps deployments apart.
-        self.channel = f"zebulab:events:{urlsplit(str(settings.database_url)).path}"
+        self.channel = f"{build_key_prefix(settings)}events"
         self.redis = Redis.from_url(
             str(settings.redis_url),
             socket_timeout=REDIS_TIMEOUT_SECONDS,

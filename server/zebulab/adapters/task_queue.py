@@ -7,7 +7,7 @@ from uuid import UUID
 from celery import Celery
 from kombu.exceptions import OperationalError
 
-from zebulab.adapters.event_bus import REDIS_TIMEOUT_SECONDS
+from zebulab.adapters.redis_options import REDIS_TIMEOUT_SECONDS, build_key_prefix
 from zebulab.settings import Settings
 
 DELIVERY_TASK_NAME = "deliver_outbox_message"
@@ -18,8 +18,9 @@ logger = logging.getLogger(__name__)
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("zebulab", broker=str(settings.redis_url))
     celery.conf.update(
-        # Without these, sending a task blocks for over a minute on an unresponsive Redis.
         broker_transport_options={
+            "global_keyprefix": build_key_prefix(settings),
+            # Without these, sending a task blocks for over a minute on an unresponsive Redis.
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,

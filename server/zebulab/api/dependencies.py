@@ -23,8 +23,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Never commits: code after this yield runs once the response is sent."""
     async with create_session(connection.app.state.engine) as session:
-        yield session
-        await connection.app.state.dispatcher.dispatch_side_effects(session)
+        try:
+            yield session
+        finally:
+            # A route that fails after its commit still owes the side effects of that commit.
+            await connection.app.state.dispatcher.dispatch_side_effects(session)
 
 
 async def get_ip_address(request: Request) -> str:

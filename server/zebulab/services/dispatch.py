@@ -23,6 +23,8 @@ class Dispatcher:
 
     async def dispatch_side_effects(self, session: AsyncSession) -> None:
         for side_effects in pop_committed_side_effects(session):
+            # A failed statement after the commit leaves the session's transaction aborted.
+            await session.rollback()
             order_events = await address_order_events(session, side_effects.changed_order_ids)
             # Redis may be slow to fail, so the database connection is returned first.
             await session.close()

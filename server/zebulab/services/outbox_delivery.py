@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.mail import MailError, send_mail
@@ -49,18 +49,32 @@ async def deliver_message(session: AsyncSession, *, settings: Settings, message_
         return
 
     message.attempt_count += 1
+    try:
+        # The savepoint keeps the row lock and the attempt count when a statement fails.
+        async with session.begin_nested():
+            await handle_payload(session, settings=settings, message=message)
+    except Exception as error:
+        # Without a backoff for every error, failing messages would fill each sweep's batch.
+        await session.refresh(message)
+        cause = error if isinstance(error, MailError) else type(error).__name__
+        logger.error("Outbox message %s, attempt %d: %s", message.id, message.attempt_count, cause)
+        if message.attempt_count < MAX_ATTEMPT_COUNT:
+            delay = FIRST_RETRY_DELAY * 2 ** min(message.attempt_count - 1, 10)
+            message.next_attempt_at = get_now() + min(delay, MAX_RETRY_DELAY)
+            return
+    message.delivered_at = get_now()
+
+
+async def handle_payload(
+    session: AsyncSession, *, settings: Settings, message: OutboxMessage
+) -> None:
     if message.topic == NOTIFICATION_TOPIC:
         payload = NotificationPayload(**message.payload)
         await create_notification(session, payload=payload, created_at=message.created_at)
     else:
-        try:
-            await send_mail(settings, **dict(EmailPayload(**message.payload)))
-        except MailError as error:
-            logger.warning(
-                "Outbox message %s, try %d: %s", message.id, message.attempt_count, error
-            )
-            if message.attempt_count < MAX_ATTEMPT_COUNT:
-                delay = FIRST_RETRY_DELAY * 2 ** min(message.attempt_count - 1, 10)
-                message.next_attempt_at = get_now() + min(delay, MAX_RETRY_DELAY)
-                return
-    message.delivered_at = get_now()
+        await send_mail(settings, **dict(EmailPayload(**message.payload)))
+
+
+async def delete_delivered_messages(session: AsyncSession) -> None:
+    """Their payloads hold e-mail addresses and users' text."""
+    await session.execute(delete(OutboxMessage).where(OutboxMessage.delivered_at.is_not(None)))

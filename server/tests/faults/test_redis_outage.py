@@ -1,0 +1,57 @@
+import pytest
+from sqlalchemy import select
+
+from tests.support.notifications import list_notification_types
+from tests.support.polling import wait_until
+from tests.support.sockets import open_authenticated_socket
+from zebulab.clock import get_today
+from zebulab.models.notifications import OutboxMessage
+
+
+@pytest.fixture
+def today(settings):
+    return get_today(settings.lab_time_zone).isoformat()
+
+
+def wait_for_delivery(database):
+    undelivered = select(OutboxMessage.id).where(OutboxMessage.delivered_at.is_(None))
+    wait_until(lambda: not database.fetch_rows(undelivered), "every outbox message is delivered")
+
+
+@pytest.fixture
+def connected_worker(worker_process, database, orders, today):
+    """The worker has delivered `client` one notification of type samples_received."""
+    orders.create_in_progress(dispatchDate=today)
+    wait_for_delivery(database)
+
+
+@pytest.mark.usefixtures("connected_worker")
+@pytest.mark.parametrize(("begin_outage", "end_outage"), [("stop", "start"), ("suspend", "resume")])
+def test_order_published_during_outage_notifies_once_after_it(
+    redis_process, orders, client, database, mailbox, today, begin_outage, end_outage
+):
+    getattr(redis_process, begin_outage)()
+    order = orders.create_delivered(dispatchDate=today)
+    getattr(redis_process, end_outage)()
+    wait_for_delivery(database)
+
+    expected_types = ["report_available_client", "samples_received", "samples_received"]
+    assert list_notification_types(client) == expected_types
+    assert [mail["Subject"] for mail in mailbox.messages] == [f"Report available: {order['code']}"]
+
+
+def test_worker_notification_reaches_the_socket(worker_process, api_process, client, orders, today):
+    with open_authenticated_socket(api_process.port, client) as socket:
+        orders.create_in_progress(dispatchDate=today)
+
+        socket.receive_until("notification_created")
+
+    assert list_notification_types(client) == ["samples_received"]
+
+
+def test_socket_is_told_to_refetch_after_outage(redis_process, api_process, client):
+    redis_process.stop()
+    with open_authenticated_socket(api_process.port, client) as socket:
+        redis_process.start()
+
+        assert socket.receive_event()["type"] == "ready"
