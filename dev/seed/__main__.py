@@ -8,8 +8,10 @@ from sqlalchemy import exists, select
 
 from seed.accounts import seed_accounts
 from seed.context import SeedContext
+from seed.inbox import seed_inboxes
 from seed.order_plans import list_order_plans
 from seed.orders import seed_orders
+from seed.vet_links import seed_vet_links
 from zebulab.database import open_standalone_session
 from zebulab.models.accounts import User
 from zebulab.schemas.catalogue import AnalysisDefinition
@@ -32,7 +34,9 @@ async def main() -> None:
         context = SeedContext(session, settings)
         await seed_catalogue(context)
         await seed_accounts(context)
+        await seed_vet_links(context)
         await seed_orders(context, list_order_plans())
+        await seed_inboxes(context)
         await session.commit()
     print("Seeded the demo lab.")
 

@@ -12,7 +12,9 @@ class OrderPlan:
     sample_type: str
     analysis_codes: list[str]
     animal_refs: list[str]
-    stage: Literal["pending", "cancelled", "testing", "ready", "delivered"] = "delivered"
+    stage: Literal[
+        "awaiting_approval", "rejected", "pending", "cancelled", "testing", "ready", "delivered"
+    ] = "delivered"
     notes: str = ""
     comments: str = ""
     # Sample indexes, from 1. A positive sample of an analyte with a range is high.
@@ -23,6 +25,11 @@ class OrderPlan:
     values: dict[str, str] = field(default_factory=dict)
     # How many samples are final at the stage "testing".
     final_count: int = 0
+    # The veterinarian who places the order. Without one, the farm's owner does.
+    vet_name: str | None = None
+    # Whether the owner shares the results with `vet_name` on approval.
+    is_shared: bool = False
+    reject_reason: str = ""
 
 
 def list_tags(herd_mark: int, count: int) -> list[str]:
@@ -33,6 +40,7 @@ def list_numbered(label: str, count: int) -> list[str]:
     return [f"{label} {number}" for number in range(1, count + 1)]
 
 
+MARTA = "Marta Vidal"
 COWS = list_tags(123456, 60)
 EWES = list_tags(704218, 20)
 DAIRY = ("Millbrook Dairy", "cattle")
@@ -51,7 +59,7 @@ def list_published_plans() -> list[OrderPlan]:
     ]
     return [
         *bulk_milk_plans,
-        OrderPlan(300, *FLOCK, "serum", ["SRLV-AB"], EWES),
+        OrderPlan(300, *FLOCK, "serum", ["SRLV-AB"], EWES, vet_name=MARTA, is_shared=True),
         OrderPlan(240, *FINISHERS, "serum", ["PRRS-AB"], list_numbered("Pen", 30)),
         OrderPlan(210, *YARD, "serum", ["EIA-AGID"], ["Juniper", "Clover", "Major Tom"]),
         OrderPlan(170, *DAIRY, "ear_notch", ["BVD-AG"], list_tags(123457, 14)),
@@ -92,8 +100,8 @@ def list_published_plans() -> list[OrderPlan]:
                 "TET": "I",
             },
         ),
-        OrderPlan(33, *YARD, "edta_blood", ["CBC"], ["Juniper"]),
-        OrderPlan(28, KENNELS, "dog", "edta_blood", ["CBC"], ["Tess"]),
+        OrderPlan(33, *YARD, "edta_blood", ["CBC"], ["Juniper"], vet_name=MARTA, is_shared=True),
+        OrderPlan(28, KENNELS, "dog", "edta_blood", ["CBC"], ["Tess"], vet_name=MARTA),
         OrderPlan(
             19,
             *DAIRY,
@@ -103,6 +111,8 @@ def list_published_plans() -> list[OrderPlan]:
             positive_indexes=(7, 11, 32, 48),
             inconclusive_indexes=(19, 53),
             comments="Retest the two inconclusive animals in 8 to 12 weeks.",
+            vet_name=MARTA,
+            is_shared=True,
         ),
         OrderPlan(
             3,
@@ -120,7 +130,15 @@ def list_published_plans() -> list[OrderPlan]:
 def list_open_plans() -> list[OrderPlan]:
     return [
         OrderPlan(40, *FLOCK, "faeces", ["FEC"], EWES[:4], "cancelled"),
-        OrderPlan(8, *SOWS, "serum", ["PRRS-AB", "MHYO-AB"], list_numbered("Sow", 12), "testing"),
+        OrderPlan(
+            8,
+            *SOWS,
+            "serum",
+            ["PRRS-AB", "MHYO-AB"],
+            list_numbered("Sow", 12),
+            "testing",
+            vet_name=MARTA,
+        ),
         OrderPlan(
             3,
             *DAIRY,
@@ -131,6 +149,7 @@ def list_open_plans() -> list[OrderPlan]:
             positive_indexes=(3,),
             missing_indexes=(24,),
             final_count=15,
+            vet_name=MARTA,
         ),
         OrderPlan(2, *YARD, "serum", ["CHEM-LA"], ["Clover"], "ready", values={"CK": "910"}),
         OrderPlan(2, KENNELS, "dog", "serum", ["CHEM-SA"], ["Tess", "Moss"], "testing"),
@@ -147,7 +166,32 @@ def list_open_plans() -> list[OrderPlan]:
     ]
 
 
+def list_unapproved_plans() -> list[OrderPlan]:
+    return [
+        OrderPlan(
+            1,
+            *DAIRY,
+            "serum",
+            ["MAP-AB"],
+            [COWS[18], COWS[52]],
+            "awaiting_approval",
+            vet_name=MARTA,
+            notes="Retest of the two inconclusive cows.",
+        ),
+        OrderPlan(0, *FLOCK, "serum", ["SRLV-AB"], EWES[:12], "awaiting_approval", vet_name=MARTA),
+        OrderPlan(
+            0,
+            *FINISHERS,
+            "serum",
+            ["PRRS-AB"],
+            list_numbered("Pen", 30),
+            "awaiting_approval",
+            vet_name=MARTA,
+        ),
+    ]
+
+
 def list_order_plans() -> list[OrderPlan]:
     """Oldest first, so that codes rise with the date."""
-    plans = [*list_published_plans(), *list_open_plans()]
+    plans = [*list_published_plans(), *list_open_plans(), *list_unapproved_plans()]
     return sorted(plans, key=lambda plan: -plan.days_ago)

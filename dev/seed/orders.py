@@ -10,6 +10,7 @@ from zebulab.domain.enums import Flag
 from zebulab.schemas.lab_orders import LabSample
 from zebulab.schemas.order_submission import OrderRequest, SampleRequest
 from zebulab.schemas.result_entry import ResultEntry
+from zebulab.services.approvals import approve_order, reject_order
 from zebulab.services.catalogue import load_analytes
 from zebulab.services.lab.orders import get_lab_order
 from zebulab.services.lab.publication import publish_report
@@ -26,9 +27,18 @@ async def seed_orders(context: SeedContext, plans: list[OrderPlan]) -> None:
         owner = context.farm_owners[plan.farm_name]
         with context.freeze_past_time(plan.days_ago, hour=8):
             order_id = await submit_plan(context, plan)
+        with context.freeze_past_time(plan.days_ago, hour=10):
             if plan.stage == "cancelled":
                 await cancel_order(context.session, actor=owner, order_id=order_id)
-        if plan.stage not in ("pending", "cancelled"):
+            elif plan.stage == "rejected":
+                await reject_order(
+                    context.session, actor=owner, order_id=order_id, reason=plan.reject_reason
+                )
+            elif plan.vet_name and plan.stage != "awaiting_approval":
+                await approve_order(
+                    context.session, actor=owner, order_id=order_id, share_results=plan.is_shared
+                )
+        if plan.stage in ("testing", "ready", "delivered"):
             await process_order(context, plan, order_id)
 
 
@@ -48,7 +58,7 @@ async def submit_plan(context: SeedContext, plan: OrderPlan) -> UUID:
             for animal_ref in plan.animal_refs
         ],
     )
-    actor = context.farm_owners[plan.farm_name]
+    actor = context.actors[plan.vet_name] if plan.vet_name else context.farm_owners[plan.farm_name]
     order = await submit_order(
         context.session, settings=context.settings, actor=actor, request=request
     )

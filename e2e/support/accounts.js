@@ -40,3 +40,16 @@ export async function createClient({
   const { items: farms } = await account.api.get('/farms');
   return { ...account, business, farm: farms[0] };
 }
+
+/** Returns the link of the client's invitation, which `vet` has not answered. */
+export function inviteVet(client, vet, { autoShare = false } = {}) {
+  return client.api.post('/vet-links', { email: vet.email, autoShare });
+}
+
+/** Returns the active link between the client's business and `vet`. */
+export async function linkVet(client, vet, options) {
+  const { id } = await inviteVet(client, vet, options);
+  await vet.api.post(`/vet-links/${id}/accept`);
+  const { items: links } = await client.api.get('/vet-links');
+  return links.find(link => link.id === id);
+}

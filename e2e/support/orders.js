@@ -63,11 +63,25 @@ export async function publishReport(order, comments = '') {
   await api.post(`/lab/orders/${order.id}/publish`);
 }
 
-/** Submits an order for `client.farm`, advances it to `status` and returns its detail. */
+export function setShare(client, order, vet, isShared = true) {
+  return client.api.put(`/reports/${order.reportId}/shares`, {
+    vetUserId: vet.user.id,
+    isShared,
+  });
+}
+
+/**
+ * Submits an order for `client.farm`, advances it to `status` and returns the
+ * client's view of it. With `vet`, that linked veterinarian submits it; the
+ * client then approves it, unless `status` is awaiting_approval or rejected.
+ */
 export async function createOrder(
   client,
   {
     status = 'pending',
+    vet,
+    shareResults = false,
+    rejectReason = 'Already tested',
     samples = buildSamples(2),
     notes,
     values,
@@ -75,17 +89,23 @@ export async function createOrder(
   } = {},
 ) {
   const { earliestDate } = await client.api.get('/dispatch-options');
-  const { id } = await client.api.post('/orders', {
+  const { id } = await (vet ?? client).api.post('/orders', {
     idempotencyKey: randomUUID(),
     farmId: client.farm.id,
     dispatchDate: earliestDate,
     notes,
     samples,
   });
+  if (vet && !['awaiting_approval', 'rejected'].includes(status)) {
+    await client.api.post(`/orders/${id}/approve`, { shareResults });
+  }
   const order = await client.api.get(`/orders/${id}`);
   switch (status) {
-    case 'pending':
+    case order.status:
       return order;
+    case 'rejected':
+      await client.api.post(`/orders/${id}/reject`, { reason: rejectReason });
+      break;
     case 'cancelled':
       await client.api.post(`/orders/${id}/cancel`);
       break;
@@ -99,7 +119,7 @@ export async function createOrder(
       break;
     default:
       throw new Error(
-        `status must be pending, cancelled, in_progress or delivered, got ${status}`,
+        `status ${status} cannot be reached from ${order.status}`,
       );
   }
   return client.api.get(`/orders/${id}`);
