@@ -1,7 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { ApprovalsScreen } from '../../screens/Approvals/ApprovalsScreen';
 import { OrderDetailScreen } from '../../screens/OrderDetail/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/Orders/OrdersScreen';
-import { CUSTOMER_ROLES } from '../roles';
+import { CLIENT_ROLES, CUSTOMER_ROLES } from '../roles';
 
 /** @type {import('./index').AreaRoutes} */
 export const orderRoutes = {
@@ -14,6 +15,7 @@ export const orderRoutes = {
     },
   ],
   screens: [
+    { name: 'Approvals', component: ApprovalsScreen, roles: CLIENT_ROLES },
     {
       name: 'OrderDetail',
       component: OrderDetailScreen,

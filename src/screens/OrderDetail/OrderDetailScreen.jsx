@@ -6,6 +6,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ApprovalBar } from './ApprovalBar';
 import { CancelOrderBar } from './CancelOrderBar';
 import { SampleList } from './SampleList';
 
@@ -14,11 +15,12 @@ export function OrderDetailScreen({ navigation, route }) {
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   function renderContent(order) {
-    const { canCancel, reportId } = order;
+    const { canApprove, canCancel, reportId } = order;
     return (
       <>
         <SampleList order={order} {...pullToRefresh} />
-        {canCancel && <CancelOrderBar order={order} />}
+        {canApprove && <ApprovalBar order={order} />}
+        {canCancel && !canApprove && <CancelOrderBar order={order} />}
         {reportId !== null && (
           <ActionBar>
             <Button

@@ -8,21 +8,31 @@ import { useTheme } from '../../context/ThemeContext';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import { SampleCard } from './SampleCard';
 
-const STATUSES_WITH_RESULTS = ['in_progress', 'delivered'];
+function describeHiddenResults({ status, businessName }) {
+  switch (status) {
+    case 'in_progress':
+      return {
+        message: `${businessName} has not shared this order’s results with you.`,
+      };
+    case 'delivered':
+      return {
+        title: 'Delivered, not shared',
+        message: `${businessName} has not shared the report with you. You will be notified if they do.`,
+      };
+    default:
+      return null;
+  }
+}
 
 function ListHeader({ order }) {
   const { tw } = useTheme();
-  const areResultsHidden =
-    !order.hasResultAccess && STATUSES_WITH_RESULTS.includes(order.status);
+  const hiddenResultsNotice =
+    !order.hasResultAccess && describeHiddenResults(order);
   return (
     <View style={tw`gap-3`}>
       <OrderSummaryCard order={order} />
-      {areResultsHidden && (
-        <Notice
-          tone="muted"
-          icon={Lock}
-          message={`${order.businessName} has not shared this order’s results with you.`}
-        />
+      {hiddenResultsNotice && (
+        <Notice tone="muted" icon={Lock} {...hiddenResultsNotice} />
       )}
       <SectionHeader title="Samples" />
     </View>

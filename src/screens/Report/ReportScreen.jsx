@@ -5,12 +5,14 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
 import { isAccessDenied } from '../../api/errors';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { usePdfActions } from '../Document/usePdfActions';
 import { ReportViewer } from './ReportViewer';
+import { ShareSheet } from './ShareSheet';
 
 function SharePdfButton({ report }) {
   const { tw, colors } = useTheme();
@@ -34,8 +36,12 @@ function SharePdfButton({ report }) {
   );
 }
 
-export function ReportScreen({ route }) {
-  const query = useGetReportQuery(route.params.reportId);
+/** The route parameter `isSharing` opens the client's share sheet. */
+export function ReportScreen({ navigation, route }) {
+  const { reportId, isSharing = false } = route.params;
+  const isClient = useAuth().user.role === 'client';
+  const query = useGetReportQuery(reportId);
+  const openShareSheet = () => navigation.setParams({ isSharing: true });
   const isShareable =
     query.currentData && !(query.error && isAccessDenied(query.error));
   return (
@@ -45,8 +51,19 @@ export function ReportScreen({ route }) {
         right={isShareable && <SharePdfButton report={query.currentData} />}
       />
       <QueryView query={query}>
-        {report => <ReportViewer report={report} />}
+        {report => (
+          <ReportViewer
+            report={report}
+            onShare={isClient ? openShareSheet : undefined}
+          />
+        )}
       </QueryView>
+      {isClient && isSharing && isShareable && (
+        <ShareSheet
+          reportId={reportId}
+          onClose={() => navigation.setParams({ isSharing: false })}
+        />
+      )}
     </Screen>
   );
 }

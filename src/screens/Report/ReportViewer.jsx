@@ -3,11 +3,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { buildReportPdfRequest } from '../../api/reportsApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { ReportContent } from './ReportContent';
+import { OFFLINE_NOTE } from './ShareSheet';
 
-/** A published or draft `ReportDetail`, above the action that opens its PDF. */
-export function ReportViewer({ report }) {
+/** A published or draft `ReportDetail`, above the action that opens its PDF. `onShare` adds the client's sharing action. */
+export function ReportViewer({ report, onShare }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
 
   function openPdf() {
     navigation.navigate('Document', {
@@ -19,8 +22,21 @@ export function ReportViewer({ report }) {
   return (
     <>
       <ReportContent report={report} />
-      <ActionBar>
-        <Button label="View PDF" icon={FileText} onPress={openPdf} />
+      <ActionBar note={onShare && isOffline && OFFLINE_NOTE}>
+        {onShare && (
+          <Button
+            label="Share with veterinarian"
+            variant="secondary"
+            isDisabled={isOffline}
+            onPress={onShare}
+          />
+        )}
+        <Button
+          label={onShare ? 'PDF' : 'View PDF'}
+          aria-label="View PDF"
+          icon={FileText}
+          onPress={openPdf}
+        />
       </ActionBar>
     </>
   );
