@@ -1,4 +1,5 @@
 import {
+  blockLiveEvents,
   blockRequests,
   buildSamples,
   createClient,
@@ -110,7 +111,7 @@ test('loads the next page at the end of the list', async ({ openApp }) => {
 test('shows a new status on returning to a tab', async ({ openApp }) => {
   const client = await createClient();
   const order = await createOrder(client);
-  const page = await openApp(client.email);
+  const page = await openApp(client.email, { beforeLoad: blockLiveEvents });
   await expect(page.getByRole('button', { name: 'Pending, 1' })).toBeVisible();
   await openOrdersTab(page);
   await receiveSamples(order);
@@ -170,7 +171,7 @@ test('refuses to cancel after a receipt and refreshes the order', async ({
 }) => {
   const client = await createClient();
   const order = await createOrder(client);
-  const page = await openApp(client.email);
+  const page = await openApp(client.email, { beforeLoad: blockLiveEvents });
   await openOrder(page, order);
   await receiveSamples(order, [order.samples[0]]);
   expectRequestFailure(page, 409);

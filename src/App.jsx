@@ -7,6 +7,7 @@ import { AuthProvider } from './context/AuthContext';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
+import { useLiveEvents } from './hooks/useLiveEvents';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createStore } from './store/createStore';
 import { subscribeToNetwork } from './store/networkSlice';
@@ -24,6 +25,7 @@ function RestoredApp() {
     () => (isSessionRestored ? dispatch(subscribeToNetwork()) : undefined),
     [dispatch, isSessionRestored],
   );
+  useLiveEvents();
 
   if (!isSessionRestored) {
     return null;

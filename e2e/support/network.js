@@ -24,6 +24,11 @@ export function blockRequests(page, pathPrefix = '/') {
   return routeApi(page, pathPrefix, route => route.abort('connectionrefused'));
 }
 
+/** Leaves the WebSocket unanswered, so that screens keep stale data. Call it in `beforeLoad`. */
+export function blockLiveEvents(page) {
+  return page.routeWebSocket('**/api/events', () => {});
+}
+
 /** Switches airplane mode: requests fail and the network monitor reports offline. */
 export function setOffline(page, isOffline) {
   expectRequestFailure(page, 'network');

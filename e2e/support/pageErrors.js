@@ -2,6 +2,9 @@ const expectedFailuresByPage = new WeakMap();
 
 /** Returns the HTTP status or 'network' for Chromium's log line of a failed request. */
 function parseRequestFailure(text) {
+  if (/^WebSocket connection to .* net::/.test(text)) {
+    return 'network';
+  }
   const match = text.match(
     /^Failed to load resource: (?:net::|.* status of (\d+))/,
   );

@@ -6,6 +6,16 @@ import { UNEXPECTED_ERROR } from './errors';
 /** Tag ID of every list or count of a type, as in `{ type: 'Order', id: LIST_ID }`. */
 export const LIST_ID = 'LIST';
 
+export const TAG_TYPES = [
+  'User',
+  'Business',
+  'Catalogue',
+  'Order',
+  'Report',
+  'VetLink',
+  'Notification',
+];
+
 /**
  * Each resource adds its endpoints with `injectEndpoints`, in a file of its own.
  *
@@ -14,15 +24,7 @@ export const LIST_ID = 'LIST';
  */
 export const baseApi = createApi({
   baseQuery: axiosBaseQuery,
-  tagTypes: [
-    'User',
-    'Business',
-    'Catalogue',
-    'Order',
-    'Report',
-    'VetLink',
-    'Notification',
-  ],
+  tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   onSchemaFailure: (error, { endpoint }) =>

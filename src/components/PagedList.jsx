@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { ActivityIndicator, RefreshControl, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { Button } from './Button';
 import { QueryView } from './QueryView';
 import { ScrollScreen } from './ScrollScreen';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 function ItemSeparator() {
   const { tw } = useTheme();
@@ -34,7 +35,7 @@ function NextPageFooter({ query }) {
 }
 
 function LoadedList({ query, pages, empty, ...listProps }) {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const items = useMemo(() => pages.flatMap(page => page.items), [pages]);
@@ -68,15 +69,7 @@ function LoadedList({ query, pages, empty, ...listProps }) {
       contentContainerStyle={tw.style('p-4', {
         paddingBottom: insets.bottom + 16,
       })}
-      refreshControl={
-        <RefreshControl
-          refreshing={pullToRefresh.isRefreshing}
-          onRefresh={pullToRefresh.onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={<ThemedRefreshControl {...pullToRefresh} />}
       {...listProps}
     />
   );

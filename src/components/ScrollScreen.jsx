@@ -1,7 +1,7 @@
-import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 // Keeps the focused field and its error above an ActionBar that sits on the keyboard.
 const KEYBOARD_BOTTOM_OFFSET = 120;
@@ -17,7 +17,7 @@ export function ScrollScreen({
   contentContainerStyle,
   ...scrollProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
@@ -31,12 +31,9 @@ export function ScrollScreen({
       ]}
       refreshControl={
         onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
+          <ThemedRefreshControl
+            isRefreshing={isRefreshing}
             onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.card}
           />
         )
       }

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { combineQueries } from '../../api/combineQueries';
 import { useGetLabOrderQuery } from '../../api/labOrdersApi';
 import { useGetSampleSheetQuery } from '../../api/resultsApi';
@@ -16,7 +17,8 @@ import { useResultDrafts } from './useResultDrafts';
 export function EnterResultsScreen({ navigation, route }) {
   const { orderId, sampleId } = route.params;
   const orderQuery = useGetLabOrderQuery(orderId);
-  const query = combineQueries(useGetSampleSheetQuery(sampleId), orderQuery);
+  const sheetQuery = useGetSampleSheetQuery(sampleId);
+  const query = combineQueries(sheetQuery, orderQuery);
   const samples = orderQuery.currentData?.samples ?? [];
   const currentIndex = samples.findIndex(sample => sample.id === sampleId);
 
@@ -35,6 +37,20 @@ export function EnterResultsScreen({ navigation, route }) {
       }
     },
   });
+
+  // Live events refresh the order only. The sheet follows a change of its
+  // sample's status, once nothing typed is unsaved.
+  const { currentData: currentSheet, refetch: refetchSheet } = sheetQuery;
+  const liveStatus = samples[currentIndex]?.status;
+  const isRefetchDue =
+    Boolean(currentSheet && liveStatus) &&
+    currentSheet.sample.status !== liveStatus &&
+    drafts.size === 0;
+  useEffect(() => {
+    if (isRefetchDue) {
+      refetchSheet();
+    }
+  }, [isRefetchDue, refetchSheet]);
 
   function openSample(id) {
     leaveSample(CommonActions.setParams({ sampleId: id }));

@@ -18,7 +18,6 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatGreeting } from '../Home/greeting';
 import { WorklistCard } from '../Worklist/WorklistCard';
 import { WORK_STAGES } from '../Worklist/workStages';
@@ -33,7 +32,6 @@ export function LabHomeScreen({ navigation }) {
     useListWorklistInfiniteQuery({ stage: 'testing' }),
   );
   const pullToRefresh = usePullToRefresh(query.refetch);
-  useRefetchOnFocus(query.refetch);
 
   function openWorklist(stage) {
     navigation.navigate('Worklist', { stage });

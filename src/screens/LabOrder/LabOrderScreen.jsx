@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { RefreshControl } from 'react-native';
 import { useGetLabOrderQuery } from '../../api/labOrdersApi';
 import { Card } from '../../components/Card';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { LabOrderActions } from './LabOrderActions';
@@ -13,7 +13,7 @@ import { LabSampleRow } from './LabSampleRow';
 
 /** Route params: `{ orderId }`. */
 export function LabOrderScreen({ navigation, route }) {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const { orderId } = route.params;
   const query = useGetLabOrderQuery(orderId);
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
@@ -47,12 +47,9 @@ export function LabOrderScreen({ navigation, route }) {
               ListHeaderComponent={<LabOrderSummary order={order} />}
               contentContainerStyle={tw`p-4 pb-8`}
               refreshControl={
-                <RefreshControl
-                  refreshing={isRefreshing}
+                <ThemedRefreshControl
+                  isRefreshing={isRefreshing}
                   onRefresh={onRefresh}
-                  tintColor={colors.primary}
-                  colors={[colors.primary]}
-                  progressBackgroundColor={colors.card}
                 />
               }
             />

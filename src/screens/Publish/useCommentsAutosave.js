@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { baseApi } from '../../api/baseApi';
 import { useSaveCommentsMutation } from '../../api/publicationApi';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
@@ -10,9 +12,12 @@ const AUTOSAVE_DELAY_MS = 600;
  * `saveComments` saves at once, and resolves to whether the server has the text.
  */
 export function useCommentsAutosave(order) {
+  const dispatch = useDispatch();
   const isOffline = useIsOffline();
   const [draft, setDraft] = useState(null);
   const [error, setError] = useState(null);
+  const [savedComments, setSavedComments] = useState(order.comments);
+  const [sentComments, setSentComments] = useState(null);
   const lastSaveRef = useRef(null);
   const [sendComments, { isLoading }] = useMutationRunner(
     useSaveCommentsMutation(),
@@ -24,6 +29,16 @@ export function useCommentsAutosave(order) {
     },
   );
 
+  // Another user's text replaces a draft that is already saved. Keeping the
+  // draft would save it again, and two open screens would alternate forever.
+  if (order.comments !== savedComments) {
+    setSavedComments(order.comments);
+    if (order.comments !== sentComments && draft?.trim() === savedComments) {
+      setDraft(null);
+      setSentComments(null);
+    }
+  }
+
   const comments = draft ?? order.comments;
   const hasUnsavedChanges = isLoading || comments.trim() !== order.comments;
 
@@ -33,8 +48,15 @@ export function useCommentsAutosave(order) {
     }
     setError(null);
     // Chained, so that an earlier text cannot arrive after a later one.
-    lastSaveRef.current = Promise.resolve(lastSaveRef.current).then(() =>
-      sendComments({ orderId: order.id, comments: comments.trim() }),
+    lastSaveRef.current = Promise.resolve(lastSaveRef.current).then(
+      async () => {
+        // An order requested before the save would restore the previous text.
+        await dispatch(
+          baseApi.util.getRunningQueryThunk('getLabOrder', order.id),
+        );
+        setSentComments(comments.trim());
+        return sendComments({ orderId: order.id, comments: comments.trim() });
+      },
     );
     return !(await lastSaveRef.current).error;
   }

@@ -5,7 +5,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { WorklistCard } from './WorklistCard';
 import { WORK_STAGES } from './workStages';
 
@@ -13,7 +12,6 @@ import { WORK_STAGES } from './workStages';
 export function WorklistScreen({ navigation, route }) {
   const stage = route.params?.stage ?? 'testing';
   const query = useListWorklistInfiniteQuery({ stage });
-  useRefetchOnFocus(query.refetch);
   const { icon, empty } = WORK_STAGES[stage];
 
   return (
