@@ -151,7 +151,7 @@ describe('connection', () => {
   });
 
   test('does not report a sign-out in progress as an expiry', async () => {
-    const releaseResponse = api.hold('SIGN_OUT_ROUTE');
+    const releaseResponse = api.hold('POST /auth/signout');
     store
       .dispatch(authApi.endpoints.revokeSession.initiate())
       .then(() => store.dispatch(signedOut()));

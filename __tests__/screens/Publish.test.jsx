@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPage, LAB_USER } from '../../dev/testing/accountFixtures';
 import { enterText, pressControl, startApp } from '../../dev/testing/appDriver';
 import { FakeApi } from '../../dev/testing/FakeApi';
+import { FakeWebSocket } from '../../dev/testing/FakeWebSocket';
 import { buildReport, REPORT_ORDER_ID } from '../../dev/testing/reportFixtures';
 
 const ORDER_URL = `/lab/orders/${REPORT_ORDER_ID}`;
@@ -45,6 +46,18 @@ async function openPublishScreen() {
   await pressControl(new RegExp(ORDER.code));
   await pressControl('Review and publish');
   return { api, services };
+}
+
+async function receiveColleagueComments(api, comments) {
+  api.respond(`GET ${ORDER_URL}`, { ...ORDER, comments });
+  act(() =>
+    FakeWebSocket.getLatest().emitEvent({
+      type: 'order_changed',
+      orderId: ORDER.id,
+    }),
+  );
+  await waitForAutosave();
+  await waitForAutosave();
 }
 
 it('saves the comments once after a pause in typing', async () => {
@@ -97,4 +110,21 @@ it('disables publishing with the reason after a refusal', async () => {
   await waitForAutosave();
   expect(screen.getByText(publishRefusal)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Publish report' })).toBeDisabled();
+});
+
+it('shows a colleague’s later comments without saving over them', async () => {
+  const { api } = await openPublishScreen();
+  await enterText('Lab comments', 'Retest');
+  await waitForAutosave();
+  await receiveColleagueComments(api, 'Cull');
+  expect(screen.getByLabelText('Lab comments')).toHaveDisplayValue('Cull');
+  expect(getSavedComments(api)).toEqual(['Retest']);
+});
+
+it('keeps unsaved comments when a colleague’s arrive', async () => {
+  const { api } = await openPublishScreen();
+  api.disconnect(COMMENTS_ROUTE);
+  await enterText('Lab comments', 'Retest');
+  await receiveColleagueComments(api, 'Cull');
+  expect(screen.getByLabelText('Lab comments')).toHaveDisplayValue('Retest');
 });
