@@ -22,6 +22,13 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
+jest.mock('react-native-notify-kit', () => ({
+  onBackgroundEvent: jest.fn(),
+  onForegroundEvent: jest.fn(),
+  getInitialNotification: async () => null,
+  cancelDisplayedNotifications: jest.fn(),
+}));
+jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-share', () => ({}));
 

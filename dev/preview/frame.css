@@ -198,3 +198,9 @@ pre {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
+
+.columns {
+  display: grid;
+  grid-template-columns: auto auto;
+  gap: 8px;
+}

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import logoUrl from '../../src/assets/logo.svg';
 import { InboxSection } from './panel/InboxSection';
+import { PushSection } from './panel/PushSection';
 import { TestLoginsSection } from './panel/TestLoginsSection';
 import './frame.css';
 
 // Each section is one file in panel/ and receives `restartApp`.
-const SECTIONS = [TestLoginsSection, InboxSection];
+const SECTIONS = [TestLoginsSection, PushSection, InboxSection];
 
 function Preview() {
   const [launch, setLaunch] = useState({

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FakePushService } from '../FakePushService';
 
 export class FakeTokenStore {
   constructor(token = null) {
@@ -123,6 +124,7 @@ export function createFakeServices(overrides) {
     networkMonitor: new FakeNetworkMonitor(),
     fileStorage: new FakeFileStorage(),
     clipboard: new FakeClipboard(),
+    pushService: new FakePushService(),
     splashScreen: new FakeSplashScreen(),
     PdfView: FakePdfView,
     DatePicker: FakeDatePicker,

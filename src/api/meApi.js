@@ -8,7 +8,35 @@ export const meApi = baseApi.injectEndpoints({
       responseSchema: vProfile,
       providesTags: ['User'],
     }),
+    updateNotificationSettings: build.mutation({
+      query: data => ({
+        url: '/me/notification-settings',
+        method: 'PUT',
+        data,
+      }),
+      responseSchema: vProfile,
+      invalidatesTags: ['User'],
+      onQueryStarted(settings, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          meApi.util.updateQueryData('getProfile', undefined, profile => {
+            Object.assign(profile, settings);
+          }),
+        );
+        queryFulfilled.catch(patch.undo);
+      },
+    }),
+    savePushToken: build.mutation({
+      query: pushToken => ({
+        url: '/me/push-token',
+        method: 'PUT',
+        data: { pushToken },
+      }),
+    }),
   }),
 });
 
-export const { useGetProfileQuery } = meApi;
+export const {
+  useGetProfileQuery,
+  useUpdateNotificationSettingsMutation,
+  useSavePushTokenMutation,
+} = meApi;

@@ -11,6 +11,7 @@ import { createContext, useContext } from 'react';
  * @property {NetworkMonitor} networkMonitor
  * @property {FileStorage} fileStorage
  * @property {Clipboard} clipboard
+ * @property {PushService} pushService
  * @property {{ hide: () => Promise<void> }} splashScreen
  * @property {import('react').ComponentType<PdfViewProps>} PdfView
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
@@ -64,6 +65,25 @@ import { createContext, useContext } from 'react';
  * @property {() => Promise<string>} getString
  * @property {(text: string) => void} setString
  */
+
+/**
+ * @typedef {object} PushService
+ * @property {() => Promise<string>} register Resolves to the token of this installation. Never prompts.
+ * @property {(listener: (message: PushMessage) => void) => () => void} onMessage Returns the unsubscribe function.
+ * @property {(message: PushMessage) => void} deliverMessage
+ *   Calls the `onMessage` listeners. With no push vendor, messages come from the WebSocket.
+ * @property {() => Promise<PushPermission>} permissionState
+ * @property {() => Promise<PushPermission>} requestPermission
+ * @property {() => Promise<void>} openSettings Opens the app's notification settings in the system.
+ * @property {(message: PushMessage) => Promise<void>} showNotification Displays a local notification.
+ * @property {(listener: (target: { id: string, orderId: string, reportId?: string }) => void) => () => void} onNotificationPress
+ *   Takes one listener, and replays a press that preceded it. Returns the unsubscribe function.
+ * @property {() => Promise<void>} clearNotifications Removes the displayed notifications.
+ */
+
+/** @typedef {import('../api/generated/schemas').NotificationSummary} PushMessage */
+
+/** @typedef {'granted' | 'denied' | 'undetermined'} PushPermission */
 
 /**
  * @typedef {object} PdfViewProps

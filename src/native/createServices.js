@@ -9,6 +9,7 @@ import { DatePickerSheet } from './DatePickerSheet';
 import { fileStorage } from './fileStorage';
 import { createNetworkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
+import { createPushService } from './pushService';
 import { tokenStore } from './tokenStore';
 
 /**
@@ -24,6 +25,7 @@ export function createServices(buildSettings) {
     networkMonitor: createNetworkMonitor(config.apiUrl),
     fileStorage,
     clipboard: Clipboard,
+    pushService: createPushService(AsyncStorage),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     PdfView,
     DatePicker: Platform.OS === 'android' ? DatePickerDialog : DatePickerSheet,

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAuth } from '../context/AuthContext';
+import { NotificationAlerts } from '../screens/Notifications/NotificationAlerts';
+import { CUSTOMER_ROLES } from './roles';
 import { getRoutesForRole } from './routes';
 import { TabBar } from './TabBar';
 
@@ -10,18 +12,21 @@ export function RoleTabs() {
   const { tabs } = getRoutesForRole(user.role);
 
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={props => <TabBar tabs={tabs} {...props} />}
-    >
-      {tabs.map(({ name, component, options }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={options}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={props => <TabBar tabs={tabs} {...props} />}
+      >
+        {tabs.map(({ name, component, options }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+          />
+        ))}
+      </Tab.Navigator>
+      {CUSTOMER_ROLES.includes(user.role) && <NotificationAlerts />}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
@@ -42,8 +42,14 @@ function getStackRoutes({ hasSession, user }) {
 export function RootNavigator() {
   const auth = useAuth();
   const theme = useTheme();
-  const { splashScreen } = useServices();
+  const { pushService, splashScreen } = useServices();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+
+  useEffect(() => {
+    if (!auth.hasSession) {
+      pushService.clearNotifications();
+    }
+  }, [auth.hasSession, pushService]);
 
   return (
     <NavigationContainer

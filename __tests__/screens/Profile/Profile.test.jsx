@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CLIENT, LAB_USER, VET } from '../../../dev/testing/accountFixtures';
+import { FakePushService } from '../../../dev/FakePushService';
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import { pressControl, startApp } from '../../../dev/testing/appDriver';
 
@@ -64,4 +65,38 @@ it('clears the token when the lab is unreachable', async () => {
   const { tokenStore } = await openProfile(CLIENT);
   await signOut();
   expect(tokenStore.token).toBeNull();
+});
+
+describe('notification settings', () => {
+  const SETTINGS_ROUTE = 'PUT /me/notification-settings';
+
+  it('saves one switch and keeps the other', async () => {
+    await openProfile(CLIENT);
+    await pressControl(/^E-mails/, 'switch');
+    expect(api.getRequests(SETTINGS_ROUTE)[0].body).toEqual({
+      alertsEnabled: true,
+      emailsEnabled: false,
+    });
+  });
+
+  it('restores the switch when the lab is unreachable', async () => {
+    await openProfile(CLIENT);
+    api.disconnect(SETTINGS_ROUTE).disconnect('GET /me');
+    await pressControl(/^Alerts/, 'switch');
+    expect(screen.getByRole('switch', { name: /^Alerts/ })).toBeChecked();
+  });
+
+  it('opens the system settings when the permission is denied', async () => {
+    const pushService = new FakePushService({ permission: 'denied' });
+    await openProfile(CLIENT, { pushService });
+    await pressControl('Open settings');
+    expect(pushService.settingsOpenCount).toBe(1);
+  });
+
+  it('removes the prompt once the permission is granted', async () => {
+    const pushService = new FakePushService({ permission: 'undetermined' });
+    await openProfile(CLIENT, { pushService });
+    await pressControl('Enable notifications');
+    expect(screen.queryByText('Enable notifications')).not.toBeOnTheScreen();
+  });
 });

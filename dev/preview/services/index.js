@@ -4,6 +4,7 @@ import { fileStorage } from './fileStorage';
 import { keyValueStore } from './keyValueStore';
 import { networkMonitor } from './networkMonitor';
 import { PdfView } from './PdfView';
+import { BrowserPushService } from './BrowserPushService';
 import { tokenStore } from './tokenStore';
 
 /** @type {import('../../../src/context/ServicesContext').Services} */
@@ -17,6 +18,7 @@ export const browserServices = {
     getString: () => navigator.clipboard.readText(),
     setString: text => navigator.clipboard.writeText(text),
   },
+  pushService: new BrowserPushService(),
   splashScreen: { hide: async () => {} },
   PdfView,
   DatePicker,

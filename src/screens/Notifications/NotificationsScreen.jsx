@@ -5,15 +5,32 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAuth } from '../../context/AuthContext';
+import { useTheme } from '../../context/ThemeContext';
 import { NotificationCard } from './NotificationCard';
+import { PermissionPrompt } from './PermissionPrompt';
 import { UnreadSummary } from './UnreadSummary';
 import { useOpenNotification } from './useOpenNotification';
+import { usePushPermission } from './usePushPermission';
 
 const EMPTY_MESSAGES = {
   client:
     'We’ll tell you here when an order needs your approval, samples reach the lab or a report is ready.',
   vet: 'We’ll tell you here when your samples reach the lab or a client shares a report.',
 };
+
+function InboxHeader() {
+  const { tw } = useTheme();
+  const { user } = useAuth();
+  const permission = usePushPermission();
+  return (
+    <>
+      {user.alertsEnabled && permission.state === 'undetermined' && (
+        <PermissionPrompt permission={permission} style={tw`mb-3`} />
+      )}
+      <UnreadSummary />
+    </>
+  );
+}
 
 export function NotificationsScreen({ navigation }) {
   const { user } = useAuth();
@@ -25,7 +42,7 @@ export function NotificationsScreen({ navigation }) {
       <ScreenHeader title="Notifications" />
       <PagedList
         query={query}
-        ListHeaderComponent={UnreadSummary}
+        ListHeaderComponent={InboxHeader}
         empty={
           <EmptyState
             icon={Bell}

@@ -1,7 +1,4 @@
-import Building from 'lucide-react-native/icons/building';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -9,11 +6,13 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { AccountLinks } from './AccountLinks';
 import { IdentityCard } from './IdentityCard';
+import { NotificationSettings } from './NotificationSettings';
 import { SignOutButton } from './SignOutButton';
 import { ThemeSelector } from './ThemeSelector';
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { tw } = useTheme();
   const { user } = useAuth();
   const { config } = useServices();
@@ -23,15 +22,11 @@ export function ProfileScreen({ navigation }) {
       <TabHeader title="Profile" />
       <ScrollScreen>
         <IdentityCard user={user} />
-        {user.business && (
-          <Card style={tw`py-1`}>
-            <ListRow
-              icon={Building}
-              title="Business and farms"
-              subtitle={user.business.name}
-              onPress={() => navigation.navigate('Business')}
-            />
-          </Card>
+        {user.role !== 'lab' && (
+          <>
+            <AccountLinks />
+            <NotificationSettings />
+          </>
         )}
         <SectionHeader title="Theme" />
         <ThemeSelector />
