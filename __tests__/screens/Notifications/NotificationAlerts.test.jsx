@@ -14,8 +14,16 @@ import {
   SAMPLES_NOTIFICATION,
 } from '../../../dev/testing/notificationFixtures';
 import { liveEventReceived } from '../../../src/api/liveEvents';
+import { orderSubmissionApi } from '../../../src/api/orderSubmissionApi';
 
-const { id, body, orderId } = SAMPLES_NOTIFICATION;
+const { id, body, orderId, orderCode } = SAMPLES_NOTIFICATION;
+const SUBMITTED_ORDER = {
+  id: orderId,
+  code: orderCode,
+  status: 'pending',
+  isJoint: false,
+  samples: [],
+};
 let api;
 
 beforeEach(() => {
@@ -23,14 +31,18 @@ beforeEach(() => {
   api = new FakeApi().respond(`GET /notifications/${id}`, SAMPLES_NOTIFICATION);
 });
 
-async function receiveNotification() {
+async function dispatchAction(action) {
   const { store } = screen.UNSAFE_getByType(Provider).props;
   act(() => {
-    store.dispatch(
-      liveEventReceived({ type: 'notification_created', notificationId: id }),
-    );
+    store.dispatch(action);
   });
   await flushRequests();
+}
+
+function receiveNotification() {
+  return dispatchAction(
+    liveEventReceived({ type: 'notification_created', notificationId: id }),
+  );
 }
 
 it('saves the push token of a customer', async () => {
@@ -49,6 +61,14 @@ it('does not request the permission at launch', async () => {
   const pushService = new FakePushService({ permission: 'undetermined' });
   await startApp({ api, user: CLIENT, pushService });
   expect(pushService.permission).toBe('undetermined');
+});
+
+it('requests the permission after an order is sent', async () => {
+  const pushService = new FakePushService({ permission: 'undetermined' });
+  api.respond('POST /orders', SUBMITTED_ORDER);
+  await startApp({ api, user: CLIENT, pushService });
+  await dispatchAction(orderSubmissionApi.endpoints.submitOrder.initiate({}));
+  expect(pushService.permission).toBe('granted');
 });
 
 it('shows a toast that opens the order in the foreground', async () => {

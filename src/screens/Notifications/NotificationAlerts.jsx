@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { liveEventReceived } from '../../api/liveEvents';
 import { useSavePushTokenMutation } from '../../api/meApi';
 import { notificationsApi } from '../../api/notificationsApi';
+import { orderSubmissionApi } from '../../api/orderSubmissionApi';
 import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -50,6 +51,27 @@ function useLiveMessages(pushService) {
   }, [dispatch, pushService]);
 }
 
+/** Requests the permission after an order is sent, when the user has an update to wait for. */
+function usePermissionRequest(pushService, alertsEnabled) {
+  const dispatch = useDispatch();
+
+  useEffect(
+    () =>
+      dispatch(
+        addListener({
+          matcher: orderSubmissionApi.endpoints.submitOrder.matchFulfilled,
+          async effect() {
+            const permission = await pushService.permissionState();
+            if (alertsEnabled && permission === 'undetermined') {
+              await pushService.requestPermission();
+            }
+          },
+        }),
+      ),
+    [alertsEnabled, dispatch, pushService],
+  );
+}
+
 /** Connects the PushService to a signed-in customer's screens. Renders nothing. */
 export function NotificationAlerts() {
   const { pushService } = useServices();
@@ -58,6 +80,7 @@ export function NotificationAlerts() {
   const openNotification = useOpenNotification();
   usePushRegistration(pushService);
   useLiveMessages(pushService);
+  usePermissionRequest(pushService, user.alertsEnabled);
 
   useEffect(
     () => pushService.onNotificationPress(openNotification),
