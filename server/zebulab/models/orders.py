@@ -23,6 +23,8 @@ ORDER_CODE_SQL = "code_prefix || '-' || lpad(number::text, greatest(6, length(nu
 
 class Order(Base):
     __tablename__ = "orders"
+    # An UPDATE expires the computed `code`, and an async session cannot load it on access.
+    __mapper_args__ = {"eager_defaults": True}
     __table_args__ = (
         UniqueConstraint("created_by", "idempotency_key"),
         Index(None, "business_id", "number"),
