@@ -63,7 +63,7 @@ test('list-no-match', async ({ openApp, capture }) => {
   const client = await createClient();
   await createOrder(client);
   const page = await openApp(client.email);
-  await page.getByRole('button', { name: 'Awaiting approval, 0' }).click();
+  await page.getByRole('button', { name: 'Delivered, 0' }).click();
   await expect(page.getByText('No matching orders')).toBeVisible();
   await capture(page);
   await blockRequests(page, '/orders');

@@ -3,6 +3,7 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
+import { createBusinessMiddleware } from './businessListener';
 import { farmScopeSlice } from './farmScopeSlice';
 import { networkSlice } from './networkSlice';
 import { orderDraftSlice } from './orderDraftSlice';
@@ -43,7 +44,11 @@ export function createStore(services) {
         // Both development checks traverse the whole query cache on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSessionMiddleware(services), baseApi.middleware),
+      }).concat(
+        createSessionMiddleware(services),
+        createBusinessMiddleware(services),
+        baseApi.middleware,
+      ),
     // Prepended, so that its rehydration action passes through the middleware.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(

@@ -3,6 +3,7 @@ import { useListFarmsQuery } from '../../api/farmsApi';
 import { useGetHomeSummaryQuery } from '../../api/homeApi';
 import { groupLinks, useListVetLinksQuery } from '../../api/vetLinksApi';
 import { Card } from '../../components/Card';
+import { NotificationBell } from '../../components/NotificationBell';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -80,7 +81,10 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen>
-      <TabHeader title={<HomeTitle hasNoFarms={hasNoFarms} />} />
+      <TabHeader
+        title={<HomeTitle hasNoFarms={hasNoFarms} />}
+        right={<NotificationBell />}
+      />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {renderContent}
       </QueryView>
