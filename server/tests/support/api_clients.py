@@ -30,6 +30,9 @@ class ApiClient:
     def put(self, path, body):
         return self.request("PUT", path, json=body)
 
+    def delete(self, path):
+        return self.request("DELETE", path)
+
     def get_json(self, path, **parameters):
         return read_body(self.get(path, **parameters))
 
@@ -64,6 +67,34 @@ class CustomerApi(ApiClient):
 
     def cancel_order(self, order):
         return self.post(f"/orders/{order['id']}/cancel")
+
+    def approve_order(self, order, **body):
+        return self.post(f"/orders/{order['id']}/approve", body)
+
+    def reject_order(self, order, reason="Not needed"):
+        return self.post(f"/orders/{order['id']}/reject", {"reason": reason})
+
+    def invite_vet(self, email, *, auto_share=False):
+        return self.post("/vet-links", {"email": email, "autoShare": auto_share})
+
+    def accept_invitation(self, link):
+        return self.post(f"/vet-links/{link['id']}/accept")
+
+    def decline_invitation(self, link):
+        return self.post(f"/vet-links/{link['id']}/decline")
+
+    def set_auto_share(self, link, *, auto_share):
+        return self.put(f"/vet-links/{link['id']}", {"autoShare": auto_share})
+
+    def revoke_link(self, link):
+        return self.delete(f"/vet-links/{link['id']}")
+
+    def set_share(self, report_id, vet, *, is_shared):
+        body = {"vetUserId": vet.user["id"], "isShared": is_shared}
+        return self.put(f"/reports/{report_id}/shares", body)
+
+    def has_result_access(self, order):
+        return self.get_order(order)["hasResultAccess"]
 
     def get_report(self, order):
         return self.get_json(f"/reports/{self.get_order(order)['reportId']}")

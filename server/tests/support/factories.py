@@ -2,17 +2,12 @@
 
 from uuid import uuid4
 
-from sqlalchemy import insert, update
-
 from tests.support.api_clients import CustomerApi, LabApi
 from tests.support.bodies import build_entry
 from tests.support.data import CATALOGUE
 from tests.support.responses import read_body
 from zebulab.database import create_session
 from zebulab.domain.enums import Role
-from zebulab.models.businesses import VetLink
-from zebulab.models.orders import Order
-from zebulab.models.reports import ReportShare
 from zebulab.services.accounts import create_user
 from zebulab.services.catalogue import save_analysis
 from zebulab.services.sessions import start_session
@@ -48,31 +43,29 @@ class Factory:
         return client
 
     def create_vet(self, client, *, status="active", auto_share=False):
-        """Return a veterinarian with a link to the business of `client`."""
+        """Return a veterinarian whose `link` to the business of `client` has `status`."""
         vet = self.create_user(Role.VET, "Tom Okafor")
-        vet.farm = client.farm
-        self.database.execute(
-            insert(VetLink).values(
-                business_id=client.farm["businessId"],
-                email=vet.user["email"],
-                vet_user_id=vet.user["id"],
-                status=status,
-                auto_share=auto_share,
-            )
-        )
+        self.link_vet(client, vet, status=status, auto_share=auto_share)
         return vet
 
+    def link_vet(self, client, vet, *, status="active", auto_share=False):
+        """`vet.client`, `vet.farm` and `vet.link` describe the latest link."""
+        vet.client, vet.farm = client, client.farm
+        vet.link = read_body(client.invite_vet(vet.user["email"], auto_share=auto_share))
+        if status != "invited":
+            read_body(vet.accept_invitation(vet.link))
+        if status == "revoked":
+            read_body(client.revoke_link(vet.link))
+
     def share_report(self, report_id, vet):
-        self.database.execute(
-            insert(ReportShare).values(report_id=report_id, vet_user_id=vet.user["id"])
-        )
+        read_body(vet.client.set_share(report_id, vet, is_shared=True))
 
     def edit_analysis(self, code, **changes):
         self.run_service(save_analysis, definition=CATALOGUE[code].model_copy(update=changes))
 
 
 class OrderFactory:
-    """Each method takes build_order's overrides and returns the order as `client` reads it."""
+    """Methods return the order as `client` reads it. create_* takes build_order's overrides."""
 
     def __init__(self, factory, client, lab):
         self.factory = factory
@@ -85,12 +78,7 @@ class OrderFactory:
 
     def create_rejected(self, **overrides):
         order = self.create_awaiting_approval(**overrides)
-        self.factory.database.execute(
-            update(Order)
-            .where(Order.id == order["id"])
-            .values(status="rejected", reject_reason="Not needed")
-        )
-        return self.client.get_order(order)
+        return read_body(self.client.reject_order(order))
 
     def create_pending(self, **overrides):
         return self.client.create_order(**overrides)
@@ -106,16 +94,23 @@ class OrderFactory:
 
     def create_ready_to_publish(self, **overrides):
         """All samples are final, with build_entry's result."""
-        order = self.create_in_progress(**overrides)
-        read_body(self.lab.save_results(order, *map(build_entry, order["samples"])))
+        return self.finalise_order(self.create_pending(**overrides))
+
+    def finalise_order(self, order, **entry_overrides):
+        """Receive and finalise all samples of the pending `order`."""
+        read_body(self.lab.receive_samples(order))
+        entries = [build_entry(sample, **entry_overrides) for sample in order["samples"]]
+        read_body(self.lab.save_results(order, *entries))
         for sample in order["samples"]:
             read_body(self.lab.finalise_sample(sample))
         return self.client.get_order(order)
 
-    def create_delivered(self, **overrides):
-        order = self.create_ready_to_publish(**overrides)
+    def publish_order(self, order):
         read_body(self.lab.publish_report(order))
         return self.client.get_order(order)
+
+    def create_delivered(self, **overrides):
+        return self.publish_order(self.create_ready_to_publish(**overrides))
 
     def create_with_status(self, status):
         return getattr(self, f"create_{status}")()
