@@ -84,18 +84,19 @@ test('hides an unlinked business and refuses orders for it', async ({
   await pressButton(page, 'New order');
 
   await expect(page.getByRole('radio')).toHaveText([/Oak Farm/]);
-  await expect(
-    createOrder({ ...vet, farm: piggery.farm }),
-  ).rejects.toMatchObject({ status: 403 });
+  await expect(createOrder(piggery, { vet })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test('shows a rejection and its reason on the veterinarian’s Home', async ({
   openApp,
 }) => {
   const { vet, dairy } = await createVetWithTwoClients();
-  const order = await createOrder({ ...vet, farm: dairy.farm });
-  await dairy.api.post(`/orders/${order.id}/reject`, {
-    reason: 'Tested last week',
+  const order = await createOrder(dairy, {
+    vet,
+    status: 'rejected',
+    rejectReason: 'Tested last week',
   });
 
   const page = await openApp(vet.email);

@@ -47,9 +47,10 @@ test('vet-home', async ({ openApp, capture }) => {
   ]);
   await linkVet(client, vet);
   await invitingClient.api.post('/vet-links', { email: vet.email });
-  const order = await createOrder({ ...vet, farm: client.farm });
-  await client.api.post(`/orders/${order.id}/reject`, {
-    reason: 'These two were tested last week.',
+  await createOrder(client, {
+    vet,
+    status: 'rejected',
+    rejectReason: 'These two were tested last week.',
   });
   const page = await openApp(vet.email);
   await expect(page.getByText('Recently rejected')).toBeVisible();

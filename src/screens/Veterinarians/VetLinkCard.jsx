@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { View } from 'react-native';
 import {
   useRevokeVetLinkMutation,
   useUpdateVetLinkMutation,
@@ -14,6 +15,11 @@ import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { formatShortDate } from '../../utils/dates';
 import { AutoShareSwitch } from './AutoShareSwitch';
 import { EndLinkButton } from './EndLinkButton';
+
+const STATUS_BADGES = {
+  active: { label: 'Active', tone: 'green' },
+  invited: { label: 'Pending', tone: 'amber' },
+};
 
 function buildRevocationTexts({ status, vetName, email }) {
   return status === 'active'
@@ -46,19 +52,13 @@ export function VetLinkCard({ link }) {
   return (
     <Card role="group" aria-label={name} style={tw`py-1`}>
       {link.status === 'active' ? (
-        <ListRow
-          icon={Stethoscope}
-          title={name}
-          subtitle={link.email}
-          trailing={<Badge label="Active" tone="green" />}
-        />
+        <ListRow icon={Stethoscope} title={name} subtitle={link.email} />
       ) : (
         <ListRow
           icon={Mail}
           iconTone="amber"
           title={name}
           subtitle={`Invited ${formatShortDate(link.createdAt)}`}
-          trailing={<Badge label="Pending" tone="amber" />}
         />
       )}
       <Divider />
@@ -68,14 +68,16 @@ export function VetLinkCard({ link }) {
         onValueChange={autoShare => updateLink({ linkId: link.id, autoShare })}
       />
       <Divider />
-      <EndLinkButton
-        linkId={link.id}
-        mutation={revokeMutation}
-        texts={buildRevocationTexts(link)}
-        variant="link"
-        tone="red"
-        style={tw`self-start`}
-      />
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
+        <Badge {...STATUS_BADGES[link.status]} />
+        <EndLinkButton
+          linkId={link.id}
+          mutation={revokeMutation}
+          texts={buildRevocationTexts(link)}
+          variant="link"
+          tone="red"
+        />
+      </View>
     </Card>
   );
 }
