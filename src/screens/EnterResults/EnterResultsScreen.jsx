@@ -13,6 +13,8 @@ import { SampleSwitcher } from './SampleSwitcher';
 import { useFinaliseSample } from './useFinaliseSample';
 import { useResultDrafts } from './useResultDrafts';
 
+const EDITABLE_STATUSES = ['received', 'processing'];
+
 /** Route params: `{ orderId, sampleId }`. */
 export function EnterResultsScreen({ navigation, route }) {
   const { orderId, sampleId } = route.params;
@@ -38,13 +40,17 @@ export function EnterResultsScreen({ navigation, route }) {
     },
   });
 
-  // Live events refresh the order only. The sheet follows a change of its
-  // sample's status, once nothing typed is unsaved.
+  // Live events refresh the order only. The sheet follows its sample's status,
+  // but not while it stays editable: a colleague's value would land in the
+  // focused field, and the next keystroke would append to it.
   const { currentData: currentSheet, refetch: refetchSheet } = sheetQuery;
   const liveStatus = samples[currentIndex]?.status;
   const isRefetchDue =
     Boolean(currentSheet && liveStatus) &&
     currentSheet.sample.status !== liveStatus &&
+    ![currentSheet.sample.status, liveStatus].every(status =>
+      EDITABLE_STATUSES.includes(status),
+    ) &&
     drafts.size === 0;
   useEffect(() => {
     if (isRefetchDue) {

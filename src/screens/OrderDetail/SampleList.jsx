@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import { SampleCard } from './SampleCard';
@@ -41,7 +42,7 @@ function ListHeader({ order }) {
 
 /** The order's summary above its virtualised samples. */
 export function SampleList({ order, isRefreshing, onRefresh }) {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <FlashList
@@ -54,12 +55,9 @@ export function SampleList({ order, isRefreshing, onRefresh }) {
         paddingBottom: insets.bottom + 16,
       })}
       refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
+        <ThemedRefreshControl
+          isRefreshing={isRefreshing}
           onRefresh={onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.card}
         />
       }
     />
