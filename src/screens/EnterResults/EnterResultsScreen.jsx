@@ -7,13 +7,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { findNextOpenSample } from '../LabOrder/labSamples';
+import { findNextOpenSample, OPEN_STATUSES } from '../LabOrder/labSamples';
 import { SampleSheetView } from './SampleSheetView';
 import { SampleSwitcher } from './SampleSwitcher';
 import { useFinaliseSample } from './useFinaliseSample';
 import { useResultDrafts } from './useResultDrafts';
-
-const EDITABLE_STATUSES = ['received', 'processing'];
 
 /** Route params: `{ orderId, sampleId }`. */
 export function EnterResultsScreen({ navigation, route }) {
@@ -49,7 +47,7 @@ export function EnterResultsScreen({ navigation, route }) {
     Boolean(currentSheet && liveStatus) &&
     currentSheet.sample.status !== liveStatus &&
     ![currentSheet.sample.status, liveStatus].every(status =>
-      EDITABLE_STATUSES.includes(status),
+      OPEN_STATUSES.includes(status),
     ) &&
     drafts.size === 0;
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { formatSampleType, formatSpecies } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
 
-const OPEN_STATUSES = ['received', 'processing'];
+export const OPEN_STATUSES = ['received', 'processing'];
 
 /** "Bruno · Dog · Serum" */
 export function describeSample({ animalRef, species, sampleType }) {
