@@ -169,6 +169,16 @@ def list_open_plans() -> list[OrderPlan]:
 def list_unapproved_plans() -> list[OrderPlan]:
     return [
         OrderPlan(
+            2,
+            *YARD,
+            "serum",
+            ["EIA-AGID"],
+            ["Juniper", "Major Tom"],
+            "rejected",
+            vet_name=MARTA,
+            reject_reason="Both were tested for the sale last week.",
+        ),
+        OrderPlan(
             1,
             *DAIRY,
             "serum",

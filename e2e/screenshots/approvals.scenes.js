@@ -32,7 +32,9 @@ test('decisions', async ({ openApp, capture }) => {
 });
 
 test('empty', async ({ openApp, capture }) => {
-  const page = await openApp((await createClient()).email);
+  const client = await createClient();
+  await createOrder(client);
+  const page = await openApp(client.email);
   await openApprovals(page);
   await expect(page.getByText('Nothing to approve')).toBeVisible();
   await capture(page);
