@@ -14,6 +14,9 @@ export const TAG_TYPES = [
   'Report',
   'VetLink',
   'Notification',
+  'News',
+  'Passkey',
+  'Staff',
 ];
 
 /**

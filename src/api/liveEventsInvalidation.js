@@ -20,6 +20,8 @@ export function getEventTags({ type, orderId, reportId }) {
       return ['VetLink', 'Business', 'Order', 'Report', 'Notification'];
     case 'notification_created':
       return ['Notification'];
+    case 'news_changed':
+      return ['News'];
     case 'catalogue_changed':
       return ['Catalogue'];
     default:

@@ -1,7 +1,9 @@
 from fastapi import APIRouter
 
 from zebulab.api import (
+    account,
     approvals,
+    attachments,
     auth,
     businesses,
     catalogue,
@@ -9,8 +11,10 @@ from zebulab.api import (
     home,
     lab,
     live_events,
+    news,
     notifications,
     orders,
+    passkeys,
     profile,
     report_shares,
     reports,
@@ -33,3 +37,7 @@ router.include_router(vet_links.router)
 router.include_router(notifications.router)
 router.include_router(live_events.router)
 router.include_router(lab.router)
+router.include_router(passkeys.router)
+router.include_router(news.router)
+router.include_router(account.router)
+router.include_router(attachments.router)

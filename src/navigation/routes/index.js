@@ -1,10 +1,15 @@
 import { accountRoutes } from './accountRoutes';
+import { catalogueRoutes } from './catalogueRoutes';
 import { homeRoutes } from './homeRoutes';
 import { labRoutes } from './labRoutes';
+import { manageRoutes } from './manageRoutes';
 import { newOrderRoutes } from './newOrderRoutes';
+import { newsRoutes } from './newsRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { orderRoutes } from './orderRoutes';
+import { passkeyRoutes } from './passkeyRoutes';
 import { reportRoutes } from './reportRoutes';
+import { staffRoutes } from './staffRoutes';
 
 /**
  * @typedef {object} Route
@@ -29,6 +34,11 @@ const AREAS = [
   newOrderRoutes,
   reportRoutes,
   notificationRoutes,
+  newsRoutes,
+  manageRoutes,
+  catalogueRoutes,
+  staffRoutes,
+  passkeyRoutes,
   accountRoutes,
 ];
 

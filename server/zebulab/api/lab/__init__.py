@@ -3,10 +3,23 @@
 from fastapi import APIRouter, Depends
 
 from zebulab.api.dependencies import require_lab
-from zebulab.api.lab import publication, receiving, results, worklist
+from zebulab.api.lab import (
+    attachments,
+    catalogue,
+    news,
+    publication,
+    receiving,
+    results,
+    staff,
+    worklist,
+)
 
 router = APIRouter(prefix="/lab", tags=["lab"], dependencies=[Depends(require_lab)])
 router.include_router(worklist.router)
 router.include_router(receiving.router)
 router.include_router(results.router)
 router.include_router(publication.router)
+router.include_router(news.router)
+router.include_router(catalogue.router)
+router.include_router(staff.router)
+router.include_router(attachments.router)
