@@ -46,6 +46,8 @@ function buildApiArguments(port) {
   return [
     ...['-m', 'uvicorn', '--factory', 'zebulab.main:create_app'],
     ...['--host', '127.0.0.1', '--port', String(port)],
+    // Longer than clients keep an idle connection, which avoids ECONNRESET on reuse.
+    ...['--timeout-keep-alive', '75'],
   ];
 }
 

@@ -87,6 +87,51 @@ export class FakeFileStorage {
   };
 }
 
+export class FakeFilePicker {
+  requests = [];
+  /** The outcome of `pickFile`. Null is a cancellation, and an Error makes it reject. */
+  file = null;
+
+  pickFile = async request => {
+    this.requests.push(request);
+    if (this.file instanceof Error) {
+      throw this.file;
+    }
+    return this.file;
+  };
+
+  setFile({ name, mimeType, text = '', byteCount = text.length }) {
+    const formValue = { uri: `file:///${name}`, name, type: mimeType };
+    this.file = {
+      name,
+      mimeType,
+      byteCount,
+      formValue,
+      readText: async () => text,
+    };
+  }
+}
+
+export class FakePasskeyClient {
+  /** The outcome of both requests. Null is a cancellation, and an Error makes them reject. */
+  credential = { id: 'Y3JlZGVudGlhbA', response: {} };
+
+  constructor({ hasAuthenticator = false } = {}) {
+    this.hasAuthenticator = hasAuthenticator;
+  }
+
+  isSupported = async () => this.hasAuthenticator;
+
+  getCredential = async () => {
+    if (this.credential instanceof Error) {
+      throw this.credential;
+    }
+    return this.credential;
+  };
+
+  createCredential = this.getCredential;
+}
+
 export class FakeClipboard {
   text = '';
 
@@ -123,6 +168,8 @@ export function createFakeServices(overrides) {
     keyValueStore: new FakeKeyValueStore(),
     networkMonitor: new FakeNetworkMonitor(),
     fileStorage: new FakeFileStorage(),
+    filePicker: new FakeFilePicker(),
+    passkeyClient: new FakePasskeyClient(),
     clipboard: new FakeClipboard(),
     pushService: new FakePushService(),
     splashScreen: new FakeSplashScreen(),

@@ -10,6 +10,8 @@ import { createContext, useContext } from 'react';
  * @property {KeyValueStore} keyValueStore
  * @property {NetworkMonitor} networkMonitor
  * @property {FileStorage} fileStorage
+ * @property {FilePicker} filePicker
+ * @property {PasskeyClient} passkeyClient
  * @property {Clipboard} clipboard
  * @property {PushService} pushService
  * @property {{ hide: () => Promise<void> }} splashScreen
@@ -58,6 +60,32 @@ import { createContext, useContext } from 'react';
  * @property {number} status HTTP status.
  * @property {string | null} uri Local URI when `status` is 200.
  * @property {string | null} errorBody Response text for any other status.
+ */
+
+/**
+ * @typedef {object} FilePicker
+ * @property {(options: { mimeTypes: string[] }) => Promise<PickedFile | null>} pickFile
+ *   `mimeTypes` has no wildcards, and only filters the list. Resolves to null when the user cancels.
+ */
+
+/**
+ * @typedef {object} PickedFile
+ * @property {string} name
+ * @property {string} mimeType
+ * @property {number | null} byteCount Null when the file's provider reports no size.
+ * @property {unknown} formValue The value for `FormData.append`.
+ * @property {() => Promise<string>} readText Decodes the file as UTF-8.
+ */
+
+/**
+ * Options and credentials have WebAuthn's JSON form. Both requests resolve to
+ * null when the user cancels, and reject with an error whose `code` is
+ * 'already_exists', 'no_credentials', 'no_provider' or 'failed'.
+ *
+ * @typedef {object} PasskeyClient
+ * @property {() => Promise<boolean>} isSupported
+ * @property {(options: object) => Promise<object | null>} createCredential
+ * @property {(options: object) => Promise<object | null>} getCredential
  */
 
 /**

@@ -6,8 +6,10 @@ import BootSplash from 'react-native-bootsplash';
 import { createConfig } from './config';
 import { DatePickerDialog } from './DatePickerDialog';
 import { DatePickerSheet } from './DatePickerSheet';
+import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { createNetworkMonitor } from './networkMonitor';
+import { passkeyClient } from './passkeyClient';
 import { PdfView } from './PdfView';
 import { createPushService } from './pushService';
 import { tokenStore } from './tokenStore';
@@ -24,6 +26,8 @@ export function createServices(buildSettings) {
     keyValueStore: AsyncStorage,
     networkMonitor: createNetworkMonitor(config.apiUrl),
     fileStorage,
+    filePicker,
+    passkeyClient,
     clipboard: Clipboard,
     pushService: createPushService(AsyncStorage),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },

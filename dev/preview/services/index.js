@@ -1,8 +1,10 @@
 import { version } from '../../../package.json';
 import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { keyValueStore } from './keyValueStore';
 import { networkMonitor } from './networkMonitor';
+import { passkeyClient } from './passkeyClient';
 import { PdfView } from './PdfView';
 import { BrowserPushService } from './BrowserPushService';
 import { tokenStore } from './tokenStore';
@@ -14,6 +16,8 @@ export const browserServices = {
   keyValueStore,
   networkMonitor,
   fileStorage,
+  filePicker,
+  passkeyClient,
   clipboard: {
     getString: () => navigator.clipboard.readText(),
     setString: text => navigator.clipboard.writeText(text),
