@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { AccountLinks } from './AccountLinks';
 import { IdentityCard } from './IdentityCard';
 import { NotificationSettings } from './NotificationSettings';
+import { SecurityLinks } from './SecurityLinks';
 import { SignOutButton } from './SignOutButton';
 import { ThemeSelector } from './ThemeSelector';
 
@@ -28,6 +29,8 @@ export function ProfileScreen() {
             <NotificationSettings />
           </>
         )}
+        <SectionHeader title="Account" />
+        <SecurityLinks />
         <SectionHeader title="Theme" />
         <ThemeSelector />
         <SignOutButton variant="secondary" tone="red" style={tw`mt-3`} />
