@@ -1,0 +1,67 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from zebulab.adapters.images import ImageTooLargeError, InvalidImageError, convert_image
+
+
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def convert_and_open(content):
+    return Image.open(BytesIO(convert_image(content, max_edge=100)))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_image_becomes_a_jpeg_within_max_edge(image_format):
+    result = convert_and_open(encode_image(Image.new("RGB", (400, 200)), image_format))
+
+    assert (result.format, result.size) == ("JPEG", (100, 50))
+
+
+def test_orientation_is_applied_and_metadata_is_dropped():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "Private name"
+    content = encode_image(Image.new("RGB", (80, 40)), "JPEG", exif=exif, comment="Private note")
+
+    converted = convert_image(content, max_edge=100)
+
+    assert Image.open(BytesIO(converted)).size == (40, 80)
+    assert b"Private" not in converted
+
+
+def test_transparency_becomes_white():
+    result = convert_and_open(encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG"))
+
+    assert result.getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_16_bit_grey_keeps_its_brightness():
+    result = convert_and_open(encode_image(Image.new("I;16", (8, 8), 128 * 257), "PNG"))
+
+    assert result.getpixel((0, 0)) == pytest.approx((128, 128, 128), abs=2)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        b"",
+        b"<svg></svg>",
+        encode_image(Image.new("P", (8, 8)), "GIF"),
+        encode_image(Image.linear_gradient("L"), "JPEG")[:-400],
+    ],
+    ids=["empty", "svg", "gif", "truncated"],
+)
+def test_other_content_is_refused(content):
+    with pytest.raises(InvalidImageError):
+        convert_image(content, max_edge=100)
+
+
+def test_image_with_too_many_pixels_is_refused():
+    with pytest.raises(ImageTooLargeError):
+        convert_image(encode_image(Image.new("1", (6000, 6000)), "PNG"), max_edge=100)
