@@ -19,7 +19,12 @@ const DEV_PORTS = {
 };
 
 /** Returns the environment of a local server process, migration or seed. */
-function buildServerEnvironment({ databaseUrl, redisUrl, smtpPort }) {
+function buildServerEnvironment({
+  databaseUrl,
+  redisUrl,
+  smtpPort,
+  previewPort = DEV_PORTS.preview,
+}) {
   return {
     ...process.env,
     PYTHONPATH: [__dirname, SERVER_DIRECTORY].join(path.delimiter),
@@ -34,6 +39,9 @@ function buildServerEnvironment({ databaseUrl, redisUrl, smtpPort }) {
     LAB_NAME: 'Zebu Lab',
     LAB_ADDRESS: '4 Drovers Way, Hereford HR4 9XX',
     LAB_TIME_ZONE,
+    PASSKEY_RP_ID: 'localhost',
+    PASSKEY_EXTRA_ORIGINS: JSON.stringify([`http://localhost:${previewPort}`]),
+    PASSKEY_CHALLENGES_PER_CALLER: '10000',
     CODE_REQUESTS_PER_ADDRESS: '10000',
     CODE_REQUESTS_PER_IP: '10000',
     CODE_ATTEMPTS_PER_ADDRESS: '10000',

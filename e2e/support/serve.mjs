@@ -38,6 +38,7 @@ function runPython(pythonArguments) {
       databaseUrl: E2E_DATABASE_URL,
       redisUrl: E2E_REDIS_URL,
       smtpPort: PORTS.smtp,
+      previewPort: PORTS.preview,
     }),
   });
 }

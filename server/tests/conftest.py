@@ -54,6 +54,7 @@ def settings(database_url, shared_mailbox):
         mail_from="Zebu Lab <lab@example.com>",
         lab_address="4 Mill Lane",
         lab_time_zone="Europe/Warsaw",
+        passkey_rp_id="lab.example.com",
     )
     yield settings
     delete_redis_keys(settings)

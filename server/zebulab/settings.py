@@ -1,10 +1,12 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
-from typing import Literal
+from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 from pydantic import Field, PositiveInt, PostgresDsn, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -33,8 +35,15 @@ class Settings(DatabaseSettings):
     lab_time_zone: ZoneInfo
     order_code_prefix: str = Field(default="ZL", pattern=r"^[A-Z]{1,6}$")
 
+    # The domain that serves /.well-known/. Without it, passkeys are unavailable.
+    passkey_rp_id: str | None = Field(default=None, pattern=r"^[a-z0-9.-]*$")
+    passkey_extra_origins: list[str] = []
+    apple_team_id: str | None = None
+    android_cert_fingerprints: list[Sha256Fingerprint] = []
+
     # Limits per 15-minute window.
     code_requests_per_address: PositiveInt = 5
     code_requests_per_ip: PositiveInt = 30
     code_attempts_per_address: PositiveInt = 10
     code_attempts_per_ip: PositiveInt = 60
+    passkey_challenges_per_caller: PositiveInt = 60

@@ -12,6 +12,7 @@ import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { selectHasSessionExpired } from '../../store/sessionSlice';
+import { PasskeySignIn } from './PasskeySignIn';
 import { SignInLayout } from './SignInLayout';
 
 // The server checks the address's syntax.
@@ -63,6 +64,7 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
+      <PasskeySignIn />
     </SignInLayout>
   );
 }
