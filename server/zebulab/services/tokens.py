@@ -9,7 +9,7 @@ from zebulab.clock import get_now
 from zebulab.settings import Settings
 
 ALGORITHM = "HS256"
-Audience = Literal["session", "registration"]
+Audience = Literal["session", "registration", "news_image"]
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:

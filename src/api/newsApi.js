@@ -1,0 +1,85 @@
+import { baseApi } from './baseApi';
+import { vNewsDetail, vPageNewsSummary } from './generated/schemas';
+import { buildPagedQuery } from './pagination';
+
+const TAGS = ['News'];
+
+function buildItemMutation(query) {
+  return { query, responseSchema: vNewsDetail, invalidatesTags: TAGS };
+}
+
+export const newsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listNews: build.infiniteQuery({
+      ...buildPagedQuery('/news'),
+      responseSchema: vPageNewsSummary,
+      providesTags: TAGS,
+    }),
+    getLatestNews: build.query({
+      query: () => ({ url: '/news', params: { limit: 1 } }),
+      responseSchema: vPageNewsSummary,
+      providesTags: TAGS,
+    }),
+    getNewsItem: build.query({
+      query: newsItemId => `/news/${newsItemId}`,
+      responseSchema: vNewsDetail,
+      providesTags: TAGS,
+    }),
+    listLabNews: build.infiniteQuery({
+      ...buildPagedQuery('/lab/news'),
+      responseSchema: vPageNewsSummary,
+      providesTags: TAGS,
+    }),
+    getLabNewsItem: build.query({
+      query: newsItemId => `/lab/news/${newsItemId}`,
+      responseSchema: vNewsDetail,
+      // Editing a cached copy would overwrite newer text.
+      keepUnusedDataFor: 0,
+    }),
+    saveNewsItem: build.mutation(
+      buildItemMutation(({ newsItemId, ...data }) =>
+        newsItemId
+          ? { url: `/lab/news/${newsItemId}`, method: 'PUT', data }
+          : { url: '/lab/news', method: 'POST', data },
+      ),
+    ),
+    publishNewsItem: build.mutation(
+      buildItemMutation(newsItemId => ({
+        url: `/lab/news/${newsItemId}/publish`,
+        method: 'POST',
+      })),
+    ),
+    unpublishNewsItem: build.mutation(
+      buildItemMutation(newsItemId => ({
+        url: `/lab/news/${newsItemId}/unpublish`,
+        method: 'POST',
+      })),
+    ),
+    removeNewsImage: build.mutation(
+      buildItemMutation(newsItemId => ({
+        url: `/lab/news/${newsItemId}/image`,
+        method: 'DELETE',
+      })),
+    ),
+    deleteNewsItem: build.mutation({
+      query: newsItemId => ({
+        url: `/lab/news/${newsItemId}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: TAGS,
+    }),
+  }),
+});
+
+export const {
+  useListNewsInfiniteQuery,
+  useGetLatestNewsQuery,
+  useGetNewsItemQuery,
+  useListLabNewsInfiniteQuery,
+  useGetLabNewsItemQuery,
+  useSaveNewsItemMutation,
+  usePublishNewsItemMutation,
+  useUnpublishNewsItemMutation,
+  useRemoveNewsImageMutation,
+  useDeleteNewsItemMutation,
+} = newsApi;
