@@ -9,6 +9,7 @@ from sqlalchemy import exists, select
 from seed.accounts import seed_accounts
 from seed.context import SeedContext
 from seed.inbox import seed_inboxes
+from seed.news import seed_news
 from seed.order_plans import list_order_plans
 from seed.orders import seed_orders
 from seed.vet_links import seed_vet_links
@@ -37,6 +38,7 @@ async def main() -> None:
         await seed_vet_links(context)
         await seed_orders(context, list_order_plans())
         await seed_inboxes(context)
+        await seed_news(context)
         await session.commit()
     print("Seeded the demo lab.")
 

@@ -1,6 +1,7 @@
 import { baseApi } from './baseApi';
 import { vNewsDetail, vPageNewsSummary } from './generated/schemas';
 import { buildPagedQuery } from './pagination';
+import { uploadFile } from './uploads';
 
 const TAGS = ['News'];
 
@@ -55,6 +56,12 @@ export const newsApi = baseApi.injectEndpoints({
         method: 'POST',
       })),
     ),
+    uploadNewsImage: build.mutation({
+      queryFn: ({ newsItemId, file }, api) =>
+        uploadFile({ url: `/lab/news/${newsItemId}/image`, file }, api),
+      responseSchema: vNewsDetail,
+      invalidatesTags: TAGS,
+    }),
     removeNewsImage: build.mutation(
       buildItemMutation(newsItemId => ({
         url: `/lab/news/${newsItemId}/image`,
@@ -80,6 +87,7 @@ export const {
   useSaveNewsItemMutation,
   usePublishNewsItemMutation,
   useUnpublishNewsItemMutation,
+  useUploadNewsImageMutation,
   useRemoveNewsImageMutation,
   useDeleteNewsItemMutation,
 } = newsApi;

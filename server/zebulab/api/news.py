@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
+from zebulab.adapters.images import JPEG_MEDIA_TYPE
 from zebulab.api.dependencies import ActorDep, PageQueryDep, SessionDep, SettingsDep
 from zebulab.schemas.common import Page
 from zebulab.schemas.news import NewsDetail, NewsImageQuery, NewsSummary
@@ -12,7 +13,7 @@ router = APIRouter(prefix="/news", tags=["news"])
 
 
 class JpegResponse(Response):
-    media_type = "image/jpeg"
+    media_type = JPEG_MEDIA_TYPE
 
 
 @router.get("")

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter
 
 from zebulab.api.dependencies import PageQueryDep, SessionDep, SettingsDep
-from zebulab.api.uploads import MAX_UPLOAD_BYTES
+from zebulab.api.uploads import MAX_UPLOAD_BYTES, UPLOAD_OPENAPI, UploadDep
 from zebulab.schemas.common import Page
 from zebulab.schemas.news import NewsDetail, NewsItemRequest, NewsSummary
 from zebulab.services.lab import news
@@ -62,12 +62,12 @@ async def unpublish_news_item(id: UUID, settings: SettingsDep, session: SessionD
     return await news.get_item(session, settings=settings, item_id=id)
 
 
-@router.post("/{id}/image", max_body_size=MAX_UPLOAD_BYTES)
+@router.post("/{id}/image", max_body_size=MAX_UPLOAD_BYTES, openapi_extra=UPLOAD_OPENAPI)
 async def upload_news_image(
-    id: UUID, file: UploadFile, settings: SettingsDep, session: SessionDep
+    id: UUID, upload: UploadDep, settings: SettingsDep, session: SessionDep
 ) -> NewsDetail:
     """Replaces the item's image."""
-    await news.set_image(session, item_id=id, content=await file.read())
+    await news.set_image(session, item_id=id, content=upload.content)
     await session.commit()
     return await news.get_item(session, settings=settings, item_id=id)
 

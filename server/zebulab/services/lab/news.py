@@ -6,7 +6,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.adapters.images import InvalidImageError, convert_image
+from zebulab.adapters.images import (
+    JPEG_MEDIA_TYPE,
+    ImageTooLargeError,
+    InvalidImageError,
+    convert_image,
+)
 from zebulab.clock import get_now
 from zebulab.errors import InvalidFieldsError
 from zebulab.models.files import StoredFile
@@ -110,13 +115,16 @@ async def replace_image(session: AsyncSession, item: NewsItem, image_id: UUID | 
 async def set_image(session: AsyncSession, *, item_id: UUID, content: bytes) -> None:
     try:
         jpeg = await asyncio.to_thread(convert_image, content, max_edge=MAX_IMAGE_EDGE)
+    except ImageTooLargeError:
+        message = "This image has too many pixels. Choose a smaller one."
+        raise InvalidFieldsError({"file": message}) from None
     except InvalidImageError:
-        message = "This file could not be read as an image. Choose a JPEG or PNG."
+        message = "This file could not be read as an image. Choose a JPEG, PNG or WebP."
         raise InvalidFieldsError({"file": message}) from None
     item = await lock_item(session, item_id)
     image_id = uuid4()
     await session.execute(
-        insert(StoredFile).values(id=image_id, media_type="image/jpeg", content=jpeg)
+        insert(StoredFile).values(id=image_id, media_type=JPEG_MEDIA_TYPE, content=jpeg)
     )
     await replace_image(session, item, image_id)
 
