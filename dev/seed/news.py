@@ -1,11 +1,10 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from zebulab.schemas.news import NewsItemRequest
-from zebulab.services.lab import news
-
 from seed.context import SeedContext
 from seed.news_images import draw_assay_plate, draw_pasture, draw_tubes
+from zebulab.schemas.news import NewsItemRequest
+from zebulab.services.lab import news
 
 
 @dataclass(frozen=True)

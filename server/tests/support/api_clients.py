@@ -18,7 +18,8 @@ class ApiClient:
 
     def request(self, method, path, **options):
         headers = {"Authorization": f"Bearer {self.token}"} if self.token else {}
-        headers["Content-Type"] = "application/json"
+        if "files" not in options:
+            headers["Content-Type"] = "application/json"
         return self.http.request(method, path, headers=headers, **options)
 
     def get(self, path, **parameters):
