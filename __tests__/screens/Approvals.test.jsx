@@ -1,36 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildPage, CLIENT, FARM } from '../../dev/testing/accountFixtures';
+import { CLIENT } from '../../dev/testing/accountFixtures';
 import { enterText, pressControl, startApp } from '../../dev/testing/appDriver';
-import { FakeApi } from '../../dev/testing/FakeApi';
-import { buildOrderDetail } from '../../dev/testing/orderDetailFixtures';
-
-const ORDER = buildOrderDetail({
-  status: 'awaiting_approval',
-  canApprove: true,
-  createdByName: 'Marta Vidal',
-  createdByRole: 'vet',
-});
-const APPROVE_ROUTE = `POST /orders/${ORDER.id}/approve`;
-const REJECT_ROUTE = `POST /orders/${ORDER.id}/reject`;
+import { createFakeLab } from '../../dev/testing/createFakeLab';
 
 async function openOrder() {
-  const api = new FakeApi()
-    .respond('GET /farms', buildPage([FARM]))
-    .respond('GET /orders', buildPage([ORDER]))
-    .respond(`GET /orders/${ORDER.id}`, ORDER)
-    .respond(APPROVE_ROUTE, ORDER);
+  const { api, workflow } = createFakeLab();
+  const order = await workflow.submitOrder({ role: 'vet' });
   const services = await startApp({ api, user: CLIENT });
   await pressControl('Orders', 'tab');
-  await pressControl(/ZL-2026-000123/);
-  return { api, services };
+  await pressControl(new RegExp(order.code));
+  return { api, order, services, workflow };
 }
 
 it('approves without sharing by default', async () => {
-  const { api } = await openOrder();
+  const { order, workflow } = await openOrder();
   await pressControl('Approve');
   await pressControl('Approve order');
-  expect(api.getRequests(APPROVE_ROUTE)[0].body).toEqual({
-    shareResults: false,
+  expect(await workflow.vet.get(`/orders/${order.id}`)).toMatchObject({
+    status: 'pending',
+    hasResultAccess: false,
   });
 });
 
@@ -44,8 +32,8 @@ it('resets the share switch when the sheet is reopened', async () => {
 });
 
 it('keeps the reason after a failed rejection', async () => {
-  const { api } = await openOrder();
-  api.disconnect(REJECT_ROUTE);
+  const { api, order } = await openOrder();
+  api.disconnect(`POST /orders/${order.id}/reject`);
   await pressControl('Reject');
   await enterText('Reason', 'We sold these cows');
   await pressControl('Reject order');
@@ -53,14 +41,11 @@ it('keeps the reason after a failed rejection', async () => {
 });
 
 it('closes the sheet when the order no longer awaits approval', async () => {
-  const { api } = await openOrder();
-  api.refuse(APPROVE_ROUTE, 409, {
-    code: 'order_not_awaiting_approval',
-    reason: 'This order was cancelled.',
-  });
+  const { order, workflow } = await openOrder();
+  await workflow.vet.post(`/orders/${order.id}/cancel`);
   await pressControl('Approve');
   await pressControl('Approve order');
-  expect(screen.getByText('This order was cancelled.')).toBeOnTheScreen();
+  expect(screen.getByText('This order is cancelled.')).toBeOnTheScreen();
   expect(screen.queryByText('Approve this order?')).toBeNull();
 });
 

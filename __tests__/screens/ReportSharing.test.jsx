@@ -1,34 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  buildPage,
-  CLIENT,
-  FARM,
-  VET,
-} from '../../dev/testing/accountFixtures';
+import { CLIENT, VET } from '../../dev/testing/accountFixtures';
 import { pressControl, startApp } from '../../dev/testing/appDriver';
-import { FakeApi } from '../../dev/testing/FakeApi';
-import { buildReport, REPORT_ID } from '../../dev/testing/reportFixtures';
+import { createFakeLab } from '../../dev/testing/createFakeLab';
 
-const SHARES_URL = `/reports/${REPORT_ID}/shares`;
-const SHARE = { vetUserId: VET.id, vetName: 'Marta Vidal', isShared: false };
 const SHARE_LABEL = 'Share with veterinarian';
 
-async function openReport({ user = CLIENT, shares = [SHARE] } = {}) {
-  const report = buildReport();
-  const api = new FakeApi()
-    .respond('GET /farms', buildPage([FARM]))
-    .respond('GET /reports', buildPage([report]))
-    .respond(`GET /reports/${REPORT_ID}`, report)
-    .respond(`GET ${SHARES_URL}`, buildPage(shares));
+async function openReport({ user = CLIENT, link } = {}) {
+  const { api, workflow } = createFakeLab({ link });
+  const order = await workflow.submitOrder({ sampleCount: 1 });
+  const { reportId } = await workflow.deliverOrder(order);
   const services = await startApp({ api, user });
   await pressControl('Reports', 'tab');
-  await pressControl(/Bruno/);
-  return { api, services };
+  await pressControl(/Cow 1/);
+  return { api, services, sharesUrl: `/reports/${reportId}/shares` };
 }
 
 it('leaves the switch off when the share is refused', async () => {
-  const { api } = await openReport();
-  api.refuse(`PUT ${SHARES_URL}`, 409, { reason: 'Not linked.' });
+  const { api, sharesUrl } = await openReport();
+  api.refuse(`PUT ${sharesUrl}`, 409, { reason: 'Not linked.' });
   await pressControl(SHARE_LABEL);
   await pressControl(/Marta Vidal/, 'switch');
   expect(screen.getByRole('switch')).not.toBeChecked();
@@ -36,15 +25,15 @@ it('leaves the switch off when the share is refused', async () => {
 });
 
 it('shows a saved share when the following refresh fails', async () => {
-  const { api } = await openReport();
+  const { api, sharesUrl } = await openReport();
   await pressControl(SHARE_LABEL);
-  api.respond(`PUT ${SHARES_URL}`, null, 204).disconnect(`GET ${SHARES_URL}`);
+  api.disconnect(`GET ${sharesUrl}`);
   await pressControl(/Marta Vidal/, 'switch');
   expect(screen.getByRole('switch')).toBeChecked();
 });
 
 it('offers an invitation when no veterinarian is linked', async () => {
-  await openReport({ shares: [] });
+  await openReport({ link: null });
   await pressControl(SHARE_LABEL);
   expect(
     screen.getByRole('button', { name: 'Invite a veterinarian' }),
@@ -59,6 +48,6 @@ it('disables sharing when offline', async () => {
 });
 
 it('offers a veterinarian no sharing', async () => {
-  await openReport({ user: VET });
+  await openReport({ user: VET, link: { autoShare: true } });
   expect(screen.queryByText(SHARE_LABEL)).toBeNull();
 });

@@ -1,12 +1,20 @@
-import axios, { AxiosError } from 'axios';
+import axios from 'axios';
+import { createAdapter } from '../fakeServer/adapter';
 
 /** Answers the requests of axios clients that are created after `install()`. */
 export class FakeApi {
   handlers = new Map();
   requests = [];
 
+  /** @param {import('../fakeServer/FakeServer').FakeServer} [server] Answers the routes that have no handler. */
+  constructor(server) {
+    this.server = server;
+  }
+
   install() {
-    axios.defaults.adapter = config => this.handleRequest(config);
+    axios.defaults.adapter = createAdapter(request =>
+      this.handleRequest(request),
+    );
     return this;
   }
 
@@ -48,21 +56,10 @@ export class FakeApi {
     return this.requests.filter(request => request.route === route);
   }
 
-  /** A route without a handler is unreachable. */
-  async handleRequest(config) {
-    const request = {
-      route: `${config.method.toUpperCase()} ${config.url}`,
-      params: config.params,
-      body: config.data && JSON.parse(config.data),
-      headers: config.headers.toJSON(),
-    };
+  /** A route that neither a handler nor the server answers is unreachable. */
+  handleRequest(request) {
     this.requests.push(request);
-
-    const response = await this.handlers.get(request.route)?.(request);
-    if (!response || response.status >= 300) {
-      const message = `${request.route} failed with status ${response?.status}`;
-      throw new AxiosError(message, undefined, config, request, response);
-    }
-    return { status: 200, headers: {}, config, ...response };
+    const handler = this.handlers.get(request.route);
+    return handler ? handler(request) : this.server?.handleRequest(request);
   }
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeTokenStore } from './fakeServices';
 import { renderApp } from './renderApp';
 
+const SESSION_TOKEN = 'session-token';
+
 /** Lets pending responses and batched store updates reach the screen. */
 export function flushRequests() {
   return act(() => jest.advanceTimersByTimeAsync(200));
@@ -15,9 +17,10 @@ export async function startApp({ api, user, ...serviceOverrides }) {
   api.install();
   if (user) {
     api.respond('GET /me', user);
+    api.server?.createSession(user, SESSION_TOKEN);
   }
   const { services } = await renderApp({
-    tokenStore: new FakeTokenStore(user ? 'session-token' : null),
+    tokenStore: new FakeTokenStore(user ? SESSION_TOKEN : null),
     ...serviceOverrides,
   });
   await flushRequests();

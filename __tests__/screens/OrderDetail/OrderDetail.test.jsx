@@ -1,58 +1,57 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CLIENT, VET } from '../../../dev/testing/accountFixtures';
 import {
-  buildPage,
-  CLIENT,
-  FARM,
-  VET,
-} from '../../../dev/testing/accountFixtures';
-import { pressControl, startApp } from '../../../dev/testing/appDriver';
-import { FakeApi } from '../../../dev/testing/FakeApi';
-import {
-  buildOrderDetail,
-  buildOrderSample,
-  buildProvisionalResult,
-  buildTimelineEvent,
-} from '../../../dev/testing/orderDetailFixtures';
+  flushRequests,
+  pressControl,
+  startApp,
+} from '../../../dev/testing/appDriver';
+import { createFakeLab } from '../../../dev/testing/createFakeLab';
+import { buildProvisionalResult } from '../../../dev/testing/orderDetailFixtures';
 
-const IN_PROGRESS = {
-  status: 'in_progress',
-  finishedSampleCount: 0,
-  canCancel: false,
-};
+let api;
+let workflow;
 
-async function openOrder(overrides, user = CLIENT) {
-  const order = buildOrderDetail(overrides);
-  const api = new FakeApi()
-    .respond('GET /farms', buildPage([FARM]))
-    .respond('GET /orders', buildPage([order]))
-    .respond(`GET /orders/${order.id}`, order);
+beforeEach(() => {
+  ({ api, workflow } = createFakeLab());
+});
+
+async function openOrder(order, user = CLIENT) {
   const services = await startApp({ api, user });
   await pressControl('Orders', 'tab');
-  await pressControl(/ZL-2026-000123/);
-  return { api, order, services };
+  await pressControl(new RegExp(order.code));
+  return services;
 }
 
-function openSample(overrides) {
-  return openOrder({ ...IN_PROGRESS, samples: [buildOrderSample(overrides)] });
+async function createOrderInProgress() {
+  const order = await workflow.submitOrder();
+  await workflow.finaliseSamples(order, [order.samples[0]]);
+  return workflow.getOrder(order);
+}
+
+/** For sample states that the fake server has no route to reach. */
+async function openSample(overrides) {
+  const order = await createOrderInProgress();
+  const samples = [{ ...order.samples[0], results: [], ...overrides }];
+  api.respond(`GET /orders/${order.id}`, { ...order, samples });
+  await openOrder(order);
 }
 
 function openResult(overrides) {
-  return openSample({
-    status: 'final',
-    results: [buildProvisionalResult(overrides)],
-  });
+  return openSample({ results: [buildProvisionalResult(overrides)] });
 }
 
 it('copies the order code', async () => {
-  const { order, services } = await openOrder();
+  const order = await workflow.submitOrder();
+  const services = await openOrder(order);
   await pressControl(/^Copy order code/);
   expect(services.clipboard.text).toBe(order.code);
 });
 
 it('shows a provisional result with its value, unit and flag', async () => {
-  await openResult();
-  expect(screen.getByLabelText('Sample ZL-2026-000123-S1')).toHaveTextContent(
-    /Provisional.*Creatinine212 µmol\/LHigh/,
+  const order = await createOrderInProgress();
+  await openOrder(order);
+  expect(screen.getByLabelText(`Sample ${order.code}-S1`)).toHaveTextContent(
+    /Provisional.*S\/P ratio0\.85 S\/PPositive/,
   );
 });
 
@@ -89,28 +88,40 @@ it('shows why provisional results were withdrawn', async () => {
 });
 
 it('shows why the order was rejected', async () => {
-  await openOrder({
-    status: 'rejected',
-    canCancel: false,
-    timeline: [buildTimelineEvent('rejected', { reason: 'Wrong farm' })],
+  const order = await workflow.submitOrder({ role: 'vet' });
+  await workflow.client.post(`/orders/${order.id}/reject`, {
+    reason: 'Wrong farm',
   });
+  await openOrder(order);
   expect(screen.getByText('Wrong farm')).toBeOnTheScreen();
 });
 
 it('tells a veterinarian that the results are not shared', async () => {
-  await openOrder({ ...IN_PROGRESS, hasResultAccess: false }, VET);
+  await openOrder(await createOrderInProgress(), VET);
   expect(screen.getByText(/has not shared this order/)).toBeOnTheScreen();
 });
 
+it('cancels a pending order', async () => {
+  const order = await workflow.submitOrder();
+  await openOrder(order);
+  await pressControl('Cancel order');
+  fireEvent.press(
+    screen.getAllByRole('button', { name: /cancel order/i }).at(-1),
+  );
+  await flushRequests();
+  expect((await workflow.getOrder(order)).status).toBe('cancelled');
+});
+
 it('sends no cancellation when the order is kept', async () => {
-  const { api, order } = await openOrder();
+  const order = await workflow.submitOrder();
+  await openOrder(order);
   await pressControl('Cancel order');
   await pressControl('Keep order');
   expect(api.getRequests(`POST /orders/${order.id}/cancel`)).toEqual([]);
 });
 
 it('disables Cancel order when offline', async () => {
-  const { services } = await openOrder();
+  const services = await openOrder(await workflow.submitOrder());
   act(() => services.networkMonitor.setOnline(false));
   expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
 });
