@@ -6,6 +6,7 @@ import { buildResponseBody, parseRequestBody, Refusal } from './responses';
 import { ACCOUNT_ROUTES } from './routes/account';
 import { CATALOGUE_ROUTES } from './routes/catalogue';
 import { LAB_ROUTES } from './routes/lab';
+import { NEWS_ROUTES } from './routes/news';
 import { ORDER_ROUTES } from './routes/orders';
 import { REPORT_ROUTES } from './routes/reports';
 
@@ -13,6 +14,7 @@ const HANDLERS = {
   ...ACCOUNT_ROUTES,
   ...CATALOGUE_ROUTES,
   ...LAB_ROUTES,
+  ...NEWS_ROUTES,
   ...ORDER_ROUTES,
   ...REPORT_ROUTES,
 };

@@ -8,6 +8,8 @@ export function createDatabase(link) {
     analyses: [{ ...analysis, active: true }],
     /** Newest first. Each order holds its samples and its report. */
     orders: [],
+    /** The most recently created or published item is first. */
+    newsItems: [],
   };
 }
 

@@ -37,7 +37,11 @@ async function openSample(overrides) {
 }
 
 function openResult(overrides) {
-  return openSample({ results: [buildProvisionalResult(overrides)] });
+  const result = buildProvisionalResult({
+    analysisCode: 'BVD-AB',
+    ...overrides,
+  });
+  return openSample({ results: [result] });
 }
 
 it('copies the order code', async () => {

@@ -1,5 +1,6 @@
 // The reads that the app makes when it starts.
 import { BUSINESS, FARM } from '../../testing/accountFixtures';
+import { ACTIVE_LINK } from '../../testing/vetLinkFixtures';
 import {
   isBusinessVisible,
   listReadableOrders,
@@ -33,6 +34,9 @@ export const ACCOUNT_ROUTES = {
   }),
   'GET /farms': ({ database, user }) => ({
     items: isBusinessVisible(database, user) ? [FARM] : [],
+  }),
+  'GET /vet-links': ({ database: { link } }) => ({
+    items: link ? [{ ...ACTIVE_LINK, ...link }] : [],
   }),
   'GET /home': getHomeSummary,
   'GET /notifications/unread-count': () => ({ count: 0 }),
