@@ -2,8 +2,10 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { browserServices } from './services';
+import { installConnectionAdapter } from './services/connection';
 import './app.css';
 
+installConnectionAdapter();
 document.body.classList.toggle('framed', window.parent !== window);
 createRoot(document.getElementById('root')).render(
   <App services={browserServices} />,

@@ -1,13 +1,19 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import logoUrl from '../../src/assets/logo.svg';
+import { ConnectionSection } from './panel/ConnectionSection';
 import { InboxSection } from './panel/InboxSection';
 import { PushSection } from './panel/PushSection';
 import { TestLoginsSection } from './panel/TestLoginsSection';
 import './frame.css';
 
 // Each section is one file in panel/ and receives `restartApp`.
-const SECTIONS = [TestLoginsSection, PushSection, InboxSection];
+const SECTIONS = [
+  TestLoginsSection,
+  ConnectionSection,
+  PushSection,
+  InboxSection,
+];
 
 function Preview() {
   const [launch, setLaunch] = useState({

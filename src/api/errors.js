@@ -9,6 +9,7 @@
  */
 
 const GATEWAY_STATUSES = [502, 503, 504];
+const TOO_LARGE_STATUS = 413;
 const ACCESS_DENIED_STATUSES = [403, 404];
 
 /** @type {ApiError} */
@@ -35,6 +36,15 @@ export const SESSION_ENDED_ERROR = {
   fields: [],
 };
 
+/** @type {ApiError} */
+const TOO_LARGE_ERROR = {
+  status: TOO_LARGE_STATUS,
+  code: 'too_large',
+  reason:
+    'This is too large to send. Files can be up to 20 MB, and text up to 1 MB.',
+  fields: [],
+};
+
 /**
  * @param {{ status: number, data: unknown }} [response] Undefined after a network failure or timeout.
  * @returns {ApiError}
@@ -47,6 +57,10 @@ export function buildApiError(response) {
   if (data?.code && data.reason) {
     const { code, reason, fields } = data;
     return { status, code, reason, fields: fields ?? [] };
+  }
+  // The body of a 413 is plain text.
+  if (status === TOO_LARGE_STATUS) {
+    return TOO_LARGE_ERROR;
   }
   return GATEWAY_STATUSES.includes(status)
     ? { ...UNREACHABLE_ERROR, status }

@@ -3,26 +3,35 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
-import { createBusinessMiddleware } from './businessListener';
+import { createAccessMiddleware } from './accessListener';
 import { farmScopeSlice } from './farmScopeSlice';
 import { networkSlice } from './networkSlice';
+import { OfflineCache } from './OfflineCache';
+import { createOfflineCacheMiddleware } from './offlineCacheListener';
 import { orderDraftSlice } from './orderDraftSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { queryCacheReducer } from './queryCache';
 import { createSessionMiddleware } from './sessionListener';
 import { selectToken, sessionSlice } from './sessionSlice';
+import { createStorageDriver, storageStatusSlice } from './storageStatusSlice';
+
+/** Increment its version when the shape of a persisted slice changes. */
+const STORAGE_KEY_PREFIX = 'state:v1:';
 
 const PERSISTED_SLICES = [
   farmScopeSlice.reducerPath,
+  orderDraftSlice.reducerPath,
   preferencesSlice.reducerPath,
 ];
 
 const rootReducer = combineSlices(
-  baseApi,
+  { [baseApi.reducerPath]: queryCacheReducer },
   farmScopeSlice,
   networkSlice,
   orderDraftSlice,
   preferencesSlice,
   sessionSlice,
+  storageStatusSlice,
 );
 
 /**
@@ -36,6 +45,8 @@ export function createStore(services) {
     getToken: () => selectToken(store.getState()),
   });
 
+  const offlineCache = new OfflineCache(services);
+
   const store = configureStore({
     reducer: rememberReducer(rootReducer),
     middleware: getDefaultMiddleware =>
@@ -45,14 +56,19 @@ export function createStore(services) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(
-        createSessionMiddleware(services),
-        createBusinessMiddleware(services),
+        createSessionMiddleware(services.tokenStore, offlineCache),
+        createAccessMiddleware(offlineCache),
+        createOfflineCacheMiddleware(offlineCache),
         baseApi.middleware,
       ),
     // Prepended, so that its rehydration action passes through the middleware.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(services.keyValueStore, PERSISTED_SLICES),
+        rememberEnhancer(
+          createStorageDriver(services.keyValueStore, () => store),
+          PERSISTED_SLICES,
+          { prefix: STORAGE_KEY_PREFIX },
+        ),
       ),
   });
 

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { signedOut, userIdentified } from './sessionSlice';
+
 /**
  * @typedef {object} FarmScope Also the query parameters of the lists that it filters.
  * @property {string | null} businessId Null selects all businesses.
@@ -29,6 +31,12 @@ export const farmScopeSlice = createSlice({
       state[userId] = scope;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => ({}))
+      .addCase(userIdentified, (state, { payload: userId }) =>
+        userId in state ? { [userId]: state[userId] } : {},
+      ),
   selectors: {
     selectFarmScope: (state, userId) => state[userId] ?? ALL_FARMS_SCOPE,
   },

@@ -1,6 +1,6 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-import { signedOut } from './sessionSlice';
+import { signedOut, userIdentified } from './sessionSlice';
 
 export const STEP = { farm: 0, samples: 1, dispatch: 2, review: 3 };
 
@@ -140,7 +140,12 @@ export const orderDraftSlice = createSlice({
     },
   },
   // An expired session keeps the draft.
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(userIdentified, (state, { payload: userId }) =>
+        state.ownerId === userId ? state : initialState,
+      ),
   selectors: {
     selectDraft: state => state,
     selectActiveGroup: getActiveGroup,

@@ -2,6 +2,7 @@ import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED } from 'redux-remember';
 
 import { baseApi } from '../api/baseApi';
+import { meApi } from '../api/meApi';
 import {
   sessionExpired,
   sessionRestored,
@@ -9,15 +10,21 @@ import {
   signedOut,
 } from './sessionSlice';
 
-/** Keeps the keystore, the query cache and the stored files in step with the session. */
-export function createSessionMiddleware({ tokenStore, fileStorage }) {
+/** Keeps the keystore, the query cache and the offline cache in step with the session. */
+export function createSessionMiddleware(tokenStore, offlineCache) {
   const { middleware, startListening } = createListenerMiddleware();
 
   // Rehydration replaces the whole state, so the token is read after it.
   startListening({
     type: REMEMBER_REHYDRATED,
     async effect(_action, { dispatch }) {
-      dispatch(sessionRestored(await tokenStore.getToken()));
+      const token = await tokenStore.getToken();
+      await (token ? offlineCache.loadEntries() : offlineCache.clearAll());
+      dispatch(sessionRestored(token));
+      // Loads the saved profile before the first render, which then skips the loading screen.
+      if (offlineCache.userId !== null) {
+        dispatch(meApi.util.prefetch('getProfile', undefined));
+      }
     },
   });
 
@@ -30,7 +37,7 @@ export function createSessionMiddleware({ tokenStore, fileStorage }) {
     matcher: isAnyOf(signedOut, sessionExpired),
     async effect(_action, { dispatch }) {
       dispatch(baseApi.util.resetApiState());
-      await Promise.all([tokenStore.clearToken(), fileStorage.deletePath('')]);
+      await Promise.all([tokenStore.clearToken(), offlineCache.clearAll()]);
     },
   });
 

@@ -1,4 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** Dispatched with the user's ID once the profile of a session is known. */
+export const userIdentified = createAction('session/userIdentified');
 
 /** The token is persisted by `tokenStore` alone, never with the Redux state. */
 export const sessionSlice = createSlice({

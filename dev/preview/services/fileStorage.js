@@ -1,3 +1,5 @@
+import { readConnection } from './connection';
+
 // Files live in Cache Storage, so they survive a reload as they survive a restart.
 const openCache = () => caches.open('files');
 
@@ -17,6 +19,11 @@ async function saveAsDownload(path) {
 
 export const fileStorage = {
   async downloadFile({ url, headers, path }) {
+    if (readConnection() !== 'online') {
+      throw new Error(
+        `Request to ${url} failed: connection is ${readConnection()}`,
+      );
+    }
     const response = await fetch(url, { headers });
     const { status } = response;
     if (status !== 200) {

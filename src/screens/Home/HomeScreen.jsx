@@ -15,6 +15,8 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { NewOrderButton } from '../Orders/NewOrderButton';
 import { NoOrdersState } from '../Orders/NoOrdersState';
+import { OfflineOrderNote } from '../Orders/OfflineOrderNote';
+import { DraftCard } from './DraftCard';
 import { HomeLinks } from './HomeLinks';
 import { HomeSkeleton } from './HomeSkeleton';
 import { HomeTitle } from './HomeTitle';
@@ -54,16 +56,19 @@ export function HomeScreen({ navigation }) {
         {!isClient && invitations.length > 0 && (
           <InvitationPrompt invitations={invitations} />
         )}
+        <DraftCard farms={farms} />
         {counts.total === 0 ? (
           <Card style={tw`py-2`}>
             <NoOrdersState hasNoFarms={hasNoFarms}>
               <NewOrderButton style={tw`mt-2.5 self-stretch`} />
+              <OfflineOrderNote />
             </NoOrdersState>
           </Card>
         ) : (
           <>
             <OrderCountTiles counts={counts} onSelect={openStatusList} />
             <NewOrderButton />
+            <OfflineOrderNote style={tw`text-center`} />
             {recentRejections.length > 0 && (
               <RecentRejections orders={recentRejections} />
             )}

@@ -18,9 +18,11 @@ import {
   stepOpened,
 } from '../../store/orderDraftSlice';
 import { DispatchStep } from './DispatchStep';
+import { ExitSheet } from './ExitSheet';
 import { FarmStep } from './FarmStep';
 import { ReviewStep } from './ReviewStep';
 import { SamplesStep } from './SamplesStep';
+import { SaveStatus } from './SaveStatus';
 import { StepBar } from './StepBar';
 import { useDraftField } from './useDraftField';
 import { useOrderSubmission } from './useOrderSubmission';
@@ -43,7 +45,7 @@ export function NewOrderScreen({ navigation }) {
       navigation.replace('OrderSent', { order });
     },
   });
-  const { closeWizard, discardSheetProps } = useWizardExit(
+  const { closeWizard, exitSheetProps } = useWizardExit(
     submission.isSubmitting,
   );
 
@@ -77,7 +79,12 @@ export function NewOrderScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="New order" leading="close" onBack={closeWizard}>
+      <ScreenHeader
+        title="New order"
+        leading="close"
+        onBack={closeWizard}
+        right={<SaveStatus />}
+      >
         <StepBar
           currentStep={step}
           isDisabled={submission.isSubmitting}
@@ -89,7 +96,7 @@ export function NewOrderScreen({ navigation }) {
           <QueryView query={query}>{renderStep}</QueryView>
         </SlideIn>
       )}
-      <ConfirmSheet {...discardSheetProps} />
+      <ExitSheet {...exitSheetProps} />
       <ConfirmSheet {...submission.conflictSheetProps} />
     </Screen>
   );

@@ -14,8 +14,8 @@ import {
 } from '../../store/orderDraftSlice';
 
 /**
- * Turns Android's back button into a step back, and asks before any other exit
- * discards the draft. Render `<ConfirmSheet {...discardSheetProps} />`.
+ * Turns Android's back button into a step back, and asks on any other exit
+ * whether to keep the draft. Render `<ExitSheet {...exitSheetProps} />`.
  *
  * @param {boolean} isSubmitting Blocks every exit until the response has arrived.
  */
@@ -25,10 +25,14 @@ export function useWizardExit(isSubmitting) {
   const [blockedAction, setBlockedAction] = useState(null);
 
   // React Navigation does not block an action twice, so dispatching it again leaves.
-  function discardAndLeave(action) {
+  function leaveWizard(action) {
     setBlockedAction(null);
-    dispatch(draftCleared());
     navigation.dispatch(action);
+  }
+
+  function discardAndLeave(action) {
+    dispatch(draftCleared());
+    leaveWizard(action);
   }
 
   usePreventRemove(true, ({ data: { action } }) => {
@@ -47,14 +51,10 @@ export function useWizardExit(isSubmitting) {
 
   return {
     closeWizard: () => navigation.dispatch(StackActions.pop()),
-    discardSheetProps: {
+    exitSheetProps: {
       isVisible: blockedAction !== null,
-      title: 'Discard this order?',
-      message: 'Everything you entered here will be deleted.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-      onConfirm: () => discardAndLeave(blockedAction),
+      onKeep: () => leaveWizard(blockedAction),
+      onDiscard: () => discardAndLeave(blockedAction),
       onClose: () => setBlockedAction(null),
     },
   };

@@ -11,6 +11,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { ALL_FARMS_SCOPE, isScopeFiltered } from '../../store/farmScopeSlice';
 import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
+import { OfflineOrderNote } from './OfflineOrderNote';
 import { StatusFilter } from './StatusFilter';
 import { useHasNoFarms } from './useHasNoFarms';
 
@@ -51,6 +52,7 @@ export function OrdersScreen({ navigation, route }) {
       >
         {!hasNoFarms && (
           <>
+            <OfflineOrderNote />
             <FarmFilterButton scope={scope} onChange={setScope} />
             <StatusFilter
               status={status}
