@@ -1,3 +1,5 @@
+/* global TextEncoder */
+
 const KEY_PREFIX = 'cache:';
 /** Increment when the stored format, or the shape of a stored response, changes. */
 const FORMAT_VERSION = 1;
@@ -141,7 +143,8 @@ export class OfflineCache {
           .map(key => this.keyValueStore.removeItem(key)),
       );
     });
-    return this.enqueueOperation(() => this.fileStorage.deletePath(''));
+    const fileDeletion = this.fileStorage.deletePath('');
+    return this.enqueueOperation(() => fileDeletion);
   }
 
   findKeysToEvict() {

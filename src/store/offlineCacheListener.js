@@ -14,9 +14,8 @@ const selectProfileQuery = meApi.endpoints.getProfile.select();
 const selectUserId = state => selectProfileQuery(state).data?.id;
 
 function isPersistable({ endpointName, originalArgs }) {
-  return (
-    !TRANSIENT_ENDPOINT_PATTERN.test(endpointName) && !originalArgs?.search
-  );
+  const isSearch = typeof originalArgs === 'object' && originalArgs?.search;
+  return !TRANSIENT_ENDPOINT_PATTERN.test(endpointName) && !isSearch;
 }
 
 /** Saves each response, and gives a query its saved data while its request runs. */
