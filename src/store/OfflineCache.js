@@ -131,6 +131,13 @@ export class OfflineCache {
     this.writeIndex();
   }
 
+  /** @param {string} directory Relative to the user's directory. */
+  deleteDirectory(directory) {
+    const path = `${this.userId}/${directory}`;
+    this.deleteFiles(filePath => filePath.startsWith(`${path}/`));
+    this.enqueueOperation(() => this.fileStorage.deletePath(path));
+  }
+
   clearAll() {
     this.userId = null;
     this.entries.clear();

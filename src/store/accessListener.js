@@ -119,7 +119,7 @@ export function createAccessMiddleware(offlineCache) {
       const removedIds = new Set(previousFarms.map(farm => farm.businessId));
       action.payload.items.forEach(farm => removedIds.delete(farm.businessId));
       for (const businessId of removedIds) {
-        deleteFilesOf(businessId);
+        offlineCache.deleteDirectory(businessId);
         purgeEntries(action, listenerApi, matchBusiness(businessId));
       }
     },

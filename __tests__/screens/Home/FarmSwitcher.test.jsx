@@ -70,9 +70,11 @@ it('selects all businesses when the selected one leaves the list', async () => {
 });
 
 it('deletes the files of a business that leaves the list', async () => {
-  const retainedPath = `${FARM.businessId}/report.pdf`;
+  const retainedPath = `${VET.id}/${FARM.businessId}/report.pdf`;
   services.fileStorage.paths.add(retainedPath);
-  services.fileStorage.paths.add(`${OTHER_FARM.businessId}/report.pdf`);
+  services.fileStorage.paths.add(
+    `${VET.id}/${OTHER_FARM.businessId}/report.pdf`,
+  );
   await removeSelectedBusiness();
   expect([...services.fileStorage.paths]).toEqual([retainedPath]);
 });
