@@ -13,6 +13,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFarmScope } from '../../hooks/useFarmScope';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { LatestNews } from '../News/LatestNews';
 import { NewOrderButton } from '../Orders/NewOrderButton';
 import { NoOrdersState } from '../Orders/NoOrdersState';
 import { OfflineOrderNote } from '../Orders/OfflineOrderNote';
@@ -80,6 +81,7 @@ export function HomeScreen({ navigation }) {
           invitations={invitations}
           farmCount={farms.length}
         />
+        <LatestNews />
       </ScrollScreen>
     );
   }
