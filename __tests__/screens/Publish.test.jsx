@@ -3,33 +3,16 @@ import { buildPage, LAB_USER } from '../../dev/testing/accountFixtures';
 import { enterText, pressControl, startApp } from '../../dev/testing/appDriver';
 import { FakeApi } from '../../dev/testing/FakeApi';
 import { FakeWebSocket } from '../../dev/testing/FakeWebSocket';
-import { buildReport, REPORT_ORDER_ID } from '../../dev/testing/reportFixtures';
+import {
+  buildLabOrder,
+  buildReport,
+  REPORT_ORDER_ID,
+} from '../../dev/testing/reportFixtures';
 
 const ORDER_URL = `/lab/orders/${REPORT_ORDER_ID}`;
 const COMMENTS_ROUTE = `PUT ${ORDER_URL}/comments`;
 const PREVIEW = buildReport({ status: 'draft' });
-const ORDER = {
-  ...PREVIEW,
-  id: REPORT_ORDER_ID,
-  code: PREVIEW.orderCode,
-  status: 'in_progress',
-  species: 'dog',
-  sampleCount: 1,
-  finishedSampleCount: 1,
-  isJoint: false,
-  createdByName: 'Tom Hartley',
-  createdByRole: 'client',
-  rejectReason: null,
-  expectedReportDate: null,
-  createdAt: PREVIEW.orderedAt,
-  isOverdue: false,
-  notes: '',
-  reportId: PREVIEW.id,
-  receiveRefusal: null,
-  editRefusal: null,
-  publishRefusal: null,
-  samples: PREVIEW.samples.map(sample => ({ ...sample, resultCount: 1 })),
-};
+const ORDER = buildLabOrder(PREVIEW);
 
 const waitForAutosave = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const getSavedComments = api =>

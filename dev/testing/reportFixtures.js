@@ -74,6 +74,33 @@ export function buildReport({
     amendmentReason: null,
     comments: '',
     samples,
+    attachments: [],
     ...overrides,
+  };
+}
+
+/** Returns the `LabOrder`, ready to publish, of a draft from `buildReport`. */
+export function buildLabOrder(preview) {
+  return {
+    ...preview,
+    id: REPORT_ORDER_ID,
+    code: preview.orderCode,
+    status: 'in_progress',
+    species: 'dog',
+    sampleCount: 1,
+    finishedSampleCount: 1,
+    isJoint: false,
+    createdByName: 'Tom Hartley',
+    createdByRole: 'client',
+    rejectReason: null,
+    expectedReportDate: null,
+    createdAt: preview.orderedAt,
+    isOverdue: false,
+    notes: '',
+    reportId: preview.id,
+    receiveRefusal: null,
+    editRefusal: null,
+    publishRefusal: null,
+    samples: preview.samples.map(sample => ({ ...sample, resultCount: 1 })),
   };
 }

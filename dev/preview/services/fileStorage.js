@@ -8,6 +8,17 @@ function buildUri(path) {
   return [window.location.origin, 'files', ...segments].join('/');
 }
 
+/** An image element cannot read Cache Storage, so an image gets an object URL. */
+async function findFile(path) {
+  const uri = buildUri(path);
+  const response = await caches.match(uri);
+  if (!response) {
+    return null;
+  }
+  const isImage = response.headers.get('Content-Type')?.startsWith('image/');
+  return isImage ? URL.createObjectURL(await response.blob()) : uri;
+}
+
 async function saveAsDownload(path) {
   const response = await caches.match(buildUri(path));
   const link = document.createElement('a');
@@ -32,13 +43,10 @@ export const fileStorage = {
     const uri = buildUri(path);
     const cache = await openCache();
     await cache.put(uri, new Response(await response.blob()));
-    return { status, uri, errorBody: null };
+    return { status, uri: await findFile(path), errorBody: null };
   },
 
-  async findFile(path) {
-    const uri = buildUri(path);
-    return (await caches.match(uri)) ? uri : null;
-  },
+  findFile,
 
   async deletePath(path) {
     const cache = await openCache();

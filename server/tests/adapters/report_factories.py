@@ -76,6 +76,7 @@ def build_report(**overrides):
         "published_at": TIMESTAMP,
         "published_by_name": "Priya Nair",
         "amendment_reason": None,
+        "attachments": [],
         "comments": "",
         "samples": [build_sample()],
     }

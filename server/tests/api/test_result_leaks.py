@@ -6,6 +6,7 @@ from types import SimpleNamespace
 import pytest
 
 from tests.support.api_server import run_api_server
+from tests.support.attachments import attach_file, build_pdf
 from tests.support.clock import START_TIME, Clock
 from tests.support.crawler import Crawler
 from tests.support.factories import Factory, OrderFactory
@@ -17,7 +18,9 @@ POSITIVE_VALUE = "3.71"
 NEGATIVE_VALUE = "0.13"
 COMMENTS = "Xylophone comment"
 REOPENING_REASON = "Quasar reason"
-SECRETS = (POSITIVE_VALUE, COMMENTS, REOPENING_REASON, "positive")
+ATTACHMENT_NAME = "Zeppelin findings.pdf"
+ATTACHMENT_TEXT = "Juniper histology"
+SECRETS = (POSITIVE_VALUE, COMMENTS, REOPENING_REASON, ATTACHMENT_NAME, ATTACHMENT_TEXT, "positive")
 # UUIDs, generated e-mail addresses and order codes differ between two runs.
 GENERATED_VALUE = re.compile(r"[0-9a-f-]{32,36}|ZL-\d+-\d+")
 
@@ -36,6 +39,7 @@ def create_orders(factory, clock, vet, value):
                 read_body(vet.client.approve_order(order))
             order_factory.finalise_order(order, value=value)
             read_body(lab.save_comments(order, COMMENTS))
+            read_body(attach_file(lab, order, build_pdf(ATTACHMENT_TEXT), ATTACHMENT_NAME))
             read_body(lab.reopen_sample(order["samples"][0], REOPENING_REASON))
             if is_published:
                 read_body(lab.finalise_sample(order["samples"][0]))

@@ -6,6 +6,7 @@ from pydantic import Field
 from zebulab.domain.enums import ReportStatus, Species
 from zebulab.domain.fields import CamelModel
 from zebulab.domain.findings import Finding
+from zebulab.schemas.attachments import Attachment
 from zebulab.schemas.businesses import FarmFilter
 from zebulab.schemas.catalogue import AnalysisName
 from zebulab.schemas.common import PageQuery
@@ -52,3 +53,4 @@ class ReportDetail(ReportSummary):
     amendment_reason: str | None
     comments: str
     samples: list[SampleDetail]
+    attachments: list[Attachment]

@@ -17,6 +17,7 @@ from zebulab.schemas.common import Page
 from zebulab.schemas.files import FileDownload
 from zebulab.schemas.reports import ReportDetail, ReportQuery, ReportSummary
 from zebulab.services.access import Actor, select_visible_reports
+from zebulab.services.attachments import list_attachments
 from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, fetch_row
@@ -122,7 +123,10 @@ async def get_report(session: AsyncSession, *, actor: Actor, report_id: UUID) ->
         {"revision_id": report["revision_id"]},
         order_code=report["order_code"],
     )
-    return ReportDetail(**report, samples=samples)
+    attachments = await list_attachments(
+        session, report_id=report["id"], revision_number=report["revision_number"]
+    )
+    return ReportDetail(**report, samples=samples, attachments=attachments)
 
 
 async def get_report_pdf(session: AsyncSession, *, actor: Actor, report_id: UUID) -> FileDownload:

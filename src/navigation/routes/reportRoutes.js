@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { AttachmentImageScreen } from '../../screens/Attachment/AttachmentImageScreen';
 import { DocumentScreen } from '../../screens/Document/DocumentScreen';
 import { PublishScreen } from '../../screens/Publish/PublishScreen';
 import { ReportPreviewScreen } from '../../screens/Publish/ReportPreviewScreen';
@@ -19,6 +20,11 @@ export const reportRoutes = {
   screens: [
     { name: 'Report', component: ReportScreen, roles: ALL_ROLES },
     { name: 'Document', component: DocumentScreen, roles: ALL_ROLES },
+    {
+      name: 'AttachmentImage',
+      component: AttachmentImageScreen,
+      roles: ALL_ROLES,
+    },
     { name: 'Publish', component: PublishScreen, roles: LAB_ROLES },
     { name: 'ReportPreview', component: ReportPreviewScreen, roles: LAB_ROLES },
   ],

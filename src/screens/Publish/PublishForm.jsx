@@ -19,7 +19,9 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { ReportSummaryCard } from '../Report/ReportSummaryCard';
+import { AttachmentsField } from './AttachmentsField';
 import { CommentsField } from './CommentsField';
+import { useAttachmentUpload } from './useAttachmentUpload';
 import { useCommentsAutosave } from './useCommentsAutosave';
 
 /** @param {{order: object, preview: object}} props A `LabOrder` and its draft `ReportDetail`. */
@@ -30,6 +32,7 @@ export function PublishForm({ order, preview }) {
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const autosave = useCommentsAutosave(order);
+  const upload = useAttachmentUpload(order.id);
   const { discardSheetProps } = useDiscardGuard(autosave.hasUnsavedChanges);
   const [publishReport, { isLoading }] = useMutationRunner(
     usePublishReportMutation(),
@@ -68,7 +71,8 @@ export function PublishForm({ order, preview }) {
 
   const refusal =
     order.publishRefusal ??
-    (isOffline ? 'Publishing needs a connection.' : null);
+    (isOffline ? 'Publishing needs a connection.' : null) ??
+    (upload.isUploading ? 'Wait for the file to finish uploading.' : null);
   return (
     <>
       <ScrollScreen>
@@ -80,6 +84,7 @@ export function PublishForm({ order, preview }) {
           autosave={autosave}
           isEditable={order.editRefusal === null}
         />
+        <AttachmentsField order={order} preview={preview} upload={upload} />
         <Card style={tw`py-1`}>
           <ListRow
             icon={Eye}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { useTheme } from '../../context/ThemeContext';
+import { AttachmentsCard } from '../Attachment/AttachmentsCard';
 import { ReportListRow } from './ReportListRow';
 import { buildReportRows, isFlaggedSample } from './reportRows';
 import { ReportSummaryCard } from './ReportSummaryCard';
@@ -14,7 +15,7 @@ const MAX_UNFILTERED_SAMPLE_COUNT = 10;
 
 const renderRow = ({ item }) => <ReportListRow row={item} />;
 
-/** The summary, comments and results of a `ReportDetail`, as one virtualised list. */
+/** The summary, comments, attachments and results of a `ReportDetail`, as one virtualised list. */
 export function ReportContent({ report }) {
   const { tw } = useTheme();
   const { samples, comments, amendmentReason } = report;
@@ -47,6 +48,7 @@ export function ReportContent({ report }) {
           <AppText selectable>{comments}</AppText>
         </Notice>
       )}
+      {report.attachments.length > 0 && <AttachmentsCard report={report} />}
       {hasFlags && (
         <ResultFilter
           samples={samples}

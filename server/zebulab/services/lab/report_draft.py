@@ -17,6 +17,7 @@ from zebulab.schemas.files import PDF_MEDIA_TYPE, FileDownload
 from zebulab.schemas.reports import ReportDetail, ReportHeadline
 from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor
+from zebulab.services.attachments import list_attachments
 from zebulab.services.lab.locking import lock_editable_order
 from zebulab.services.queries import fetch_row
 from zebulab.services.reports import add_customer_columns, add_order_columns
@@ -62,6 +63,9 @@ async def build_draft_report(
     )
     await attach_final_results(session, rows, order_id=order_id, is_provisional=False)
     samples = [SampleDetail(**row) for row in rows]
+    attachments = await list_attachments(
+        session, report_id=report["id"], revision_number=report["revision_number"]
+    )
     return ReportDetail(
         **report,
         status=ReportStatus.DRAFT,
@@ -69,6 +73,7 @@ async def build_draft_report(
         published_at=get_now(),
         published_by_name=actor.display_name,
         samples=samples,
+        attachments=attachments,
     )
 
 
