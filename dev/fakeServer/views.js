@@ -68,6 +68,7 @@ export function buildReportView(context, order) {
     orderedByName: order.createdBy.displayName,
     orderedAt: order.createdAt,
     publishedByName: LAB_USER.displayName,
+    attachments: [],
     headline: {
       ...orderView,
       animalRef: orderView.isJoint ? null : order.samples[0].animalRef,
