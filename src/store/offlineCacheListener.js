@@ -6,9 +6,9 @@ import { meApi } from '../api/meApi';
 import { selectQueries } from './queryCache';
 import { userIdentified } from './sessionSlice';
 
-// Searches, look-ups, files, and the lab's result forms and previews.
+// Searches, look-ups, files, previews, and the lab's forms, which must not start from outdated values.
 const TRANSIENT_ENDPOINT_PATTERN =
-  /^(search|lookUp)|(File|Sheet|Grid|Preview)$/;
+  /^(search|lookUp|getLab(?!Order$))|(File|Sheet|Grid|Preview)$/;
 
 const selectProfileQuery = meApi.endpoints.getProfile.select();
 const selectUserId = state => selectProfileQuery(state).data?.id;
