@@ -4,7 +4,9 @@ import BootSplash from 'react-native-bootsplash';
 import { App } from '../../src/App';
 import { FakeBlobUtil } from './FakeBlobUtil';
 
-jest.mock('react-native-passkey', () => ({}));
+jest.mock('react-native-passkey', () => ({
+  Passkey: { isSupported: () => false },
+}));
 jest.mock('@react-native-async-storage/async-storage', () => {
   const storage = { getItem: async () => null, setItem: async () => {} };
   return {

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { CLIENT } from '../../dev/testing/accountFixtures';
-import { pressControl, startApp } from '../../dev/testing/appDriver';
+import {
+  flushRequests,
+  pressControl,
+  startApp,
+} from '../../dev/testing/appDriver';
 import { FakeApi } from '../../dev/testing/FakeApi';
 import { FakePasskeyClient } from '../../dev/testing/fakeServices';
 
@@ -28,10 +32,18 @@ beforeEach(() => {
     });
 });
 
+/** Also waits for the two dependent queries: the availability, then the list. */
+async function openApp(options) {
+  const services = await startApp({ api, ...options });
+  await flushRequests();
+  await flushRequests();
+  return services;
+}
+
 describe('sign-in', () => {
   it('sends no assertion and shows no error after a cancellation', async () => {
     passkeyClient.credential = null;
-    await startApp({ api, passkeyClient });
+    await openApp({ passkeyClient });
     await pressControl(SIGN_IN_LABEL);
     expect(api.getRequests('POST /auth/passkey/assert')).toEqual([]);
     expect(screen.queryByText(/try again/)).toBeNull();
@@ -41,40 +53,39 @@ describe('sign-in', () => {
     passkeyClient.credential = Object.assign(new Error(), {
       code: 'no_credentials',
     });
-    await startApp({ api, passkeyClient });
+    await openApp({ passkeyClient });
     await pressControl(SIGN_IN_LABEL);
     expect(screen.getByText(/No passkey on this phone/)).toBeOnTheScreen();
   });
 
   it('has no passkey button when the server has no relying party', async () => {
     api.respond('GET /auth/passkey', { isAvailable: false });
-    await startApp({ api, passkeyClient });
+    await openApp({ passkeyClient });
     expect(screen.queryByText(SIGN_IN_LABEL)).toBeNull();
   });
 });
 
 describe('offer', () => {
   it('does not return after "Not now" and a restart', async () => {
-    const { keyValueStore } = await startApp({
-      api,
+    const { keyValueStore } = await openApp({
       user: CLIENT,
       passkeyClient,
     });
     await pressControl('Not now');
     screen.unmount();
-    await startApp({ api, user: CLIENT, passkeyClient, keyValueStore });
+    await openApp({ user: CLIENT, passkeyClient, keyValueStore });
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
   it('is absent for a user who has a passkey', async () => {
     api.respond('GET /me/passkeys', { items: [PASSKEY], nextCursor: null });
-    await startApp({ api, user: CLIENT, passkeyClient });
+    await openApp({ user: CLIENT, passkeyClient });
     expect(api.getRequests('GET /me/passkeys')).toHaveLength(1);
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
   it('is absent on a device without passkey support', async () => {
-    await startApp({ api, user: CLIENT });
+    await openApp({ user: CLIENT });
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 });

@@ -4,6 +4,8 @@ export async function requestCode(page, email) {
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
+  // Until the request completes, the inbox may hold an earlier code.
+  await page.getByLabel('Six-digit code').waitFor();
   return readCode(email);
 }
 
