@@ -25,7 +25,7 @@ function OfferSheet({ onDone }) {
     <ConfirmSheet
       isVisible={passkeyCount === 0}
       title="Sign in faster next time"
-      message="With a passkey you sign in with your face, fingerprint or screen lock, and don’t wait for an e-mail. You can also add one later in Profile."
+      message="With a passkey you sign in with your face, fingerprint or screen lock, and don’t wait for a code. You can also add one later in Profile."
       confirmLabel="Add a passkey"
       cancelLabel="Not now"
       isLoading={isLoading}

@@ -19,7 +19,7 @@ import { useAddPasskey } from './useAddPasskey';
 import { usePasskeySupport } from './usePasskeySupport';
 
 const EXPLANATION =
-  'A passkey signs you in with your face, fingerprint or screen lock. A code by e-mail always works too.';
+  'A passkey signs you in with your face, fingerprint or screen lock. Codes still work too.';
 
 function useDisabledReason() {
   const { hasDeviceSupport, hasServerSupport } = usePasskeySupport();
