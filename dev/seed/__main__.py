@@ -1,7 +1,6 @@
 """Seed the database that DATABASE_URL names, unless it already has a user."""
 
 import asyncio
-import json
 from pathlib import Path
 
 from sqlalchemy import exists, select
@@ -15,16 +14,10 @@ from seed.orders import seed_orders
 from seed.vet_links import seed_vet_links
 from zebulab.database import open_standalone_session
 from zebulab.models.accounts import User
-from zebulab.schemas.catalogue import AnalysisDefinition
-from zebulab.services.catalogue import save_analysis
+from zebulab.services.catalogue_file import load_catalogue
 from zebulab.settings import Settings
 
 CATALOGUE_PATH = Path(__file__).with_name("catalogue.json")
-
-
-async def seed_catalogue(context: SeedContext) -> None:
-    for analysis in json.loads(CATALOGUE_PATH.read_bytes())["analyses"]:
-        await save_analysis(context.session, definition=AnalysisDefinition(**analysis))
 
 
 async def main() -> None:
@@ -33,7 +26,7 @@ async def main() -> None:
         if await session.scalar(select(exists(User))):
             return
         context = SeedContext(session, settings)
-        await seed_catalogue(context)
+        await load_catalogue(session, content=CATALOGUE_PATH.read_bytes())
         await seed_accounts(context)
         await seed_vet_links(context)
         await seed_orders(context, list_order_plans())

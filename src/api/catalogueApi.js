@@ -1,5 +1,8 @@
 import { baseApi } from './baseApi';
-import { vPageAnalysisSummary } from './generated/schemas';
+import {
+  vAnalysisDefinitionOutput,
+  vPageAnalysisSummary,
+} from './generated/schemas';
 import { buildWholeListQuery } from './pagination';
 
 export const catalogueApi = baseApi.injectEndpoints({
@@ -9,7 +12,34 @@ export const catalogueApi = baseApi.injectEndpoints({
       responseSchema: vPageAnalysisSummary,
       providesTags: ['Catalogue'],
     }),
+    getAnalysis: build.query({
+      query: code => ({ url: `/lab/catalogue/${code}` }),
+      responseSchema: vAnalysisDefinitionOutput,
+      providesTags: ['Catalogue'],
+      // The editor copies the first response, which must not come from an earlier visit.
+      keepUnusedDataFor: 0,
+    }),
+    createAnalysis: build.mutation({
+      query: data => ({ url: '/lab/catalogue', method: 'POST', data }),
+      responseSchema: vAnalysisDefinitionOutput,
+      invalidatesTags: ['Catalogue'],
+    }),
+    updateAnalysis: build.mutation({
+      query: data => ({
+        url: `/lab/catalogue/${data.code}`,
+        method: 'PUT',
+        data,
+      }),
+      responseSchema: vAnalysisDefinitionOutput,
+      // The result forms of open orders list the analytes.
+      invalidatesTags: ['Catalogue', 'Order'],
+    }),
   }),
 });
 
-export const { useListAnalysesQuery } = catalogueApi;
+export const {
+  useListAnalysesQuery,
+  useGetAnalysisQuery,
+  useCreateAnalysisMutation,
+  useUpdateAnalysisMutation,
+} = catalogueApi;

@@ -95,7 +95,7 @@ def test_clear_result_deletes_it(lab, order, sample):
 
 def test_edit_catalogue_changes_no_saved_result(lab, factory, order, sample):
     [saved] = read_body(lab.save_results(order, build_entry(sample)))
-    changes = {"name": "Renamed", "unit": "%", "bands": [FlagBand(flag="negative")]}
+    changes = {"name": "Renamed", "unit": "%", "bands": [FlagBand(flag="negative", low=0)]}
 
     factory.edit_analysis(
         "PRRS-AB", analytes=[get_analyte("PRRS-AB", "RATIO").model_copy(update=changes)]

@@ -47,8 +47,12 @@ def find_option(analyte: AnalyteDefinition, text: str) -> ResultOption | None:
     return None
 
 
+def match_number(text: str) -> re.Match[str] | None:
+    return NUMBER_PATTERN.fullmatch(text.replace("\N{MINUS SIGN}", "-"))
+
+
 def parse_numeric_value(analyte: AnalyteDefinition, species: Species, text: str) -> ResultValue:
-    match = NUMBER_PATTERN.fullmatch(text.replace("\N{MINUS SIGN}", "-"))
+    match = match_number(text)
     if match is None:
         words = "".join(f" or “{option.value}”" for option in analyte.options)
         raise InvalidResultValueError(f"Enter a number{words}.")

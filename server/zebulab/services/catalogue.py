@@ -1,17 +1,28 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import any_, bindparam, select, update
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from zebulab.domain.analyte_validation import find_violations
 from zebulab.domain.analytes import AnalyteDefinition
 from zebulab.domain.enums import Role
+from zebulab.errors import ConflictError, InvalidFieldsError
 from zebulab.models.catalogue import Analysis, Analyte
-from zebulab.schemas.catalogue import AnalysisDefinition, AnalysisSummary
+from zebulab.schemas.catalogue import MAX_ANALYTE_COUNT, AnalysisDefinition, AnalysisSummary
 from zebulab.schemas.common import Page, PageQuery
+from zebulab.schemas.live_events import LiveEventType
 from zebulab.services.access import Actor
 from zebulab.services.pagination import Keyset, fetch_page
-from zebulab.services.queries import build_bulk_upsert, fetch_rows
+from zebulab.services.queries import (
+    Row,
+    build_bulk_insert,
+    build_bulk_upsert,
+    fetch_row,
+    fetch_rows,
+    get_table,
+)
+from zebulab.services.side_effects import queue_public_event
 
 SELECT_ANALYSES = select(*Analysis.__table__.columns)
 SELECT_ACTIVE_ANALYSES = SELECT_ANALYSES.where(Analysis.active)
@@ -51,15 +62,61 @@ async def load_analytes(session: AsyncSession, *, codes: Collection[str]) -> Ana
     return analytes
 
 
+async def get_analysis(session: AsyncSession, *, code: str) -> AnalysisDefinition:
+    row = await fetch_row(
+        session, SELECT_ANALYSES_BY_CODE, {"codes": [code]}, object_name="analysis"
+    )
+    analytes = await load_analytes(session, codes=[code])
+    return AnalysisDefinition(**row, analytes=analytes[code])
+
+
+async def create_analysis(session: AsyncSession, *, definition: AnalysisDefinition) -> None:
+    inserted_code = await session.scalar(
+        build_bulk_insert(Analysis).on_conflict_do_nothing().returning(get_table(Analysis).c.code),
+        {"rows": [build_analysis_row(definition)]},
+    )
+    if inserted_code is None:
+        raise ConflictError(
+            "analysis_exists", f"Another analysis already has the code {definition.code}."
+        )
+    await save_analysis(session, definition=definition)
+
+
+async def update_analysis(
+    session: AsyncSession, *, code: str, definition: AnalysisDefinition
+) -> None:
+    await fetch_row(session, SELECT_ANALYSES_BY_CODE, {"codes": [code]}, object_name="analysis")
+    if definition.code != code:
+        raise InvalidFieldsError({"code": "The code of an analysis cannot be changed."})
+    await save_analysis(session, definition=definition)
+
+
 async def save_analysis(session: AsyncSession, *, definition: AnalysisDefinition) -> None:
     """Create or replace an analysis. An omitted analyte is deactivated, never deleted."""
-    analysis_row = definition.model_dump(by_alias=False, exclude={"analytes"})
+    if violations := find_violations(definition.analytes):
+        raise InvalidFieldsError(violations)
+
+    # The upsert locks the analysis row, which serialises concurrent saves of its analytes.
+    await session.execute(build_bulk_upsert(Analysis), {"rows": [build_analysis_row(definition)]})
+    stored_analytes = await load_analytes(session, codes=[definition.code])
+    codes = {analyte.code for analyte in definition.analytes}
+    analytes = definition.analytes + [
+        analyte.model_copy(update={"active": False})
+        for analyte in stored_analytes[definition.code]
+        if analyte.code not in codes
+    ]
+    if len(analytes) > MAX_ANALYTE_COUNT:
+        raise InvalidFieldsError(
+            {"analytes": f"Use at most {MAX_ANALYTE_COUNT} analytes, inactive ones included."}
+        )
+
     analyte_rows = [
         {**analyte.model_dump(by_alias=False), "analysis_code": definition.code, "position": index}
-        for index, analyte in enumerate(definition.analytes)
+        for index, analyte in enumerate(analytes)
     ]
-    await session.execute(build_bulk_upsert(Analysis), {"rows": [analysis_row]})
-    await session.execute(
-        update(Analyte).where(Analyte.analysis_code == definition.code).values(active=False)
-    )
     await session.execute(build_bulk_upsert(Analyte), {"rows": analyte_rows})
+    queue_public_event(session, LiveEventType.CATALOGUE_CHANGED)
+
+
+def build_analysis_row(definition: AnalysisDefinition) -> Row:
+    return definition.model_dump(by_alias=False, exclude={"analytes"})
