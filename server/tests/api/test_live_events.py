@@ -14,6 +14,7 @@ from tests.support.polling import wait_until
 from tests.support.responses import get_values, read_body
 from tests.support.sockets import open_authenticated_socket, open_socket
 from zebulab.api import live_events
+from zebulab.domain.enums import Role
 from zebulab.main import create_app
 from zebulab.models.accounts import User
 from zebulab.schemas.live_events import LiveEventType
@@ -175,3 +176,20 @@ def test_notification_event_reaches_only_its_recipient(
     outbox.deliver_all()
 
     assert get_values(drain_events(socket), "type") == ["notification_created"] * expected_count
+
+
+def test_deactivation_closes_the_socket(lab, factory, connect_user):
+    colleague = factory.create_user(Role.LAB, "Ana Ruiz")
+    socket = connect_user(colleague)
+
+    read_body(lab.post(f"/lab/staff/{colleague.user['id']}/deactivate"))
+
+    assert socket.receive_close_code() == 4401
+
+
+def test_account_deletion_closes_the_socket(client, connect_user):
+    socket = connect_user(client)
+
+    read_body(client.delete("/me"))
+
+    assert socket.receive_close_code() == 4401

@@ -40,6 +40,10 @@ class Profile(CamelModel):
     """None for a client who has not registered one, and for other roles."""
 
 
+class ProfileRequest(CamelModel):
+    display_name: Name
+
+
 class SignedInSession(CamelModel):
     token: str
     user: Profile
@@ -55,3 +59,10 @@ class CodeVerificationResult(CamelModel):
 class StaffRequest(CamelModel):
     email: Email
     display_name: Name
+
+
+class StaffMember(CamelModel):
+    id: UUID
+    email: str
+    display_name: str
+    active: bool

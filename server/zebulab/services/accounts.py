@@ -5,10 +5,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import Role
-from zebulab.errors import ConflictError
+from zebulab.errors import ConflictError, UnauthenticatedError
 from zebulab.models.accounts import User
 from zebulab.models.businesses import Business
-from zebulab.schemas.accounts import Profile
+from zebulab.schemas.accounts import Profile, ProfileRequest
 from zebulab.schemas.notifications import NotificationSettings, PushTokenRequest
 
 
@@ -25,6 +25,22 @@ async def create_user(session: AsyncSession, *, email: str, role: Role, display_
     return user
 
 
+async def lock_active_user(
+    session: AsyncSession, *, user_id: UUID, is_shared: bool = False
+) -> User:
+    """Serialise the transaction with the account's deletion, and raise if that came first."""
+    user = await session.scalar(
+        select(User)
+        .where(User.id == user_id, User.active)
+        # FOR SHARE or FOR NO KEY UPDATE. Neither blocks a foreign key check.
+        .with_for_update(read=is_shared, key_share=not is_shared)
+        .execution_options(populate_existing=True)
+    )
+    if user is None:
+        raise UnauthenticatedError
+    return user
+
+
 async def get_profile(session: AsyncSession, *, user_id: UUID) -> Profile:
     result = await session.execute(
         select(User, Business).outerjoin(Business).where(User.id == user_id)
@@ -34,7 +50,11 @@ async def get_profile(session: AsyncSession, *, user_id: UUID) -> Profile:
 
 
 async def update_user(
-    session: AsyncSession, *, user_id: UUID, request: NotificationSettings | PushTokenRequest
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    request: ProfileRequest | NotificationSettings | PushTokenRequest,
 ) -> None:
     """The fields of `request` are columns of User."""
+    await lock_active_user(session, user_id=user_id)
     await session.execute(update(User).where(User.id == user_id).values(dict(request)))

@@ -17,6 +17,7 @@ from zebulab.models.reports import Report
 from zebulab.models.samples import Sample
 from zebulab.schemas.order_submission import OrderRequest, SubmittedOrder
 from zebulab.services.access import Actor
+from zebulab.services.accounts import lock_active_user
 from zebulab.services.animal_identity import assign_animal_ids
 from zebulab.services.catalogue import load_analyses
 from zebulab.services.order_notifications import notify_approval_needed
@@ -41,6 +42,7 @@ INSERT_REPORT = insert(get_table(Report))
 async def submit_order(
     session: AsyncSession, *, settings: Settings, actor: Actor, request: OrderRequest
 ) -> SubmittedOrder:
+    await lock_active_user(session, user_id=actor.id, is_shared=True)
     business_id = await authorise_farm(session, actor=actor, farm_id=request.farm_id)
     request_hash = sha256(request.model_dump_json().encode()).digest()
     order = (

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.clock import get_now
@@ -57,7 +57,19 @@ async def authenticate_token(
     return SignedInActor(**rows[0], session_id=session_id)
 
 
+async def revoke_sessions(
+    session: AsyncSession, *conditions: ColumnElement[bool], user_id: UUID
+) -> None:
+    """Delete the user's sessions that match `conditions`, and close their sockets."""
+    # The user row is locked before the session rows, as in an account deletion.
+    await session.execute(update(User).where(User.id == user_id).values(push_token=None))
+    await session.execute(delete(UserSession).where(UserSession.user_id == user_id, *conditions))
+    queue_user_event(session, LiveEvent(type=LiveEventType.SESSIONS_REVOKED), user_id)
+
+
 async def sign_out(session: AsyncSession, *, actor: SignedInActor) -> None:
-    await session.execute(delete(UserSession).where(UserSession.id == actor.session_id))
-    await session.execute(update(User).where(User.id == actor.id).values(push_token=None))
-    queue_user_event(session, LiveEvent(type=LiveEventType.SESSIONS_REVOKED), actor.id)
+    await revoke_sessions(session, UserSession.id == actor.session_id, user_id=actor.id)
+
+
+async def sign_out_other_devices(session: AsyncSession, *, actor: SignedInActor) -> None:
+    await revoke_sessions(session, UserSession.id != actor.session_id, user_id=actor.id)

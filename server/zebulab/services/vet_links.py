@@ -20,6 +20,7 @@ from zebulab.schemas.live_events import LiveEvent, LiveEventType
 from zebulab.schemas.notifications import EmailPayload
 from zebulab.schemas.vet_links import VetInvitation, VetLinkSummary
 from zebulab.services.access import Actor, select_visible_links
+from zebulab.services.accounts import lock_active_user
 from zebulab.services.businesses import get_own_business
 from zebulab.services.order_notifications import get_owner_id
 from zebulab.services.order_transitions import change_order_status
@@ -92,6 +93,7 @@ async def announce_link_change(session: AsyncSession, link: VetLink) -> None:
 
 async def invite_vet(session: AsyncSession, *, actor: Actor, invitation: VetInvitation) -> UUID:
     """The outcome does not depend on whether the address has an account."""
+    await lock_active_user(session, user_id=actor.id, is_shared=True)
     business = await get_own_business(session, actor=actor)
     await consume_rate_limits(session, limits={f"invitation:{actor.id}": INVITATIONS_PER_WINDOW})
     link = await session.scalar(

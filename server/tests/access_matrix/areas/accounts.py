@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from tests.access_matrix.rows import EVERYONE, SIGNED_IN, Row
+from tests.access_matrix.rows import EVERYONE, LAB, OTHER_CLIENT, OWNER, SIGNED_IN, VETS, Row
 from tests.support.clock import START_TIME
 from zebulab.services.tokens import sign_token
 
@@ -25,6 +25,10 @@ ROWS = [
     Row("POST /auth/register", {EVERYONE: 201}, json=build_registration),
     Row("POST /auth/signout", {SIGNED_IN: 204}),
     Row("GET /me", {SIGNED_IN: 200}),
+    Row("PUT /me", {SIGNED_IN: 200}, json={"displayName": "Ana Ruiz"}),
+    Row("POST /me/signout-others", {SIGNED_IN: 204}),
+    # OWNER has an order in progress, and LAB is the only active lab account.
+    Row("DELETE /me", {OTHER_CLIENT + VETS: 204, OWNER + LAB: 409}),
     Row("PUT /me/notification-settings", {SIGNED_IN: 200}, json=SWITCHES),
     Row("PUT /me/push-token", {SIGNED_IN: 204}, json={"pushToken": "device-1"}),
 ]
