@@ -8,6 +8,17 @@ export const meApi = baseApi.injectEndpoints({
       responseSchema: vProfile,
       providesTags: ['User'],
     }),
+    updateProfile: build.mutation({
+      query: data => ({ url: '/me', method: 'PUT', data }),
+      responseSchema: vProfile,
+      invalidatesTags: ['User', 'Staff'],
+    }),
+    signOutOtherDevices: build.mutation({
+      query: () => ({ url: '/me/signout-others', method: 'POST' }),
+    }),
+    deleteAccount: build.mutation({
+      query: () => ({ url: '/me', method: 'DELETE' }),
+    }),
     updateNotificationSettings: build.mutation({
       query: data => ({
         url: '/me/notification-settings',
@@ -37,6 +48,9 @@ export const meApi = baseApi.injectEndpoints({
 
 export const {
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useSignOutOtherDevicesMutation,
+  useDeleteAccountMutation,
   useUpdateNotificationSettingsMutation,
   useSavePushTokenMutation,
 } = meApi;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAuth } from '../context/AuthContext';
 import { NotificationAlerts } from '../screens/Notifications/NotificationAlerts';
+import { PasskeyOffer } from '../screens/Passkeys/PasskeyOffer';
 import { CUSTOMER_ROLES } from './roles';
 import { getRoutesForRole } from './routes';
 import { TabBar } from './TabBar';
@@ -27,6 +28,7 @@ export function RoleTabs() {
         ))}
       </Tab.Navigator>
       {CUSTOMER_ROLES.includes(user.role) && <NotificationAlerts />}
+      <PasskeyOffer />
     </>
   );
 }

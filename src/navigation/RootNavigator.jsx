@@ -1,4 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
@@ -13,6 +16,8 @@ import { VerifyCodeScreen } from '../screens/SignIn/VerifyCodeScreen';
 import { buildNavigationTheme } from '../theme/navigationTheme';
 import { RoleTabs } from './RoleTabs';
 import { getRoutesForRole } from './routes';
+import { useDeepLinks } from './useDeepLinks';
+import { useSessionReturn } from './useSessionReturn';
 
 const Stack = createNativeStackNavigator();
 
@@ -44,6 +49,11 @@ export function RootNavigator() {
   const theme = useTheme();
   const { pushService, splashScreen } = useServices();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const routes = getStackRoutes(auth);
+  const tabsUser = routes[0].name === 'Tabs' ? auth.user : null;
+  const sessionReturnProps = useSessionReturn(tabsUser?.id ?? null);
+  useDeepLinks(navigationRef, tabsUser?.role ?? null);
 
   useEffect(() => {
     if (!auth.hasSession) {
@@ -53,12 +63,15 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
+      key={tabsUser?.id}
+      ref={navigationRef}
       theme={navigationTheme}
+      {...sessionReturnProps}
       onReady={() => splashScreen.hide()}
     >
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {getStackRoutes(auth).map(({ name, component, options }) => (
+        {routes.map(({ name, component, options }) => (
           <Stack.Screen
             key={name}
             name={name}

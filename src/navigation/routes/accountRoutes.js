@@ -3,6 +3,8 @@ import { BusinessFormScreen } from '../../screens/Business/BusinessFormScreen';
 import { BusinessScreen } from '../../screens/Business/BusinessScreen';
 import { FarmFormScreen } from '../../screens/Business/FarmFormScreen';
 import { BusinessesScreen } from '../../screens/Businesses/BusinessesScreen';
+import { DeleteAccountScreen } from '../../screens/Profile/DeleteAccountScreen';
+import { EditNameScreen } from '../../screens/Profile/EditNameScreen';
 import { ProfileScreen } from '../../screens/Profile/ProfileScreen';
 import { VeterinariansScreen } from '../../screens/Veterinarians/VeterinariansScreen';
 import { ALL_ROLES, CLIENT_ROLES, VET_ROLES } from '../roles';
@@ -13,6 +15,8 @@ export const accountRoutes = {
     { name: 'Profile', component: ProfileScreen, icon: User, roles: ALL_ROLES },
   ],
   screens: [
+    { name: 'EditName', component: EditNameScreen, roles: ALL_ROLES },
+    { name: 'DeleteAccount', component: DeleteAccountScreen, roles: ALL_ROLES },
     { name: 'Business', component: BusinessScreen, roles: CLIENT_ROLES },
     {
       name: 'BusinessForm',

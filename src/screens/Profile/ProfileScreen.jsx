@@ -7,9 +7,9 @@ import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { AccountLinks } from './AccountLinks';
+import { AccountSettings } from './AccountSettings';
 import { IdentityCard } from './IdentityCard';
 import { NotificationSettings } from './NotificationSettings';
-import { SecurityLinks } from './SecurityLinks';
 import { SignOutButton } from './SignOutButton';
 import { ThemeSelector } from './ThemeSelector';
 
@@ -30,7 +30,7 @@ export function ProfileScreen() {
           </>
         )}
         <SectionHeader title="Account" />
-        <SecurityLinks />
+        <AccountSettings />
         <SectionHeader title="Theme" />
         <ThemeSelector />
         <SignOutButton variant="secondary" tone="red" style={tw`mt-3`} />

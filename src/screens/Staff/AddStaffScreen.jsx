@@ -1,0 +1,60 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { buildRequiredTextSchema } from '../../api/formSchemas';
+import { vStaffRequest } from '../../api/generated/schemas';
+import { useAddStaffMemberMutation } from '../../api/staffApi';
+import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { EditorScreen } from '../Business/EditorScreen';
+
+// The server checks the address's syntax.
+const staffSchema = v.object({
+  displayName: buildRequiredTextSchema(
+    vStaffRequest.entries.displayName,
+    'Enter your colleague’s name.',
+  ),
+  email: buildRequiredTextSchema(
+    vStaffRequest.entries.email,
+    'Enter your colleague’s e-mail address.',
+  ),
+});
+
+export function AddStaffScreen() {
+  const form = useForm({
+    resolver: valibotResolver(staffSchema),
+    defaultValues: { displayName: '', email: '' },
+  });
+  const addMutation = useAddStaffMemberMutation();
+
+  return (
+    <EditorScreen
+      title="Add colleague"
+      form={form}
+      lastFieldName="email"
+      mutation={addMutation}
+      successMessage="Colleague added"
+    >
+      <Notice message="Staff see every order and result, so check the address. We e-mail your colleague how to sign in." />
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Their name"
+        autoComplete="off"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        label="Their e-mail address"
+        icon={Mail}
+        inputMode="email"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </EditorScreen>
+  );
+}
