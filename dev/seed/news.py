@@ -73,8 +73,6 @@ async def seed_news(context: SeedContext) -> None:
             request = NewsItemRequest(title=plan.title, body=plan.body)
             item_id = await news.create_draft(session, request=request)
             if plan.draw_image:
-                await news.set_image(
-                    session, item_id=item_id, content=plan.draw_image()
-                )
+                await news.set_image(session, item_id=item_id, content=plan.draw_image())
             if plan.is_published:
                 await news.publish_item(session, item_id=item_id)

@@ -24,9 +24,7 @@ def encode_png(image: Image.Image) -> bytes:
 
 def draw_sheep(draw: ImageDraw.ImageDraw, x: int, y: int, unit: int) -> None:
     for leg_x in (x - 1.1 * unit, x + 0.8 * unit):
-        draw.rounded_rectangle(
-            (leg_x, y, leg_x + 0.3 * unit, y + 2.2 * unit), 12, "#1F2937"
-        )
+        draw.rounded_rectangle((leg_x, y, leg_x + 0.3 * unit, y + 2.2 * unit), 12, "#1F2937")
     for dx, dy in (
         (-1.2, 0),
         (-0.6, -0.5),
@@ -36,9 +34,7 @@ def draw_sheep(draw: ImageDraw.ImageDraw, x: int, y: int, unit: int) -> None:
         (-0.5, 0.4),
     ):
         draw.circle((x + dx * unit, y + dy * unit), 0.9 * unit, "#FFFFFF")
-    draw.ellipse(
-        (x + 1.4 * unit, y - 1.1 * unit, x + 2.5 * unit, y + 0.3 * unit), "#1F2937"
-    )
+    draw.ellipse((x + 1.4 * unit, y - 1.1 * unit, x + 2.5 * unit, y + 0.3 * unit), "#1F2937")
     draw.ellipse((x + unit, y - unit, x + 1.7 * unit, y - 0.6 * unit), "#1F2937")
     draw.circle((x + 1.9 * unit, y - 1.1 * unit), 0.4 * unit, "#FFFFFF")
     draw.circle((x + 2.1 * unit, y - 0.5 * unit), 0.08 * unit, "#FFFFFF")
@@ -58,14 +54,10 @@ def draw_pasture() -> bytes:
 def draw_tubes() -> bytes:
     image = create_canvas("#1D4ED8", "#60A5FA")
     draw = ImageDraw.Draw(image)
-    for index, cap_color in enumerate(
-        ("#DC2626", "#8B5CF6", "#10B981", "#FCD34D", "#DC2626")
-    ):
+    for index, cap_color in enumerate(("#DC2626", "#8B5CF6", "#10B981", "#FCD34D", "#DC2626")):
         x = 420 + 230 * index
         draw.rounded_rectangle((x, 230, x + 160, 900), 80, "#EFF6FF")
-        draw.rounded_rectangle(
-            (x + 18, 480 + index % 3 * 50, x + 142, 882), 62, "#9F1239"
-        )
+        draw.rounded_rectangle((x + 18, 480 + index % 3 * 50, x + 142, 882), 62, "#9F1239")
         draw.rounded_rectangle((x - 12, 180, x + 172, 320), 24, cap_color)
     draw.rounded_rectangle((340, 650, 1580, 720), 30, "#172554")
     return encode_png(image)
