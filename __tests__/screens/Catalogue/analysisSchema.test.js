@@ -1,8 +1,12 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import * as v from 'valibot';
 import catalogue from '../../../dev/seed/catalogue.json';
 import { vAnalysisDefinitionInput } from '../../../src/api/generated/schemas';
 import { analysisSchema } from '../../../src/screens/Catalogue/analysisSchema';
-import { buildFormValues } from '../../../src/screens/Catalogue/formValues';
+import {
+  buildFormValues,
+  EMPTY_ANALYSIS,
+} from '../../../src/screens/Catalogue/formValues';
 
 const ANALYTE_DEFAULTS = {
   active: true,
@@ -76,4 +80,16 @@ test('includes a sample type that was typed but not added', () => {
   });
 
   expect(sampleTypes).toEqual([...VALUES.sampleTypes, 'meat_juice']);
+});
+
+test('reports a missing category and sample type together with other errors', async () => {
+  const { errors } = await valibotResolver(analysisSchema)(
+    EMPTY_ANALYSIS,
+    undefined,
+    { fields: {} },
+  );
+
+  expect(Object.keys(errors)).toEqual(
+    expect.arrayContaining(['name', 'category', 'sampleTypes']),
+  );
 });

@@ -114,8 +114,8 @@ function buildAnalyteSchema({ resultType, flagSource, decimalPlaces }) {
 }
 
 // A new category or sample type counts even when it was typed but not yet added.
-export const analysisSchema = v.pipe(
-  v.object({
+function buildFieldsSchema({ newCategory, newSampleType }) {
+  return v.object({
     name: buildRequiredTextSchema(
       analysisFields.name,
       'Enter the name of the analysis.',
@@ -123,37 +123,34 @@ export const analysisSchema = v.pipe(
     code: codeSchema,
     turnaroundDays: integerSchema,
     active: v.boolean(),
-    category: v.string(),
+    category: v.pipe(
+      v.string(),
+      v.minLength(buildSlug(newCategory) ? 0 : 1, 'Choose or add a category.'),
+    ),
     newCategory: newTermSchema,
     species: buildListSchema(
       analysisFields.species,
       vSpecies,
       'Choose at least one species.',
     ),
-    sampleTypes: v.array(v.string()),
+    sampleTypes: v.pipe(
+      v.array(v.string()),
+      v.minLength(
+        buildSlug(newSampleType) ? 0 : 1,
+        'Choose or add a sample type.',
+      ),
+    ),
     newSampleType: newTermSchema,
     analytes: buildListSchema(
       analysisFields.analytes,
       v.lazy(buildAnalyteSchema),
       'Add at least one analyte.',
     ),
-  }),
-  v.forward(
-    v.partialCheck(
-      [['category'], ['newCategory']],
-      values => Boolean(values.category || values.newCategory),
-      'Choose or add a category.',
-    ),
-    ['category'],
-  ),
-  v.forward(
-    v.partialCheck(
-      [['sampleTypes'], ['newSampleType']],
-      values => values.sampleTypes.length > 0 || Boolean(values.newSampleType),
-      'Choose or add a sample type.',
-    ),
-    ['sampleTypes'],
-  ),
+  });
+}
+
+export const analysisSchema = v.pipe(
+  v.lazy(buildFieldsSchema),
   v.transform(({ newCategory, newSampleType, ...analysis }) => ({
     ...analysis,
     category: newCategory ?? analysis.category,
