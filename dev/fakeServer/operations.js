@@ -6,7 +6,10 @@ function findSchema(jsonSchema) {
   if (jsonSchema?.type === 'array') {
     return v.array(findSchema(jsonSchema.items));
   }
-  const name = jsonSchema?.$ref?.split('/').at(-1).replaceAll('_', '');
+  const name = jsonSchema?.$ref?.split('/').at(-1).replace(/[_-]/g, '');
+  if (name && !schemas[`v${name}`]) {
+    throw new Error(`No generated schema matches ${jsonSchema.$ref}.`);
+  }
   return name && schemas[`v${name}`];
 }
 

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { describeBothServers, expectRefusal, test } from '../support/contract';
+
+async function listCodes(api) {
+  const { items } = await api.get('/catalogue', { params: { limit: 200 } });
+  return items.map(analysis => analysis.code);
+}
+
+describeBothServers(() => {
+  test('a deactivated analysis is listed for the lab only', async ({
+    workflow,
+  }) => {
+    const { client, lab } = workflow;
+    const code = `T-${randomUUID().slice(0, 8).toUpperCase()}`;
+    const template = await lab.get('/lab/catalogue/BVD-AB');
+    const analysis = { ...template, code, name: `Contract ${code}` };
+    await lab.post('/lab/catalogue', analysis);
+    expect(await listCodes(client)).toContain(code);
+
+    await lab.put(`/lab/catalogue/${code}`, { ...analysis, active: false });
+    expect(await listCodes(client)).not.toContain(code);
+    expect(await listCodes(lab)).toContain(code);
+  });
+
+  test('an analysis code is unique', async ({ workflow: { lab } }) => {
+    const analysis = await lab.get('/lab/catalogue/BVD-AB');
+    await expectRefusal(
+      lab.post('/lab/catalogue', analysis),
+      409,
+      'analysis_exists',
+    );
+  });
+});
