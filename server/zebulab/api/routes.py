@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from zebulab.api import (
     account,
+    animals,
     approvals,
     attachments,
     auth,
@@ -10,6 +11,7 @@ from zebulab.api import (
     health,
     home,
     lab,
+    labels,
     live_events,
     news,
     notifications,
@@ -41,3 +43,5 @@ router.include_router(passkeys.router)
 router.include_router(news.router)
 router.include_router(account.router)
 router.include_router(attachments.router)
+router.include_router(animals.router)
+router.include_router(labels.router)

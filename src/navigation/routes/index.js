@@ -9,6 +9,7 @@ import { notificationRoutes } from './notificationRoutes';
 import { orderRoutes } from './orderRoutes';
 import { passkeyRoutes } from './passkeyRoutes';
 import { reportRoutes } from './reportRoutes';
+import { resultImportRoutes } from './resultImportRoutes';
 import { staffRoutes } from './staffRoutes';
 
 /**
@@ -30,6 +31,7 @@ import { staffRoutes } from './staffRoutes';
 const AREAS = [
   homeRoutes,
   labRoutes,
+  resultImportRoutes,
   orderRoutes,
   newOrderRoutes,
   reportRoutes,

@@ -5,10 +5,12 @@ from fastapi import APIRouter, Depends
 from zebulab.api.dependencies import require_lab
 from zebulab.api.lab import (
     attachments,
+    bulk_results,
     catalogue,
     news,
     publication,
     receiving,
+    result_import,
     results,
     staff,
     worklist,
@@ -23,3 +25,5 @@ router.include_router(news.router)
 router.include_router(catalogue.router)
 router.include_router(staff.router)
 router.include_router(attachments.router)
+router.include_router(result_import.router)
+router.include_router(bulk_results.router)
