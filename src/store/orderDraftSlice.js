@@ -5,6 +5,15 @@ import { signedOut, userIdentified } from './sessionSlice';
 export const STEP = { farm: 0, samples: 1, dispatch: 2, review: 3 };
 
 /**
+ * @typedef {object} DraftSample
+ * @property {number} id
+ * @property {number} groupId
+ * @property {string} animalRef
+ * @property {string} [animalId] A known animal of the draft's farm and the group's species.
+ * @property {boolean} [isLot]
+ */
+
+/**
  * @typedef {object} OrderDraft
  * @property {string | null} ownerId The user's ID; null when no draft is open.
  * @property {string | null} idempotencyKey Constant across edits and retries.
@@ -12,11 +21,12 @@ export const STEP = { farm: 0, samples: 1, dispatch: 2, review: 3 };
  * @property {string | null} farmId
  * @property {{ id: number, species: string | null, sampleType: string | null, analysisCodes: string[] }[]} groups
  * @property {number} activeGroupId
- * @property {{ id: number, groupId: number, animalRef: string }[]} samples In tube order.
+ * @property {DraftSample[]} samples In tube order.
  * @property {string} animalInput Text that has been typed but not added to `samples`.
  * @property {string | null} dispatchDate YYYY-MM-DD.
  * @property {string} notes
  * @property {Record<string, string>} errors Messages by field name, or by `buildErrorKey`.
+ * @property {string[]} removedAnalysisNames Analyses of the repeated order that are no longer offered.
  * @property {number} lastId The last ID assigned to a group or sample.
  */
 
@@ -37,6 +47,7 @@ const initialState = {
   dispatchDate: null,
   notes: '',
   errors: {},
+  removedAnalysisNames: [],
   lastId: 1,
 };
 
@@ -47,6 +58,16 @@ export function buildErrorKey(id, field) {
 
 export function getActiveGroup(draft) {
   return draft.groups.find(group => group.id === draft.activeGroupId);
+}
+
+/** Equal for groups with the same species, sample type and analyses. */
+export function getGroupKey({ species, sampleType, analysisCodes }) {
+  return [species, sampleType, ...[...analysisCodes].sort()].join();
+}
+
+/** An `animalId` is valid for one farm and species only. */
+function removeAnimalIds(samples) {
+  samples.forEach(sample => delete sample.animalId);
 }
 
 function prepareIdempotencyKey(payload) {
@@ -65,6 +86,14 @@ export const orderDraftSlice = createSlice({
           ? state
           : { ...initialState, ...payload },
     },
+    draftReplaced: {
+      prepare: prepareIdempotencyKey,
+      reducer: ({ ownerId }, { payload }) => ({
+        ...initialState,
+        ...payload,
+        ownerId,
+      }),
+    },
     draftCleared: () => initialState,
     idempotencyKeyRenewed: {
       prepare: prepareIdempotencyKey,
@@ -80,6 +109,9 @@ export const orderDraftSlice = createSlice({
       const isUnused = !firstGroup.sampleType && state.samples.length === 0;
       if (farm.id !== state.farmId && isUnused) {
         firstGroup.species = farm.species[0];
+      }
+      if (farm.id !== state.farmId) {
+        removeAnimalIds(state.samples);
       }
       state.farmId = farm.id;
       delete state.errors.farmId;
@@ -100,7 +132,13 @@ export const orderDraftSlice = createSlice({
       state.activeGroupId = groupId;
     },
     activeGroupChanged(state, { payload: changes }) {
-      const group = Object.assign(getActiveGroup(state), changes);
+      const group = getActiveGroup(state);
+      if (changes.species && changes.species !== group.species) {
+        removeAnimalIds(
+          state.samples.filter(sample => sample.groupId === group.id),
+        );
+      }
+      Object.assign(group, changes);
       delete state.errors[buildErrorKey(group.id, 'sampleType')];
       delete state.errors[buildErrorKey(group.id, 'analysisCodes')];
     },
@@ -158,6 +196,7 @@ export const orderDraftSlice = createSlice({
 
 export const {
   draftOpened,
+  draftReplaced,
   draftCleared,
   idempotencyKeyRenewed,
   stepOpened,

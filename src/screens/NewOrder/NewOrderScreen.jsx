@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useListAnalysesQuery } from '../../api/catalogueApi';
 import { combineQueries } from '../../api/combineQueries';
@@ -24,11 +24,12 @@ import { ReviewStep } from './ReviewStep';
 import { SamplesStep } from './SamplesStep';
 import { SaveStatus } from './SaveStatus';
 import { StepBar } from './StepBar';
+import { TemplateLoader } from './TemplateLoader';
 import { useDraftField } from './useDraftField';
 import { useOrderSubmission } from './useOrderSubmission';
 import { useWizardExit } from './useWizardExit';
 
-export function NewOrderScreen({ navigation }) {
+export function NewOrderScreen({ navigation, route }) {
   const { tw } = useTheme();
   const { user } = useAuth();
   const dispatch = useDispatch();
@@ -48,6 +49,11 @@ export function NewOrderScreen({ navigation }) {
   const { closeWizard, exitSheetProps } = useWizardExit(
     submission.isSubmitting,
   );
+  const template = route.params?.template;
+  const clearTemplate = useCallback(
+    () => navigation.setParams({ template: undefined }),
+    [navigation],
+  );
 
   useEffect(() => {
     dispatch(draftOpened({ ownerId: user.id }));
@@ -58,6 +64,17 @@ export function NewOrderScreen({ navigation }) {
     { items: analyses },
     dispatchOptions,
   ]) {
+    if (template) {
+      return (
+        <TemplateLoader
+          template={template}
+          farms={farms}
+          analyses={analyses}
+          isFetching={query.isFetching}
+          onFinish={clearTemplate}
+        />
+      );
+    }
     switch (step) {
       case STEP.farm:
         return <FarmStep farms={farms} />;

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -6,6 +7,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useTheme } from '../../context/ThemeContext';
 import {
@@ -47,6 +49,7 @@ export function SamplesStep({ farms, analyses }) {
   const farmId = useDraftField('farmId');
   const samples = useDraftField('samples');
   const groupId = useDraftField('activeGroupId');
+  const removedAnalysisNames = useDraftField('removedAnalysisNames');
   const rows = useMemo(
     () => buildSampleRows(samples, groupId),
     [samples, groupId],
@@ -85,6 +88,14 @@ export function SamplesStep({ farms, analyses }) {
         contentContainerStyle={tw`gap-0`}
         ListHeaderComponent={
           <View style={tw`gap-3`}>
+            {removedAnalysisNames.length > 0 && (
+              <Notice
+                tone="amber"
+                icon={TriangleAlert}
+                title={`No longer offered: ${removedAnalysisNames.join(', ')}`}
+                message="Left out of this order. Check the analyses before you continue."
+              />
+            )}
             <GroupBar onSelect={id => switchGroup(groupSelected(id))} />
             <GroupSettings
               farmSpecies={farmSpecies}

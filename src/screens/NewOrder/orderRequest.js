@@ -10,12 +10,14 @@ const STEPS_BY_FIELD = {
 /** @param {import('../../store/orderDraftSlice').OrderDraft} draft */
 export function buildOrderRequest(draft) {
   const { idempotencyKey, farmId, dispatchDate, notes, groups } = draft;
-  const samples = draft.samples.map(({ groupId, animalRef }) => {
-    const { species, sampleType, analysisCodes } = groups.find(
-      group => group.id === groupId,
-    );
-    return { species, sampleType, analysisCodes, animalRef };
-  });
+  const samples = draft.samples.map(
+    ({ groupId, animalRef, animalId, isLot }) => {
+      const { species, sampleType, analysisCodes } = groups.find(
+        group => group.id === groupId,
+      );
+      return { species, sampleType, analysisCodes, animalRef, animalId, isLot };
+    },
+  );
   return { idempotencyKey, farmId, dispatchDate, notes: notes.trim(), samples };
 }
 
