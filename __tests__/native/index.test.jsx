@@ -24,6 +24,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+jest.mock('react-native-camera-kit', () => ({}));
 jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
 jest.mock('react-native-notify-kit', () => ({
   onBackgroundEvent: jest.fn(),

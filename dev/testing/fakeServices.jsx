@@ -150,6 +150,30 @@ export class FakeSplashScreen {
   };
 }
 
+export class FakeCameraPermission {
+  constructor({ status = 'granted', requestedStatus = 'granted' } = {}) {
+    this.status = status;
+    this.requestedStatus = requestedStatus;
+    this.hasOpenedSettings = false;
+  }
+
+  getStatus = async () => this.status;
+
+  requestAccess = async () => {
+    this.status = this.requestedStatus;
+    return this.status;
+  };
+
+  openSettings = async () => {
+    this.hasOpenedSettings = true;
+  };
+}
+
+/** Drive it with `fireEvent(screen.getByTestId('code-scanner'), 'read', 'ZL-2027-000001')`. */
+export function FakeCodeScanner(props) {
+  return <View testID="code-scanner" {...props} />;
+}
+
 /** Drive it with `fireEvent(screen.getByTestId('pdf-view'), 'pageChange', 1, 3)`. */
 export function FakePdfView(props) {
   return <View testID="pdf-view" {...props} />;
@@ -173,6 +197,8 @@ export function createFakeServices(overrides) {
     clipboard: new FakeClipboard(),
     pushService: new FakePushService(),
     splashScreen: new FakeSplashScreen(),
+    cameraPermission: new FakeCameraPermission(),
+    CodeScanner: FakeCodeScanner,
     PdfView: FakePdfView,
     DatePicker: FakeDatePicker,
     ...overrides,

@@ -15,6 +15,8 @@ import { createContext, useContext } from 'react';
  * @property {Clipboard} clipboard
  * @property {PushService} pushService
  * @property {{ hide: () => Promise<void> }} splashScreen
+ * @property {CameraPermission} cameraPermission
+ * @property {import('react').ComponentType<CodeScannerProps>} CodeScanner
  * @property {import('react').ComponentType<PdfViewProps>} PdfView
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  */
@@ -130,6 +132,30 @@ import { createContext, useContext } from 'react';
  * @property {string} maximumDate
  * @property {(date: string) => void} onSelect
  * @property {() => void} onDismiss
+ */
+
+/**
+ * @typedef {object} CameraPermission
+ * @property {() => Promise<CameraStatus>} getStatus Never prompts.
+ * @property {() => Promise<CameraStatus>} requestAccess
+ * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
+ */
+
+/**
+ * 'denied' may be requested again; 'blocked' changes only in the system
+ * settings. Android reports both from `requestAccess` only.
+ *
+ * @typedef {'granted' | 'undetermined' | 'denied' | 'blocked' | 'unavailable'} CameraStatus
+ */
+
+/**
+ * Runs the camera while it is mounted, and requires the 'granted' status.
+ *
+ * @typedef {object} CodeScannerProps
+ * @property {(code: string) => void} onRead Called repeatedly while a code is in view.
+ * @property {() => void} onError The camera failed to start.
+ * @property {boolean} isTorchOn
+ * @property {object} [style]
  */
 
 export const ServicesContext = createContext(null);

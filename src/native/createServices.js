@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
+import { cameraPermission } from './cameraPermission';
+import { CodeScanner } from './CodeScanner';
 import { createConfig } from './config';
 import { DatePickerDialog } from './DatePickerDialog';
 import { DatePickerSheet } from './DatePickerSheet';
@@ -31,6 +33,8 @@ export function createServices(buildSettings) {
     clipboard: Clipboard,
     pushService: createPushService(AsyncStorage),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    cameraPermission,
+    CodeScanner,
     PdfView,
     DatePicker: Platform.OS === 'android' ? DatePickerDialog : DatePickerSheet,
   };

@@ -1,4 +1,6 @@
 import { version } from '../../../package.json';
+import { cameraPermission } from './cameraPermission';
+import { CodeScanner } from './CodeScanner';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
@@ -24,6 +26,8 @@ export const browserServices = {
   },
   pushService: new BrowserPushService(),
   splashScreen: { hide: async () => {} },
+  cameraPermission,
+  CodeScanner,
   PdfView,
   DatePicker,
 };
