@@ -13,6 +13,10 @@ async function cacheResponseOrder(_argument, { dispatch, queryFulfilled }) {
   }
 }
 
+export function buildSampleTags(orderId, sampleIds) {
+  return [LIST_ID, orderId, ...sampleIds].map(id => ({ type: 'Order', id }));
+}
+
 export const labOrdersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getLabOrder: build.query({
@@ -37,7 +41,7 @@ export const labOrdersApi = baseApi.injectEndpoints({
       responseSchema: vReceipt,
       onQueryStarted: cacheResponseOrder,
       invalidatesTags: (_receipt, _error, { orderId, sampleIds }) =>
-        [LIST_ID, orderId, ...sampleIds].map(id => ({ type: 'Order', id })),
+        buildSampleTags(orderId, sampleIds),
     }),
   }),
 });

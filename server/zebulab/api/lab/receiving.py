@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query
 
 from zebulab.api.dependencies import LabDep, SessionDep, SettingsDep
 from zebulab.domain.fields import MultiLine
-from zebulab.schemas.lab_orders import CodeMatch, Receipt, SampleSelection
-from zebulab.services.lab import orders, receiving
+from zebulab.schemas.lab_orders import CodeMatch, LabOrder, Receipt, SampleSelection
+from zebulab.schemas.sample_correction import SampleCorrection
+from zebulab.services.lab import orders, receipt_undo, receiving, sample_correction
 
 router = APIRouter()
 
@@ -29,3 +30,25 @@ async def receive_samples(
     await session.commit()
     order = await orders.get_lab_order(session, order_id=id)
     return Receipt(order=order, received_sample_ids=received_sample_ids)
+
+
+@router.post("/orders/{id}/undo-receipt")
+async def undo_receipt(
+    id: UUID, body: SampleSelection, actor: LabDep, session: SessionDep, settings: SettingsDep
+) -> LabOrder:
+    await receipt_undo.undo_receipt(
+        session, settings=settings, actor=actor, order_id=id, sample_ids=body.sample_ids
+    )
+    await session.commit()
+    return await orders.get_lab_order(session, order_id=id)
+
+
+@router.post("/samples/{id}/correct")
+async def correct_sample(
+    id: UUID, body: SampleCorrection, actor: LabDep, session: SessionDep
+) -> LabOrder:
+    order_id = await sample_correction.correct_sample(
+        session, actor=actor, sample_id=id, correction=body
+    )
+    await session.commit()
+    return await orders.get_lab_order(session, order_id=order_id)
