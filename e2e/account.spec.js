@@ -76,7 +76,7 @@ test('a client adds a farm and renames it', async ({ openApp }) => {
 test('signing out lasts after a restart', async ({ openApp }) => {
   const page = await openApp((await createClient()).email);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
 

@@ -142,7 +142,8 @@ test('keeps the rows and disables New order offline', async ({ openApp }) => {
 test('loads the list on Retry', async ({ openApp }) => {
   const client = await createClient();
   const order = await createOrder(client);
-  const page = await openApp(client.email);
+  // A live connection would reload the list by itself.
+  const page = await openApp(client.email, { beforeLoad: blockLiveEvents });
   const restoreApi = await blockRequests(page, '/orders');
   await openOrdersTab(page);
   await expect(page.getByText('Could not reach the lab')).toBeVisible();

@@ -8,7 +8,12 @@ jest.mock('react-native-passkey', () => ({
   Passkey: { isSupported: () => false },
 }));
 jest.mock('@react-native-async-storage/async-storage', () => {
-  const storage = { getItem: async () => null, setItem: async () => {} };
+  const storage = {
+    getItem: async () => null,
+    setItem: async () => {},
+    removeItem: async () => {},
+    getAllKeys: async () => [],
+  };
   return {
     __esModule: true,
     default: storage,

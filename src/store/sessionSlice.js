@@ -18,6 +18,7 @@ export const sessionSlice = createSlice({
     },
     signedOut(state) {
       state.token = null;
+      state.hasExpired = false;
     },
     sessionExpired(state) {
       state.token = null;
