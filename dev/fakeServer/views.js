@@ -35,6 +35,11 @@ export function buildOrderView({ database, user }, order) {
     canApprove: user.role === 'client' && !getApprovalRefusal(order),
     hasResultAccess: hasAccess,
     reportId: report.publishedAt && hasAccess ? report.id : null,
+    draftReportId:
+      user.role === 'client' &&
+      ['pending', 'in_progress'].includes(order.status)
+        ? report.id
+        : null,
     samples: samples.map(sample => ({
       ...sample,
       resultCount: sample.results.length,

@@ -78,6 +78,7 @@ export function buildOrderDetail(overrides) {
     canApprove: false,
     hasResultAccess: true,
     reportId: null,
+    draftReportId: null,
     timeline: [buildTimelineEvent('created')],
     samples: [buildOrderSample()],
     ...overrides,

@@ -1,10 +1,13 @@
 import { VET } from '../../testing/accountFixtures';
-import { listReadableOrders } from '../database';
+import { listReadableOrders, listVisibleOrders } from '../database';
 import { Refusal, requireFound } from '../responses';
 import { buildReportView } from '../views';
 
-function getReportOrder({ database, user, id }) {
-  const orders = listReadableOrders(database, user);
+function getReportOrder(
+  { database, user, id },
+  listOrders = listReadableOrders,
+) {
+  const orders = listOrders(database, user);
   return requireFound(
     orders.find(order => order.report.id === id),
     'report',
@@ -12,13 +15,21 @@ function getReportOrder({ database, user, id }) {
 }
 
 function listShares(context) {
-  const { isShared } = getReportOrder(context).report;
-  const share = { vetUserId: VET.id, vetName: VET.displayName, isShared };
+  const { isShared, publishedAt } = getReportOrder(
+    context,
+    listVisibleOrders,
+  ).report;
+  const share = {
+    vetUserId: VET.id,
+    vetName: VET.displayName,
+    isShared,
+    isAutoShared: !publishedAt && Boolean(context.database.link?.autoShare),
+  };
   return { items: context.database.link ? [share] : [] };
 }
 
 function setShare(context) {
-  const { report } = getReportOrder(context);
+  const { report } = getReportOrder(context, listVisibleOrders);
   const { vetUserId, isShared } = context.body;
   if (context.database.link && vetUserId === VET.id) {
     report.isShared = isShared;

@@ -74,5 +74,8 @@ class OrderDetail(OrderSummary):
     can_approve: bool
     has_result_access: bool
     report_id: UUID | None = Field(description="Set when the caller may open the report.")
+    draft_report_id: UUID | None = Field(
+        description="Set when the caller may change the shares of the unpublished report."
+    )
     timeline: list[TimelineEvent]
     samples: list[OrderSample]

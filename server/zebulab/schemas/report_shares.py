@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from zebulab.domain.fields import CamelModel
 
 
@@ -10,3 +12,6 @@ class ShareRequest(CamelModel):
 
 class VetShare(ShareRequest):
     vet_name: str
+    is_auto_shared: bool = Field(
+        description="The link grants access to this unpublished report, regardless of `isShared`."
+    )

@@ -20,6 +20,7 @@ from zebulab.schemas.orders import OrderDetail, TimelineEvent
 from zebulab.services.access import Actor, has_result_access
 from zebulab.services.order_list import select_one_order
 from zebulab.services.queries import AnySelect, Row, fetch_row, fetch_rows
+from zebulab.services.report_shares import SHAREABLE_DRAFT_STATUSES
 from zebulab.services.reports import IS_LATEST_REVISION
 from zebulab.services.samples import (
     SELECT_PUBLISHED_SAMPLES,
@@ -64,6 +65,11 @@ async def get_order_detail(session: AsyncSession, *, actor: Actor, order_id: UUI
     order = await fetch_row(
         session, select_order_detail(actor.role), parameters, object_name="order"
     )
+    is_shareable_draft = order["status"] in SHAREABLE_DRAFT_STATUSES and not order["revision_id"]
+    if actor.role == Role.CLIENT and is_shareable_draft:
+        order["draft_report_id"] = order["report_id"]
+    else:
+        order["draft_report_id"] = None
     if not (order["revision_id"] and order["has_result_access"]):
         order["report_id"] = None
     is_allowed = is_allowed_to_cancel(actor.role, is_creator=order["created_by"] == actor.id)

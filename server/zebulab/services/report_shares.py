@@ -2,24 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, exists, select
+from sqlalchemy import Boolean, and_, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.domain.enums import VetLinkStatus
+from zebulab.domain.enums import OrderStatus, ReportStatus, VetLinkStatus
 from zebulab.errors import ConflictError
 from zebulab.models.accounts import User
 from zebulab.models.businesses import VetLink
+from zebulab.models.orders import Order
 from zebulab.models.reports import Report, ReportShare
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.schemas.report_shares import ShareRequest, VetShare
-from zebulab.services.access import Actor, select_visible_reports
+from zebulab.services.access import Actor, select_visible_orders
 from zebulab.services.order_notifications import notify_report_available
 from zebulab.services.order_transitions import lock_order
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import build_not_found_error
 from zebulab.services.side_effects import get_pending_side_effects
 
+SHAREABLE_DRAFT_STATUSES = (OrderStatus.PENDING, OrderStatus.IN_PROGRESS)
+IS_SHAREABLE = or_(Report.published_at.is_not(None), Order.status.in_(SHAREABLE_DRAFT_STATUSES))
 VETS_BY_NAME = Keyset(User.display_name, User.id)
 IS_ACTIVE_LINK = and_(
     VetLink.business_id == bindparam("business_id"), VetLink.status == VetLinkStatus.ACTIVE
@@ -31,6 +34,7 @@ SELECT_VET_SHARES = (
         exists()
         .where(ReportShare.report_id == bindparam("report_id"), ReportShare.vet_user_id == User.id)
         .label("is_shared"),
+        and_(VetLink.auto_share, bindparam("is_draft", type_=Boolean())).label("is_auto_shared"),
     )
     .join(VetLink, VetLink.vet_user_id == User.id)
     .where(IS_ACTIVE_LINK)
@@ -39,8 +43,13 @@ SELECT_VET_SHARES = (
 LOCK_LINKED_VET_IDS = select(VetLink.vet_user_id).where(IS_ACTIVE_LINK).with_for_update(read=True)
 
 
-async def get_visible_report(session: AsyncSession, *, actor: Actor, report_id: UUID) -> Report:
-    statement = select_visible_reports(actor.role, Report).where(Report.id == report_id)
+async def get_shareable_report(session: AsyncSession, *, actor: Actor, report_id: UUID) -> Report:
+    """`actor` must be a client: a veterinarian may see an order without its results."""
+    statement = (
+        select_visible_orders(actor.role, Report)
+        .join(Report, Report.order_id == Order.id)
+        .where(Report.id == report_id, IS_SHAREABLE)
+    )
     report: Report | None = await session.scalar(statement, {"viewer_id": actor.id})
     if report is None:
         raise build_not_found_error("report")
@@ -51,11 +60,15 @@ async def list_shares(
     session: AsyncSession, *, actor: Actor, report_id: UUID, query: PageQuery
 ) -> Page[VetShare]:
     """List every linked veterinarian, with whether the report is shared with them."""
-    report = await get_visible_report(session, actor=actor, report_id=report_id)
+    report = await get_shareable_report(session, actor=actor, report_id=report_id)
     return await fetch_page(
         session,
         SELECT_VET_SHARES,
-        {"business_id": report.business_id, "report_id": report.id},
+        {
+            "business_id": report.business_id,
+            "report_id": report.id,
+            "is_draft": report.status == ReportStatus.DRAFT,
+        },
         keyset=VETS_BY_NAME,
         query=query,
         item_type=VetShare,
@@ -93,7 +106,7 @@ async def set_share(
     session: AsyncSession, *, actor: Actor, report_id: UUID, request: ShareRequest
 ) -> None:
     """Change one veterinarian's share, and no other's."""
-    report = await get_visible_report(session, actor=actor, report_id=report_id)
+    report = await get_shareable_report(session, actor=actor, report_id=report_id)
     await lock_order(session, actor=actor, order_id=report.order_id)
     # A revision may have been published while this waited for the lock.
     await session.refresh(report)
@@ -110,4 +123,6 @@ async def set_share(
     if not await lock_active_link(session, business_id=report.business_id, vet_user_id=vet_user_id):
         raise ConflictError("link_not_active", "This veterinarian is not linked to your business.")
     await insert_shares(session, report_id=report.id, vet_user_ids=[vet_user_id])
-    await notify_report_available(session, report=report, vet_user_ids=[vet_user_id])
+    # Publication notifies the readers of a draft.
+    if report.published_at:
+        await notify_report_available(session, report=report, vet_user_ids=[vet_user_id])

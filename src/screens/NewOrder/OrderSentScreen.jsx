@@ -1,11 +1,17 @@
+import Printer from 'lucide-react-native/icons/printer';
+import X from 'lucide-react-native/icons/x';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ordersApi } from '../../api/ordersApi';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useTheme } from '../../context/ThemeContext';
+import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { usePrintLabels } from '../../hooks/usePrintLabels';
 import { OrderSentSummary } from './OrderSentSummary';
 
 function SampleCodeRow({ sample, isFirst, isLast }) {
@@ -37,6 +43,12 @@ function SampleCodeRow({ sample, isFirst, isLast }) {
 export function OrderSentScreen({ navigation, route }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const printLabels = usePrintLabels();
+  // The PDF is stored by businessId, which the submission's response lacks.
+  const [loadAndPrint, { isFetching }] = useMutationRunner(
+    ordersApi.useLazyGetOrderQuery(),
+    { onSuccess: printLabels },
+  );
   const { order } = route.params;
   return (
     <Screen style={{ paddingTop: insets.top }}>
@@ -53,11 +65,22 @@ export function OrderSentScreen({ navigation, route }) {
         ListHeaderComponent={<OrderSentSummary order={order} />}
         contentContainerStyle={tw`p-4`}
       />
+      <IconButton
+        icon={X}
+        label="Close"
+        variant="filled"
+        size={48}
+        iconSize={24}
+        onPress={() => navigation.goBack()}
+        style={tw.style('absolute left-1', { top: insets.top })}
+      />
       <ActionBar>
         <Button
-          label="Done"
+          label="Print labels"
+          icon={Printer}
           variant="secondary"
-          onPress={() => navigation.goBack()}
+          isLoading={isFetching}
+          onPress={() => loadAndPrint(order.id)}
         />
         <Button
           label="View order"

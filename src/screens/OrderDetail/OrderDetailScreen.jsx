@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { isAccessDenied } from '../../api/errors';
 import { useGetOrderQuery } from '../../api/ordersApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
@@ -8,11 +9,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ApprovalBar } from './ApprovalBar';
 import { CancelOrderBar } from './CancelOrderBar';
+import { OrderMenu } from './OrderMenu';
 import { SampleList } from './SampleList';
 
 export function OrderDetailScreen({ navigation, route }) {
   const query = useGetOrderQuery(route.params.orderId);
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const hasOrder =
+    query.currentData && !(query.error && isAccessDenied(query.error));
 
   function renderContent(order) {
     const { canApprove, canCancel, reportId } = order;
@@ -36,7 +40,10 @@ export function OrderDetailScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Order" />
+      <ScreenHeader
+        title="Order"
+        right={hasOrder && <OrderMenu order={query.currentData} />}
+      />
       <QueryView query={query}>{renderContent}</QueryView>
     </Screen>
   );

@@ -6,8 +6,10 @@ import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
+import { usePrintLabels } from '../../hooks/usePrintLabels';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import { SampleCard } from './SampleCard';
+import { isOrderStopped } from './sampleStatus';
 
 function describeHiddenResults({ status, businessName }) {
   switch (status) {
@@ -27,6 +29,7 @@ function describeHiddenResults({ status, businessName }) {
 
 function ListHeader({ order }) {
   const { tw } = useTheme();
+  const printLabels = usePrintLabels();
   const hiddenResultsNotice =
     !order.hasResultAccess && describeHiddenResults(order);
   return (
@@ -35,7 +38,15 @@ function ListHeader({ order }) {
       {hiddenResultsNotice && (
         <Notice tone="muted" icon={Lock} {...hiddenResultsNotice} />
       )}
-      <SectionHeader title="Samples" />
+      <SectionHeader
+        title="Samples"
+        action={
+          !isOrderStopped(order.status) && {
+            label: 'Print labels',
+            onPress: () => printLabels(order),
+          }
+        }
+      />
     </View>
   );
 }

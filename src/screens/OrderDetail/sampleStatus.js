@@ -2,6 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
+export function isOrderStopped(orderStatus) {
+  return orderStatus === 'rejected' || orderStatus === 'cancelled';
+}
+
 /**
  * A sample's status as customers see it: in an order in progress, every
  * unfinished sample is "Processing".
@@ -9,7 +13,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
  * @returns {{badge?: object, note?: string}} `badge` holds Badge props.
  */
 export function describeSampleStatus(sample, orderStatus) {
-  if (orderStatus === 'rejected' || orderStatus === 'cancelled') {
+  if (isOrderStopped(orderStatus)) {
     return {};
   }
   if (sample.status === 'not_tested') {

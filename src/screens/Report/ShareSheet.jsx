@@ -14,7 +14,7 @@ import { VetShareRow } from './VetShareRow';
 
 export const OFFLINE_NOTE = 'Sharing needs a connection.';
 
-function ShareList({ reportId, shares, onInvite }) {
+function ShareList({ reportId, isDraft, shares, onOpenVeterinarians }) {
   if (shares.length === 0) {
     return (
       <>
@@ -22,20 +22,26 @@ function ShareList({ reportId, shares, onInvite }) {
           No veterinarian is linked to your business yet. You can share this
           report once one accepts your invitation.
         </AppText>
-        <Button label="Invite a veterinarian" onPress={onInvite} />
+        <Button label="Invite a veterinarian" onPress={onOpenVeterinarians} />
       </>
     );
   }
   return (
     <View>
       <AppText tone="muted">
-        Choose who can read this report and its PDF. You can change this at any
-        time.
+        {isDraft
+          ? 'Choose who can read any provisional results now, and the report once it is published.'
+          : 'Choose who can read this report and its PDF. You can change this at any time.'}
       </AppText>
       {shares.map((share, index) => (
         <View key={share.vetUserId}>
           {index > 0 && <Divider />}
-          <VetShareRow reportId={reportId} share={share} />
+          <VetShareRow
+            reportId={reportId}
+            share={share}
+            isDraft={isDraft}
+            onOpenVeterinarians={onOpenVeterinarians}
+          />
         </View>
       ))}
     </View>
@@ -43,7 +49,7 @@ function ShareList({ reportId, shares, onInvite }) {
 }
 
 /** Mounted while it is open, so that each opening loads the current shares. */
-export function ShareSheet({ reportId, onClose }) {
+export function ShareSheet({ reportId, isDraft = false, onClose }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { currentData, error, isFetching, refetch } =
@@ -70,7 +76,8 @@ export function ShareSheet({ reportId, onClose }) {
         <ShareList
           reportId={reportId}
           shares={currentData.items}
-          onInvite={openVeterinarians}
+          isDraft={isDraft}
+          onOpenVeterinarians={openVeterinarians}
         />
       ) : (
         isFetching && <SkeletonList count={1} />

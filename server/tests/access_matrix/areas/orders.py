@@ -23,6 +23,7 @@ ROWS = [
     Row("GET /orders", {SIGNED_IN: 200}),
     Row("POST /orders", SUBMITTERS, json=lambda scenario: build_order(scenario.owner.farm)),
     Row("GET /orders/{id}", ORDER_READERS, id="delivered_order"),
+    Row("GET /orders/{id}/labels/pdf", ORDER_READERS, id="delivered_order"),
     Row("POST /orders/{id}/cancel", CANCELLERS, id=UNAPPROVED_ORDER),
     Row("POST /orders/{id}/approve", OWNER_ONLY, id=UNAPPROVED_ORDER, json={}),
     Row("POST /orders/{id}/reject", OWNER_ONLY, id=UNAPPROVED_ORDER, json={"reason": "Too early"}),

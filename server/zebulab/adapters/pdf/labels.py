@@ -23,9 +23,13 @@ def format_receipt_dates(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -
     return " – ".join(format_date(bound) for bound in bounds)
 
 
+def format_sample_kind(sample: SampleDetail) -> str:
+    sample_type = sample.sample_type.replace("_", " ").capitalize().replace("Edta", "EDTA")
+    return f"{sample.species.capitalize()} · {sample_type}"
+
+
 def describe_samples(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -> str:
     """Describe `samples` that share a species and a sample type."""
-    sample_type = samples[0].sample_type.replace("_", " ").capitalize().replace("Edta", "EDTA")
     receipt_dates = format_receipt_dates(samples, time_zone)
     receipt = f"Received {receipt_dates}" if receipt_dates else "Not received"
-    return f"{samples[0].species.capitalize()} · {sample_type} · {receipt}"
+    return f"{format_sample_kind(samples[0])} · {receipt}"
