@@ -56,6 +56,9 @@ export function buildLabOrderView(context, order) {
     receiveRefusal: getReceiveRefusal(order),
     editRefusal: getEditRefusal(order),
     publishRefusal: getPublishRefusal(order),
+    completeSampleCount: order.samples.filter(
+      sample => sample.status === 'processing' && sample.results.length > 0,
+    ).length,
   };
 }
 

@@ -101,6 +101,7 @@ export function buildLabOrder(preview) {
     receiveRefusal: null,
     editRefusal: null,
     publishRefusal: null,
+    completeSampleCount: 0,
     samples: preview.samples.map(sample => ({ ...sample, resultCount: 1 })),
   };
 }

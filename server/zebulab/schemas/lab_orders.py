@@ -22,6 +22,7 @@ class LabOrder(OrderSummary):
     receive_refusal: str | None
     edit_refusal: str | None
     publish_refusal: str | None
+    complete_sample_count: int = Field(description="The samples that can be marked final.")
     samples: list[LabSample]
 
 

@@ -1,6 +1,9 @@
+from datetime import date
 from enum import StrEnum, auto
 
-from zebulab.domain.fields import CamelModel
+from pydantic import Field
+
+from zebulab.domain.fields import CamelModel, CatalogueCode
 from zebulab.schemas.common import PageQuery
 from zebulab.schemas.orders import OrderSummary
 
@@ -13,6 +16,9 @@ class WorkStage(StrEnum):
 
 class WorklistQuery(PageQuery):
     stage: WorkStage
+    analysis_code: CatalogueCode | None = Field(
+        default=None, description="Keeps the orders with a sample that waits for this analysis."
+    )
 
 
 class WorklistOrder(OrderSummary):
@@ -26,3 +32,18 @@ class WorkCounts(CamelModel):
     testing: int
     ready_to_publish: int
     overdue: int
+
+
+class WorklistAnalysis(CamelModel):
+    """A sample waits from its receipt until it is final or closed as not tested."""
+
+    code: str
+    name: str
+    sample_count: int
+    order_count: int
+    overdue_sample_count: int
+    earliest_due_date: date
+
+
+class AnalysisWorklist(CamelModel):
+    analyses: list[WorklistAnalysis] = Field(description="The earliest due first.")

@@ -1,9 +1,11 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect } from 'react';
 import { combineQueries } from '../../api/combineQueries';
 import { useGetLabOrderQuery } from '../../api/labOrdersApi';
 import { useGetSampleSheetQuery } from '../../api/resultsApi';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -21,6 +23,7 @@ export function EnterResultsScreen({ navigation, route }) {
   const query = combineQueries(sheetQuery, orderQuery);
   const samples = orderQuery.currentData?.samples ?? [];
   const currentIndex = samples.findIndex(sample => sample.id === sampleId);
+  const canImport = orderQuery.currentData?.editRefusal === null;
 
   const { drafts, draftStore, leaveSample, discardSheetProps } =
     useResultDrafts(orderId);
@@ -62,7 +65,22 @@ export function EnterResultsScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Enter results">
+      <ScreenHeader
+        title="Enter results"
+        right={
+          canImport && (
+            <IconButton
+              icon={FileUp}
+              label="Import results"
+              size={48}
+              isDisabled={isFinalising}
+              onPress={() =>
+                leaveSample(StackActions.replace('ImportResults', { orderId }))
+              }
+            />
+          )
+        }
+      >
         {currentIndex >= 0 && (
           <SampleSwitcher
             samples={samples}

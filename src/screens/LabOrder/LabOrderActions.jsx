@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useFinaliseOrderSamplesMutation } from '../../api/bulkResultsApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { formatCount } from '../../utils/text';
 import { findNextOpenSample } from './labSamples';
+import { useBulkOutcome } from './useBulkOutcome';
 
 /** Returns the order's next step as `{ label, target }`, or null. `target` holds the arguments of `navigate`. */
 function getNextStep(order) {
@@ -37,16 +42,39 @@ function getNextStep(order) {
 
 export function LabOrderActions({ order }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { showOutcome, outcomeSheet } = useBulkOutcome();
+  const [finaliseSamples, { isLoading }] = useMutationRunner(
+    useFinaliseOrderSamplesMutation(),
+    { onSuccess: outcome => showOutcome(outcome, 'marked final') },
+  );
   const nextStep = getNextStep(order);
   if (!nextStep) {
     return null;
   }
+  const canFinalise = order.completeSampleCount > 0;
+  const note = canFinalise
+    ? isOffline && 'Connect to mark samples final'
+    : order.status === 'in_progress' && order.publishRefusal;
+
   return (
-    <ActionBar note={order.status === 'in_progress' && order.publishRefusal}>
-      <Button
-        label={nextStep.label}
-        onPress={() => navigation.navigate(...nextStep.target)}
-      />
-    </ActionBar>
+    <>
+      <ActionBar note={note}>
+        {canFinalise ? (
+          <Button
+            label={`Mark ${formatCount(order.completeSampleCount, 'sample')} final`}
+            isDisabled={isOffline}
+            isLoading={isLoading}
+            onPress={() => finaliseSamples({ orderId: order.id })}
+          />
+        ) : (
+          <Button
+            label={nextStep.label}
+            onPress={() => navigation.navigate(...nextStep.target)}
+          />
+        )}
+      </ActionBar>
+      {outcomeSheet}
+    </>
   );
 }

@@ -9,7 +9,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
+import { BulkEntryButtons } from './BulkEntryButtons';
 import { formatOrderDeadline } from './formatOrderDeadline';
+import { findNextOpenSample } from './labSamples';
 
 function DetailRow({ label, value }) {
   const { tw } = useTheme();
@@ -70,6 +72,9 @@ export function LabOrderSummary({ order }) {
       )}
       {order.notes !== '' && (
         <Notice title="Customer’s notes" message={order.notes} />
+      )}
+      {!order.editRefusal && findNextOpenSample(order.samples) && (
+        <BulkEntryButtons order={order} />
       )}
       <SectionHeader title="Samples" />
     </View>

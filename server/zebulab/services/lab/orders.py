@@ -13,6 +13,7 @@ from zebulab.models.orders import Order
 from zebulab.models.reports import Report
 from zebulab.models.samples import Result, Sample
 from zebulab.schemas.lab_orders import CodeMatch, LabOrder
+from zebulab.services.lab.sample_status import count_complete_samples
 from zebulab.services.order_list import select_one_order
 from zebulab.services.queries import fetch_row
 from zebulab.services.samples import SELECT_WORKING_SAMPLES, fetch_sample_rows
@@ -39,6 +40,7 @@ async def get_lab_order(session: AsyncSession, *, order_id: UUID) -> LabOrder:
         receive_refusal=get_receive_refusal(status, order["business_name"]),
         edit_refusal=get_edit_refusal(status),
         publish_refusal=get_publish_refusal(status, [sample["status"] for sample in samples]),
+        complete_sample_count=await count_complete_samples(session, order_id=order_id),
         samples=samples,
     )
 

@@ -15,18 +15,24 @@ from zebulab.domain.order_status import (
 from zebulab.models.orders import Order
 from zebulab.models.samples import Sample
 from zebulab.schemas.result_entry import ResultField, SampleSheet
+from zebulab.schemas.samples import SampleSummary
 from zebulab.services.lab.worksheet import Cell, load_cells
 from zebulab.services.queries import build_not_found_error
 
 
+def get_analysis_name(order: Order, analysis_code: str) -> str:
+    return next(str(item["name"]) for item in order.analyses if item["code"] == analysis_code)
+
+
+def build_sample_summary(order: Order, sample: Sample) -> SampleSummary:
+    return SampleSummary(**vars(sample), code=format_sample_code(order.code, sample.index))
+
+
 def build_result_field(order: Order, cell: Cell) -> ResultField:
     analyte, result = cell.analyte, cell.result
-    analysis_name = next(
-        analysis["name"] for analysis in order.analyses if analysis["code"] == cell.analysis_code
-    )
     return ResultField(
         analysis_code=cell.analysis_code,
-        analysis_name=analysis_name,
+        analysis_name=get_analysis_name(order, cell.analysis_code),
         analyte_code=analyte.code,
         analyte_name=analyte.name,
         result_type=analyte.result_type,
@@ -58,7 +64,7 @@ async def get_sample_sheet(session: AsyncSession, *, sample_id: UUID) -> SampleS
     is_finished = sample.status in FINISHED_SAMPLE_STATUSES
     return SampleSheet(
         order_id=order.id,
-        sample={**vars(sample), "code": format_sample_code(order.code, sample.index)},
+        sample=build_sample_summary(order, sample),
         fields=[build_result_field(order, cell) for cell in cells],
         missing_value_count=sum(cell.is_missing for cell in cells),
         edit_refusal=order_refusal or get_result_entry_refusal(sample.status),

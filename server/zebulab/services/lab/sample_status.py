@@ -19,10 +19,10 @@ from zebulab.services.lab.sample_changes import change_samples
 from zebulab.services.lab.worksheet import load_cells
 
 
-async def finalise_complete_samples(
-    session: AsyncSession, *, actor: Actor, order: Order, samples: Sequence[Sample]
+async def load_finalise_refusals(
+    session: AsyncSession, *, samples: Sequence[Sample]
 ) -> dict[UUID, str]:
-    """Mark the complete samples of the locked `order` final. Return why each other was skipped."""
+    """Return the reason for each of `samples` that cannot become final."""
     cells = await load_cells(session, samples=samples)
     missing_counts = Counter(cell.sample.id for cell in cells if cell.is_missing)
     sample_ids_with_results = {cell.sample.id for cell in cells if cell.result}
@@ -35,7 +35,24 @@ async def finalise_complete_samples(
             refusals[sample.id] = f"{format_count(missing_count, 'value')} still needed."
         elif sample.id not in sample_ids_with_results:
             refusals[sample.id] = "This sample has no result."
+    return refusals
 
+
+async def count_complete_samples(session: AsyncSession, *, order_id: UUID) -> int:
+    result = await session.scalars(
+        select(Sample).where(Sample.order_id == order_id, Sample.status == SampleStatus.PROCESSING)
+    )
+    samples = result.all()
+    if not samples:
+        return 0
+    return len(samples) - len(await load_finalise_refusals(session, samples=samples))
+
+
+async def finalise_complete_samples(
+    session: AsyncSession, *, actor: Actor, order: Order, samples: Sequence[Sample]
+) -> dict[UUID, str]:
+    """Mark the complete samples of the locked `order` final. Return why each other was skipped."""
+    refusals = await load_finalise_refusals(session, samples=samples)
     if complete_samples := [sample for sample in samples if sample.id not in refusals]:
         await change_samples(
             session,

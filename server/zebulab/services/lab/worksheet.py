@@ -49,6 +49,20 @@ async def load_cells(session: AsyncSession, *, samples: Sequence[Sample]) -> lis
     return [cell for sample in samples for cell in iterate_cells(sample, analytes, results)]
 
 
+async def load_order_samples(session: AsyncSession, *, order_id: UUID) -> list[Sample]:
+    samples = await session.scalars(
+        select(Sample)
+        .where(Sample.order_id == order_id)
+        .order_by(Sample.index)
+        .execution_options(populate_existing=True)
+    )
+    return list(samples)
+
+
+async def load_order_cells(session: AsyncSession, *, order_id: UUID) -> list[Cell]:
+    return await load_cells(session, samples=await load_order_samples(session, order_id=order_id))
+
+
 def iterate_cells(
     sample: Sample, analytes: AnalytesByAnalysis, results: dict[ResultKey, Row]
 ) -> Iterator[Cell]:

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { useTheme } from '../../context/ThemeContext';
+
+export function BulkEntryButtons({ order }) {
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+
+  function renderButton(label, icon, routeName) {
+    return (
+      <Button
+        label={label}
+        icon={icon}
+        variant="secondary"
+        size="medium"
+        style={tw`max-w-full grow px-3`}
+        onPress={() => navigation.navigate(routeName, { orderId: order.id })}
+      />
+    );
+  }
+
+  return (
+    <View style={tw`flex-row flex-wrap gap-3`}>
+      {renderButton('Import results', FileUp, 'ImportResults')}
+    </View>
+  );
+}
