@@ -9,6 +9,8 @@ const MAX_COLUMN_COUNT = 400;
 // In order of precedence: a tab or semicolon table may contain decimal commas.
 const DELIMITERS = ['\t', ';', ','];
 const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[\t;, ]*(?=\n|$)/i;
+// Chat apps copy a table with its Markdown fence.
+const CODE_FENCE = /^```\w*$/gm;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\u0000-\u0008\u000e-\u0019]/;
 const SAVE_AS_HINT =
@@ -105,7 +107,9 @@ export function readTable(text, options = {}) {
   const normalizedText = text.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
   assertPlainText(normalizedText);
 
-  const body = normalizedText.replace(SEPARATOR_DIRECTIVE, '');
+  const body = normalizedText
+    .replace(SEPARATOR_DIRECTIVE, '')
+    .replace(CODE_FENCE, '');
   const declaredDelimiter = normalizedText.match(SEPARATOR_DIRECTIVE)?.[1];
   const { delimiter = declaredDelimiter ?? detectDelimiter(body) } = options;
   const { rows, quoteErrorLineNumber } = splitRows(body, delimiter);

@@ -1,14 +1,17 @@
 import { TableError } from '../../../utils/readTable';
 import { findRefusalCause, normalizeAnimalRef } from './animalRefRules';
+import { readLayouts } from './readLayouts';
 import {
+  countFilledCells,
   detectHeader,
   detectIdColumn,
   getCell,
+  isTag,
   listColumns,
-  readLayouts,
 } from './tableStructure';
 
-const TOTAL_ROW = /^(total|count|sum)\b/i;
+const TOTAL_ROW =
+  /^(totals?|count|sum)( (animals|records|tags|head))?[: ]*\d*$/i;
 // Exports write ="0042" so that a spreadsheet keeps the leading zeros.
 const TEXT_FORMULA = /^="(.*)"$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060]/g;
@@ -47,7 +50,19 @@ function cleanCell(cell) {
     .normalize('NFC');
 }
 
-function findRowCause(row, headerRow) {
+function hasExtraCells(row, headerRow) {
+  return (
+    headerRow !== null &&
+    countFilledCells(headerRow) > 1 &&
+    row.cells.slice(headerRow.cells.length).some(Boolean)
+  );
+}
+
+function findRowCause(row, headerRow, animalRef) {
+  // An unquoted delimiter may have split the ID, which cannot happen to a tag.
+  if (hasExtraCells(row, headerRow) && !isTag(animalRef)) {
+    return 'There are more values than headings. Put an ID that has a comma in quotation marks.';
+  }
   if (TOTAL_ROW.test(row.cells[0])) {
     return `“${row.cells[0].slice(0, 20)}” is a total, not an animal.`;
   }
@@ -63,7 +78,8 @@ function readColumn({ bodyRows, headerRow, columnIndex, existingRefs }) {
   bodyRows.forEach(row => {
     const { lineNumber } = row;
     const animalRef = cleanCell(getCell(row, columnIndex));
-    const cause = findRowCause(row, headerRow) ?? findRefusalCause(animalRef);
+    const cause =
+      findRowCause(row, headerRow, animalRef) ?? findRefusalCause(animalRef);
     if (cause) {
       refusedLines.push({ lineNumber, cause });
       return;

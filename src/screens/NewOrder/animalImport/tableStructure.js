@@ -1,4 +1,3 @@
-import { readTable } from '../../../utils/readTable';
 import { isScientificNotation, normalizeAnimalRef } from './animalRefRules';
 
 // The header patterns match a cell without its spaces and punctuation.
@@ -6,6 +5,8 @@ const ID_HEADER =
   /^(animals?|cow|ear|electronic|visual|official|national|management)?(e?ids?|vid|rfid|nlis(id)?|tags?(ids?)?|(micro)?chip|transponder)(no|nr|number)?$|^(animals?|lots?)(no|nr|number|ref)?$/;
 const NAME_HEADER = /^(animal)?names?$/;
 const OTHER_HEADER = /^(date|time|datetime|notes?|comments?|weight|sex|breed)$/;
+// Column names that are also names of animals.
+const AMBIGUOUS_HEADER = /^(chip|tag|cow)$/;
 const TAG = /^(\d{15}|[a-z]{2}\d{8,14})$/;
 const DATE_OR_TIME =
   /^(\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{2,4}|\d\d?:\d\d)(?!\d)/;
@@ -20,11 +21,11 @@ function matchesHeader(cell, pattern) {
   return pattern.test(cell.toLowerCase().replace(/[\s_.:#*-]/g, ''));
 }
 
-function isTag(cell) {
+export function isTag(cell) {
   return TAG.test(normalizeAnimalRef(cell)) || isScientificNotation(cell);
 }
 
-function isDateOrTime(cell) {
+export function isDateOrTime(cell) {
   return DATE_OR_TIME.test(cell);
 }
 
@@ -32,7 +33,7 @@ function isMajority(values, predicate) {
   return values.filter(predicate).length * 2 > values.length;
 }
 
-function countFilledCells(row) {
+export function countFilledCells(row) {
   return row.cells.filter(Boolean).length;
 }
 
@@ -41,7 +42,7 @@ function listValues(rows, columnIndex) {
 }
 
 /** The number of rows up to the last one that names a known column, or 0. */
-function countNamedHeaderRows(rows) {
+export function countNamedHeaderRows(rows) {
   const firstRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
   const firstTagIndex = firstRows.findIndex(row => row.cells.some(isTag));
   const headerFlags = firstRows
@@ -66,12 +67,18 @@ function countNamedHeaderRows(rows) {
  * @returns {{ rowCount: number, isAmbiguous: boolean }}
  */
 export function detectHeader(rows) {
-  const namedRowCount = countNamedHeaderRows(rows);
-  if (namedRowCount > 0) {
-    return { rowCount: namedRowCount, isAmbiguous: false };
-  }
   const hasTag = row => row.cells.some(isTag);
   const hasDigit = row => /\d/.test(row.cells.join(''));
+  const namedRowCount = countNamedHeaderRows(rows);
+  if (namedRowCount > 0) {
+    const headerRow = rows[namedRowCount - 1];
+    const isAmbiguous =
+      countFilledCells(headerRow) === 1 &&
+      !isMajority(rows.slice(namedRowCount), hasTag) &&
+      (namedRowCount > 1 ||
+        matchesHeader(headerRow.cells[0], AMBIGUOUS_HEADER));
+    return { rowCount: namedRowCount, isAmbiguous };
+  }
   const isText = row =>
     WORD.test(row.cells.join(' ')) &&
     !hasTag(row) &&
@@ -120,59 +127,4 @@ export function detectIdColumn(columns) {
     columns,
   );
   return candidates.length === 1 ? candidates[0].index : null;
-}
-
-/**
- * Reads `text`, and lists the layouts that it could have: 'columns' (a table),
- * 'lines' (one ID per line, commas included) and 'cells' (every cell is an ID).
- */
-export function readLayouts(text) {
-  const table = readTable(text);
-  const cells = table.rows.flatMap(row => row.cells);
-  const readLines = () => readTable(text, { delimiter: null }).rows;
-
-  if (table.delimiter === null) {
-    const delimiter = cells
-      .filter(cell => !isScientificNotation(cell))
-      .join('\n')
-      .match(/[,;](?=[^\s,;])/)?.[0];
-    return delimiter && !text.includes('"')
-      ? { lines: table.rows, columns: readTable(text, { delimiter }).rows }
-      : { lines: table.rows };
-  }
-  const isDecimalComma = row =>
-    row.cells.length === 1 || isScientificNotation(row.cells.join(','));
-  if (table.delimiter === ',' && table.rows.every(isDecimalComma)) {
-    return { lines: table.rows.map(row => joinCells(row, ',')) };
-  }
-  if (countNamedHeaderRows(table.rows) > 0 && cells.some(isTag)) {
-    return { columns: table.rows };
-  }
-  if (cells.some(isDateOrTime)) {
-    return { columns: table.rows };
-  }
-
-  const isProse =
-    table.delimiter !== '\t' &&
-    !text.includes('"') &&
-    text
-      .split(table.delimiter)
-      .slice(1)
-      .every(part => part.startsWith(' '));
-  const isList =
-    table.rows.some(row => countFilledCells(row) > 1) &&
-    (table.rows.length === 1 || cells.filter(Boolean).every(isTag));
-  return {
-    ...(isProse && { lines: readLines() }),
-    ...(isList && { cells: table.rows.flatMap(splitCells) }),
-    columns: table.rows,
-  };
-}
-
-function joinCells(row, delimiter) {
-  return { ...row, cells: [row.cells.join(delimiter)] };
-}
-
-function splitCells(row) {
-  return row.cells.filter(Boolean).map(cell => ({ ...row, cells: [cell] }));
 }
