@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from sqlalchemy import event, update
 
 from tests.support.bodies import build_entry, build_samples
-from tests.support.responses import read_body
+from tests.support.responses import get_values, read_body
 from zebulab.models.samples import Sample
 
 
@@ -50,3 +50,25 @@ def test_count_queries_is_equal_for_2_and_200_samples(client, lab, database):
 
     assert min(expected_counts.values()) > 0
     assert count_queries_by_request(client, lab, database, 200) == expected_counts
+
+
+def count_bulk_queries(lab, orders, sample_count):
+    samples = build_samples(sample_count, analysisCodes=["IAV-PCR"], sampleType="swab")
+    order = orders.create_in_progress(samples=samples)
+    url = f"/lab/orders/{order['id']}"
+    analyte = {"analysisCode": "IAV-PCR", "analyteCode": "CT"}
+    body = analyte | {"value": "Not detected", "sampleIds": get_values(order["samples"], "id")}
+
+    with record_statements(lab.http) as statements:
+        lab.get_json("/lab/worklist/analyses")
+        lab.get_json(f"{url}/analytes")
+        lab.get_json(f"{url}/analyte-sheet", **analyte)
+        read_body(lab.post(f"{url}/fill-remaining", body))
+        lab.get_order(order)
+        outcome = read_body(lab.post(f"{url}/finalise"))
+    assert len(outcome["changedSampleIds"]) == sample_count
+    return len(statements)
+
+
+def test_bulk_query_count_is_equal_for_2_and_200_samples(lab, orders):
+    assert count_bulk_queries(lab, orders, 2) == count_bulk_queries(lab, orders, 200)

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.responses import get_values
+from tests.support.bodies import build_sample
+from tests.support.responses import get_values, read_body
 from zebulab.domain.enums import OrderStatus
 
 
@@ -35,3 +36,38 @@ def test_count_work_is_overdue_after_expected_date(lab, orders, clock, day_count
     clock.advance(days=day_count)
 
     assert lab.get_json("/lab/work-counts")["overdue"] == expected_count
+
+
+@pytest.mark.usefixtures("orders_by_status")
+def test_analysis_worklist_counts_only_received_unfinished_samples(lab, orders):
+    order = orders.create_pending()
+    read_body(lab.receive_samples(order, order["samples"][0]))
+
+    [analysis] = lab.get_json("/lab/worklist/analyses")["analyses"]
+
+    assert (analysis["code"], analysis["sampleCount"], analysis["orderCount"]) == ("PRRS-AB", 3, 2)
+
+
+def test_analysis_worklist_lists_overdue_analysis_first(lab, orders, clock):
+    later_order = orders.create_pending(
+        samples=[build_sample(analysisCodes=["IAV-PCR"], sampleType="swab")]
+    )
+    orders.create_in_progress()
+    clock.advance(days=2)
+    read_body(lab.receive_samples(later_order))
+
+    analyses = lab.get_json("/lab/worklist/analyses")["analyses"]
+
+    assert get_values(analyses, "code") == ["PRRS-AB", "IAV-PCR"]
+    assert get_values(analyses, "overdueSampleCount") == [2, 0]
+
+
+def test_list_worklist_filters_by_waiting_analysis(lab, orders):
+    samples = [build_sample(), build_sample(analysisCodes=["IAV-PCR"], sampleType="swab")]
+    expected_order = orders.create_in_progress(samples=samples)
+    other_order = orders.create_pending(samples=samples)
+    read_body(lab.receive_samples(other_order, other_order["samples"][0]))
+
+    items = lab.list_items("/lab/worklist", stage="testing", analysisCode="IAV-PCR")
+
+    assert get_values(items, "id") == [expected_order["id"]]

@@ -1,11 +1,11 @@
 from tests.access_matrix.rows import LAB_ONLY, Row
 from tests.support.bodies import build_samples
 
-ANALYTE = {"analysisCode": "PRRS-PCR", "analyteCode": "PRRSV1_CT"}
+ANALYTE = {"analysisCode": "IAV-PCR", "analyteCode": "CT"}
 
 
 def extend_scenario(scenario):
-    samples = build_samples(1, analysisCodes=["PRRS-PCR"])
+    samples = build_samples(1, analysisCodes=["IAV-PCR"], sampleType="swab")
     order = scenario.order_factory.create_in_progress(samples=samples)
     scenario.ids["pcr_order"] = order["id"]
     scenario.ids["pcr_sample"] = order["samples"][0]["id"]
