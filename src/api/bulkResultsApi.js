@@ -48,6 +48,18 @@ export const bulkResultsApi = baseApi.injectEndpoints({
   }),
 });
 
+/** @type {import('./resultsApi').SheetCache} */
+export const ANALYTE_SHEET_CACHE = {
+  endpointName: 'getAnalyteSheet',
+  getArgument: (orderId, { analysisCode, analyteCode }) => ({
+    orderId,
+    analysisCode,
+    analyteCode,
+  }),
+  findField: (sheet, { sampleId }) =>
+    sheet.rows.find(row => row.sample.id === sampleId).field,
+};
+
 export const {
   useGetLabAnalytesQuery,
   useGetAnalyteSheetQuery,

@@ -57,19 +57,42 @@ export const resultsApi = baseApi.injectEndpoints({
 });
 
 /**
+ * Locates an entry's field in the cached query that shows it.
+ *
+ * @typedef {object} SheetCache
+ * @property {string} endpointName
+ * @property {(orderId: string, entry: object) => any} getArgument
+ * @property {(sheet: object, entry: object) => object} findField
+ */
+
+/** @type {SheetCache} */
+export const SAMPLE_SHEET_CACHE = {
+  endpointName: 'getSampleSheet',
+  getArgument: (_orderId, { sampleId }) => sampleId,
+  findField: (sheet, { analysisCode, analyteCode }) =>
+    sheet.fields.find(
+      field =>
+        field.analysisCode === analysisCode &&
+        field.analyteCode === analyteCode,
+    ),
+};
+
+/**
  * A thunk that saves one entry. It resolves to `{ result }` (null when cleared)
  * or `{ error }`, after the cached sheet has been updated or, on a 409, reloaded.
  *
  * @param {string} orderId
  * @param {import('./generated/schemas').ResultEntry} entry
+ * @param {SheetCache} sheetCache
  */
-export function saveResultEntry(orderId, entry) {
-  const { sampleId, analysisCode, analyteCode } = entry;
+export function saveResultEntry(orderId, entry, sheetCache) {
+  const { endpointName, getArgument, findField } = sheetCache;
+  const sheetArgument = getArgument(orderId, entry);
   const { endpoints, util } = resultsApi;
 
   return async dispatch => {
     // A sheet requested before the save would overwrite the new version.
-    await dispatch(util.getRunningQueryThunk('getSampleSheet', sampleId));
+    await dispatch(util.getRunningQueryThunk(endpointName, sheetArgument));
     const { data, error } = await dispatch(
       endpoints.saveResults.initiate(
         { orderId, entries: [entry] },
@@ -78,7 +101,7 @@ export function saveResultEntry(orderId, entry) {
     );
     if (error?.status === 409) {
       await dispatch(
-        endpoints.getSampleSheet.initiate(sampleId, {
+        endpoints[endpointName].initiate(sheetArgument, {
           subscribe: false,
           forceRefetch: true,
         }),
@@ -90,12 +113,8 @@ export function saveResultEntry(orderId, entry) {
 
     const [result = null] = data;
     dispatch(
-      util.updateQueryData('getSampleSheet', sampleId, sheet => {
-        sheet.fields.find(
-          field =>
-            field.analysisCode === analysisCode &&
-            field.analyteCode === analyteCode,
-        ).result = result;
+      util.updateQueryData(endpointName, sheetArgument, sheet => {
+        findField(sheet, entry).result = result;
       }),
     );
     return { result };

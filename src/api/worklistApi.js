@@ -1,5 +1,9 @@
 import { baseApi, LIST_ID } from './baseApi';
-import { vPageWorklistOrder, vWorkCounts } from './generated/schemas';
+import {
+  vAnalysisWorklist,
+  vPageWorklistOrder,
+  vWorkCounts,
+} from './generated/schemas';
 import { buildPagedQuery } from './pagination';
 
 export const worklistApi = baseApi.injectEndpoints({
@@ -7,6 +11,11 @@ export const worklistApi = baseApi.injectEndpoints({
     getWorkCounts: build.query({
       query: () => '/lab/work-counts',
       responseSchema: vWorkCounts,
+      providesTags: [{ type: 'Order', id: LIST_ID }],
+    }),
+    getAnalysisWorklist: build.query({
+      query: () => '/lab/worklist/analyses',
+      responseSchema: vAnalysisWorklist,
       providesTags: [{ type: 'Order', id: LIST_ID }],
     }),
     listWorklist: build.infiniteQuery({
@@ -17,5 +26,8 @@ export const worklistApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetWorkCountsQuery, useListWorklistInfiniteQuery } =
-  worklistApi;
+export const {
+  useGetAnalysisWorklistQuery,
+  useGetWorkCountsQuery,
+  useListWorklistInfiniteQuery,
+} = worklistApi;

@@ -4,7 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 // Keeps the focused field and its error above an ActionBar that sits on the keyboard.
-const KEYBOARD_BOTTOM_OFFSET = 120;
+export const KEYBOARD_BOTTOM_OFFSET = 120;
 
 /**
  * The scrolling body of a Screen, with gutter 16 and gap 12. Other props go to ScrollView.

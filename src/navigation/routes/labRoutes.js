@@ -1,10 +1,12 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import House from 'lucide-react-native/icons/house';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import { EnterByAnalyteScreen } from '../../screens/EnterByAnalyte/EnterByAnalyteScreen';
 import { EnterResultsScreen } from '../../screens/EnterResults/EnterResultsScreen';
 import { LabHomeScreen } from '../../screens/LabHome/LabHomeScreen';
 import { LabOrderScreen } from '../../screens/LabOrder/LabOrderScreen';
 import { ReceiveScreen } from '../../screens/Receive/ReceiveScreen';
+import { AnalysisOrdersScreen } from '../../screens/Worklist/AnalysisOrdersScreen';
 import { WorklistScreen } from '../../screens/Worklist/WorklistScreen';
 import { LAB_ROLES } from '../roles';
 
@@ -26,7 +28,17 @@ export const labRoutes = {
     },
   ],
   screens: [
+    {
+      name: 'AnalysisOrders',
+      component: AnalysisOrdersScreen,
+      roles: LAB_ROLES,
+    },
     { name: 'LabOrder', component: LabOrderScreen, roles: LAB_ROLES },
     { name: 'EnterResults', component: EnterResultsScreen, roles: LAB_ROLES },
+    {
+      name: 'EnterByAnalyte',
+      component: EnterByAnalyteScreen,
+      roles: LAB_ROLES,
+    },
   ],
 };

@@ -3,7 +3,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect } from 'react';
 import { combineQueries } from '../../api/combineQueries';
 import { useGetLabOrderQuery } from '../../api/labOrdersApi';
-import { useGetSampleSheetQuery } from '../../api/resultsApi';
+import {
+  SAMPLE_SHEET_CACHE,
+  useGetSampleSheetQuery,
+} from '../../api/resultsApi';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
@@ -25,8 +28,8 @@ export function EnterResultsScreen({ navigation, route }) {
   const currentIndex = samples.findIndex(sample => sample.id === sampleId);
   const canImport = orderQuery.currentData?.editRefusal === null;
 
-  const { drafts, draftStore, leaveSample, discardSheetProps } =
-    useResultDrafts(orderId);
+  const { drafts, draftStore, dispatchAfterSave, discardSheetProps } =
+    useResultDrafts(orderId, SAMPLE_SHEET_CACHE);
   const { finaliseSample, isFinalising } = useFinaliseSample({
     orderId,
     sampleId,
@@ -60,7 +63,7 @@ export function EnterResultsScreen({ navigation, route }) {
   }, [isRefetchDue, refetchSheet]);
 
   function openSample(id) {
-    leaveSample(CommonActions.setParams({ sampleId: id }));
+    dispatchAfterSave(CommonActions.setParams({ sampleId: id }));
   }
 
   return (
@@ -75,7 +78,9 @@ export function EnterResultsScreen({ navigation, route }) {
               size={48}
               isDisabled={isFinalising}
               onPress={() =>
-                leaveSample(StackActions.replace('ImportResults', { orderId }))
+                dispatchAfterSave(
+                  StackActions.replace('ImportResults', { orderId }),
+                )
               }
             />
           )

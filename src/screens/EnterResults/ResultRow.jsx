@@ -21,19 +21,22 @@ function describeReference({ resultType, referenceText, unit, isRequired }) {
 /**
  * @param {object} props
  * @param {object} props.cell An item of `buildCells`.
- * @param {boolean} props.isLocked Keeps the controls visible and ignores input.
+ * @param {string} [props.label] Defaults to the analyte's name.
+ * @param {import('react').ReactNode} [props.badge] Shown after the flag.
+ * @param {boolean} [props.isLocked] Keeps the controls visible and ignores input.
  * @param {object} props.inputProps Go to the TextInput of a numeric or text analyte.
  */
 export function ResultRow({
   cell,
+  label = cell.analyteName,
+  badge,
   isEditable,
   isLocked,
   draftStore,
   inputProps,
 }) {
   const { tw } = useTheme();
-  const { analyteName, resultType, options, value, notTestedReason, draft } =
-    cell;
+  const { resultType, options, value, notTestedReason, draft } = cell;
   const isNumeric = resultType === 'numeric';
   const hasControls = isEditable && !notTestedReason;
   const reference = describeReference(cell);
@@ -46,6 +49,7 @@ export function ResultRow({
   const input = hasControls && resultType !== 'choice' && (
     <ResultInput
       cell={cell}
+      aria-label={label}
       readOnly={isLocked}
       onChangeText={text => draftStore.editCell(cell, { value: text })}
       onBlur={() => draftStore.saveCell(cell)}
@@ -54,13 +58,13 @@ export function ResultRow({
   );
 
   return (
-    <View role="group" aria-label={analyteName} style={tw`gap-2 py-3`}>
+    <View role="group" aria-label={label} style={tw`gap-2 py-3`}>
       <View style={tw`flex-row flex-wrap items-center justify-end gap-2`}>
         <View
           style={tw`shrink grow basis-26 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
         >
           <View style={tw`shrink grow basis-30`}>
-            <AppText weight="semibold">{analyteName}</AppText>
+            <AppText weight="semibold">{label}</AppText>
             {reference !== '' && (
               <AppText variant="caption" tone="muted">
                 {reference}
@@ -70,6 +74,7 @@ export function ResultRow({
           {/* The flag belongs to the saved value, so it is hidden beside a draft. */}
           {!draft && <FlagBadge flag={cell.result?.flag} />}
           {notTestedReason && <Badge label="Not tested" />}
+          {badge}
         </View>
         {isNumeric && input}
         {!isEditable && !notTestedReason && resultType !== 'text' && (

@@ -1,21 +1,26 @@
 import { formatCount } from '../../utils/text';
 import { getDraftKey } from './createDraftStore';
 
-/** Joins each `ResultField` of `sheet` with its draft. `value` and `notTestedReason` are what the field shows. */
-export function buildCells(sheet, drafts) {
-  return sheet.fields.map(field => {
-    const cell = { ...field, sampleId: sheet.sample.id };
-    const key = getDraftKey(cell);
-    const draft = drafts.get(key);
-    const input = (!sheet.editRefusal && draft?.input) || field.result;
-    return {
-      ...cell,
-      key,
-      draft,
-      value: input?.value ?? '',
-      notTestedReason: input?.notTestedReason ?? null,
-    };
-  });
+/** Joins a `ResultField` with its draft. `value` and `notTestedReason` are what the field shows. */
+export function buildCell({ sample, field, editRefusal }, draft) {
+  const cell = { ...field, sampleId: sample.id };
+  const input = (!editRefusal && draft?.input) || field.result;
+  return {
+    ...cell,
+    key: getDraftKey(cell),
+    draft,
+    value: input?.value ?? '',
+    notTestedReason: input?.notTestedReason ?? null,
+  };
+}
+
+export function buildCells({ sample, fields, editRefusal }, drafts) {
+  return fields.map(field =>
+    buildCell(
+      { sample, field, editRefusal },
+      drafts.get(getDraftKey({ ...field, sampleId: sample.id })),
+    ),
+  );
 }
 
 export function groupCellsByAnalysis(cells) {

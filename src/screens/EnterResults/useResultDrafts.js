@@ -5,15 +5,18 @@ import { saveResultEntry } from '../../api/resultsApi';
 import { createDraftStore } from './createDraftStore';
 
 /**
- * Holds the unsaved values of an order. Any back action, and `leaveSample(action)`,
+ * Holds the unsaved values of an order. Any back action, and `dispatchAfterSave(action)`,
  * saves them first, and asks through `discardSheetProps` if one is refused.
  */
-export function useResultDrafts(orderId) {
+export function useResultDrafts(orderId, sheetCache) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const draftStore = useMemo(
-    () => createDraftStore(entry => dispatch(saveResultEntry(orderId, entry))),
-    [dispatch, orderId],
+    () =>
+      createDraftStore(entry =>
+        dispatch(saveResultEntry(orderId, entry, sheetCache)),
+      ),
+    [dispatch, orderId, sheetCache],
   );
   const drafts = useSyncExternalStore(
     draftStore.subscribe,
@@ -22,7 +25,7 @@ export function useResultDrafts(orderId) {
   const [blockedAction, setBlockedAction] = useState(null);
   const latestActionRef = useRef(null);
 
-  async function leaveSample(action) {
+  async function dispatchAfterSave(action) {
     latestActionRef.current = action;
     const isSaved = await draftStore.saveAll();
     // Repeated presses during a slow save navigate once.
@@ -37,7 +40,9 @@ export function useResultDrafts(orderId) {
   }
 
   // React Navigation does not block an action twice, so dispatching it again leaves.
-  usePreventRemove(drafts.size > 0, ({ data }) => leaveSample(data.action));
+  usePreventRemove(drafts.size > 0, ({ data }) =>
+    dispatchAfterSave(data.action),
+  );
 
   function handleDiscard() {
     setBlockedAction(null);
@@ -56,5 +61,5 @@ export function useResultDrafts(orderId) {
     onClose: () => setBlockedAction(null),
   };
 
-  return { drafts, draftStore, leaveSample, discardSheetProps };
+  return { drafts, draftStore, dispatchAfterSave, discardSheetProps };
 }

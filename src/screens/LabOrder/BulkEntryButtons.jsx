@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTheme } from '../../context/ThemeContext';
@@ -23,6 +24,8 @@ export function BulkEntryButtons({ order }) {
 
   return (
     <View style={tw`flex-row flex-wrap gap-3`}>
+      {order.sampleCount > 1 &&
+        renderButton('Enter as a list', ListOrdered, 'EnterByAnalyte')}
       {renderButton('Import results', FileUp, 'ImportResults')}
     </View>
   );

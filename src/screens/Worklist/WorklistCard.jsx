@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { OrderCard } from '../../components/OrderCard';
 import { formatCount, joinDetails } from '../../utils/text';
 import { formatOrderDeadline } from '../LabOrder/formatOrderDeadline';
+import { OverdueBadge } from './OverdueBadge';
 
 /** @param {{order: import('../../api/generated/schemas').WorklistOrder}} props */
 export function WorklistCard({ order }) {
@@ -16,11 +15,7 @@ export function WorklistCard({ order }) {
         formatCount(order.sampleCount, 'sample'),
         formatOrderDeadline(order),
       )}
-      badge={
-        order.isOverdue ? (
-          <Badge label="Overdue" tone="red" icon={ClockAlert} />
-        ) : undefined
-      }
+      badge={order.isOverdue ? <OverdueBadge /> : undefined}
       onPress={() => navigation.navigate('LabOrder', { orderId: order.id })}
     >
       <AppText variant="caption" numberOfLines={2}>

@@ -1,22 +1,39 @@
-import { useListWorklistInfiniteQuery } from '../../api/worklistApi';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { WorklistCard } from './WorklistCard';
+import { useTheme } from '../../context/ThemeContext';
+import { AnalysisWorklist } from './AnalysisWorklist';
+import { OrderWorklist } from './OrderWorklist';
 import { WORK_STAGES } from './workStages';
 
 /** Route params: `{ stage }`, optional. */
 export function WorklistScreen({ navigation, route }) {
+  const { tw } = useTheme();
   const stage = route.params?.stage ?? 'testing';
-  const query = useListWorklistInfiniteQuery({ stage });
-  const { icon, empty } = WORK_STAGES[stage];
+  const [isByAnalysis, setIsByAnalysis] = useState(false);
+  const canGroup = stage === 'testing';
 
   return (
     <Screen>
-      <TabHeader title="Worklist">
+      <TabHeader
+        title="Worklist"
+        right={
+          canGroup && (
+            <Button
+              label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
+              icon={isByAnalysis ? ClipboardList : FlaskConical}
+              variant="link"
+              style={tw`shrink`}
+              onPress={() => setIsByAnalysis(!isByAnalysis)}
+            />
+          )
+        }
+      >
         <ChipRow>
           {Object.entries(WORK_STAGES).map(([value, { label }]) => (
             <Chip
@@ -28,11 +45,11 @@ export function WorklistScreen({ navigation, route }) {
           ))}
         </ChipRow>
       </TabHeader>
-      <PagedList
-        query={query}
-        renderItem={({ item }) => <WorklistCard order={item} />}
-        empty={<EmptyState icon={icon} {...empty} />}
-      />
+      {canGroup && isByAnalysis ? (
+        <AnalysisWorklist />
+      ) : (
+        <OrderWorklist stage={stage} />
+      )}
     </Screen>
   );
 }
