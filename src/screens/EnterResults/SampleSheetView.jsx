@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { CloseSampleButton } from './CloseSampleButton';
+import { CorrectSampleButton } from './CorrectSampleButton';
 import { ReopenBar } from './ReopenBar';
 import { buildCells, getFinaliseRefusal } from './resultCells';
 import { ResultForm } from './ResultForm';
@@ -48,6 +49,9 @@ export function SampleSheetView({
         <View style={tw`-mt-2 px-1`}>
           {isEditable && cells.length > 1 && (
             <SkipAnalyteButton cells={cells} draftStore={draftStore} />
+          )}
+          {sheet.canCloseAsNotTested && (
+            <CorrectSampleButton sheet={sheet} draftStore={draftStore} />
           )}
           {sheet.canCloseAsNotTested && <CloseSampleButton sheet={sheet} />}
         </View>
