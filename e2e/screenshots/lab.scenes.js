@@ -5,12 +5,10 @@ import {
   expect,
   expectRequestFailure,
   finaliseSamples,
-  receiveSamples,
   test,
   TEST_LOGINS,
 } from '../support';
 import {
-  lookUpCode,
   METABOLIC_PROFILE,
   openLabOrder,
   openSampleSheet,
@@ -26,20 +24,6 @@ test('home', async ({ openApp, capture }) => {
   await page.getByRole('tab', { name: 'Worklist' }).click();
   await expect(page.getByRole('heading', { name: 'Worklist' })).toBeVisible();
   await capture(page, { name: 'worklist' });
-});
-
-test('receive', async ({ openApp, capture }) => {
-  const order = await createOrder(await createClient(), {
-    samples: buildSamples(12),
-  });
-  await receiveSamples(order, order.samples.slice(0, 8));
-  const page = await openApp(TEST_LOGINS.lab);
-  expectRequestFailure(page, 404);
-  await lookUpCode(page, 'ZL-2020-999999');
-  await expect(page.getByRole('listitem')).toBeVisible();
-  await lookUpCode(page, order.samples[9].code);
-  await expect(page.getByText('Mark received')).toBeVisible();
-  await capture(page);
 });
 
 test('order', async ({ openApp, capture }) => {

@@ -1,6 +1,6 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState } from 'react';
-import { Vibration, View } from 'react-native';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useCameraAccess } from '../hooks/useCameraAccess';
@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 
 const REPEAT_INTERVAL_MS = 3000;
 const VIBRATION_MS = 60;
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });
 
 const PROMPTS = {
   undetermined: {
@@ -111,7 +113,7 @@ export function ScannerView({
         <View
           style={[
             tw`grow items-center justify-center gap-2 pt-2`,
-            { pointerEvents: 'none' },
+            styles.overlay,
           ]}
         >
           <View

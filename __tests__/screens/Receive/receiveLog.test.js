@@ -20,3 +20,15 @@ it.each([
 ])('labels the outcome %j as "%s"', (outcome, expectedLabel) => {
   expect(buildReceiptEntry('A', outcome).label).toBe(expectedLabel);
 });
+
+it('keeps a failed scan however many scans follow', () => {
+  const failedEntry = { code: 'A', kind: 'error' };
+  const laterEntries = Array.from({ length: 200 }, (_, index) => ({
+    code: `S${index}`,
+    kind: 'success',
+  }));
+
+  expect(laterEntries.reduce(addLogEntry, [failedEntry])).toContain(
+    failedEntry,
+  );
+});

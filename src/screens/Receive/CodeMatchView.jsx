@@ -1,53 +1,62 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
 import {
   useGetLabOrderQuery,
   useReceiveSamplesMutation,
 } from '../../api/labOrdersApi';
+import { useUndoReceiptMutation } from '../../api/receivingApi';
 import { Notice } from '../../components/Notice';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { formatCount } from '../../utils/text';
 import { ReceiveOrderCard } from './ReceiveOrderCard';
 import { buildReceiptEntry } from './receiveLog';
 import { ReceiveSampleCard } from './ReceiveSampleCard';
 
 /**
  * @param {object} props
- * @param {import('../../api/generated/schemas').CodeMatch} props.match
+ * @param {{order: object, sampleId: string | null, receivedSampleIds: string[]}} props.selection
+ *   `receivedSampleIds` are the samples of the latest receipt.
+ * @param {(changes: object) => void} props.onChange Merges into `selection`.
  * @param {(entry: import('./receiveLog').LogEntry) => void} props.onLog
- * @param {() => void} props.onSampleSelect
  */
-export function CodeMatchView({ match, onLog, onSampleSelect }) {
-  const [selectedSampleId, setSelectedSampleId] = useState(match.sampleId);
-  const { currentData: order = match.order } = useGetLabOrderQuery(
-    match.order.id,
-    { refetchOnMountOrArgChange: false },
-  );
-  const [receiveSamples, receipt] = useMutationRunner(
-    useReceiveSamplesMutation(),
+export function CodeMatchView({ selection, onChange, onLog }) {
+  const { sampleId, receivedSampleIds } = selection;
+  const orderId = selection.order.id;
+  const { currentData: order = selection.order } = useGetLabOrderQuery(
+    orderId,
     {
-      onRetry: ({ sampleIds }) =>
-        handleReceive(order.samples.filter(({ id }) => sampleIds.includes(id))),
+      refetchOnMountOrArgChange: false,
     },
   );
-  const sample = order.samples.find(({ id }) => id === selectedSampleId);
+  const findSample = id => order.samples.find(item => item.id === id);
+  const getCode = ids => (ids.length === 1 ? findSample(ids[0]) : order).code;
+  const sample = findSample(sampleId);
 
-  // Logged after the await, because the next look-up unmounts this view.
-  async function handleReceive(samples) {
-    const outcome = await receiveSamples({
-      orderId: order.id,
-      sampleIds: samples.map(({ id }) => id),
-    });
-    onLog(
-      buildReceiptEntry(
-        samples.length === 1 ? samples[0].code : order.code,
-        outcome,
-      ),
-    );
-  }
+  const [receiveSamples, receipt] = useMutationRunner(
+    useReceiveSamplesMutation(),
+    { onRetry: ({ sampleIds }) => handleReceive(sampleIds) },
+  );
+  const [undoReceipt, undo] = useMutationRunner(useUndoReceiptMutation(), {
+    onSuccess(_order, { sampleIds }) {
+      onChange({ receivedSampleIds: [] });
+      onLog({
+        code: getCode(sampleIds),
+        label: 'Receipt undone',
+        kind: 'info',
+      });
+    },
+  });
 
-  function handleSelect(sampleId) {
-    setSelectedSampleId(sampleId);
-    onSampleSelect();
+  // Logged after the await, because a scan of another order unmounts this view.
+  async function handleReceive(sampleIds) {
+    const outcome = await receiveSamples({ orderId, sampleIds });
+    const entry = buildReceiptEntry(getCode(sampleIds), outcome);
+    onLog(entry);
+    if (outcome.data) {
+      onChange({
+        sampleId: sampleIds.length === 1 ? sampleIds[0] : null,
+        receivedSampleIds: outcome.data.receivedSampleIds,
+      });
+    }
   }
 
   return (
@@ -62,24 +71,36 @@ export function CodeMatchView({ match, onLog, onSampleSelect }) {
       {sample && (
         <ReceiveSampleCard
           sample={sample}
-          canReceive={!order.receiveRefusal}
-          isNewReceipt={Boolean(
-            receipt.data?.receivedSampleIds.includes(sample.id),
-          )}
+          order={order}
+          isNewReceipt={receivedSampleIds.includes(sample.id)}
           isReceiving={receipt.isLoading}
-          onReceive={() => handleReceive([sample])}
+          isUndoing={undo.isLoading}
+          onReceive={() => handleReceive([sample.id])}
+          onUndo={() => undoReceipt({ orderId, sampleIds: [sample.id] })}
         />
       )}
-      <ReceiveOrderCard
-        order={order}
-        selectedSampleId={selectedSampleId}
-        isReceiving={receipt.isLoading}
-        onSelect={handleSelect}
-        onReceive={handleReceive}
-      />
+      {!sample && receivedSampleIds.length > 0 && (
+        <Notice
+          tone="green"
+          title={`${formatCount(receivedSampleIds.length, 'sample')} received`}
+          action={{
+            label: 'Undo receipt',
+            isLoading: undo.isLoading,
+            onPress: () =>
+              undoReceipt({ orderId, sampleIds: receivedSampleIds }),
+          }}
+        />
+      )}
       {order.notes !== '' && (
         <Notice title="Customer’s notes" message={order.notes} />
       )}
+      <ReceiveOrderCard
+        order={order}
+        selectedSampleId={sampleId}
+        isReceiving={receipt.isLoading}
+        onSelect={id => onChange({ sampleId: id })}
+        onReceive={handleReceive}
+      />
     </>
   );
 }

@@ -1,57 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
-import { useLookUpCodeMutation } from '../../api/labOrdersApi';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { EmptyState } from '../../components/EmptyState';
+import { ScannerView } from '../../components/ScannerView';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { TabHeader } from '../../components/TabHeader';
-import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CodeField } from './CodeField';
 import { CodeMatchView } from './CodeMatchView';
-import { addLogEntry, buildMatchEntry } from './receiveLog';
+import { buildMatchEntry, isUnresolved } from './receiveLog';
 import { ReceiveLogCard } from './ReceiveLogCard';
+import { useScanQueue } from './useScanQueue';
 
-/** Route params: `{ code }`, optional, which is looked up on arrival. */
+/** Route params: `{ code }`, optional, an order code that is looked up on arrival. */
 export function ReceiveScreen({ navigation, route }) {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollRef = useRef(null);
-  const [text, setText] = useState('');
-  const [fieldError, setFieldError] = useState(null);
-  const [logEntries, logEntry] = useReducer(addLogEntry, []);
+  const [selection, setSelection] = useState(null);
+  const { entries, enqueueCode, addEntry, removeEntry } = useScanQueue(
+    (match, receivedSampleIds) => setSelection({ ...match, receivedSampleIds }),
+  );
+  useAnnouncement(entries[0] && `${entries[0].label}, ${entries[0].code}`);
 
-  const [lookUpCode, lookup] = useMutationRunner(useLookUpCodeMutation(), {
-    onSuccess(match, code) {
-      setText(currentText => (currentText.trim() === code ? '' : currentText));
-      logEntry(buildMatchEntry(match));
-    },
-    onError(error, code) {
-      if (error.status !== 404) {
-        return false;
-      }
-      setFieldError(error.reason);
-      logEntry({
-        code: code.toUpperCase(),
-        label: error.reason,
-        kind: 'error',
-      });
-      return true;
-    },
-  });
-
-  function submitCode(code) {
-    setFieldError(code ? null : 'Type the code from a tube or box label.');
-    if (code) {
-      lookUpCode(code);
-    }
+  function handleMatch(match) {
+    setSelection({ ...match, receivedSampleIds: [] });
+    addEntry(buildMatchEntry(match));
   }
 
-  function handleChangeText(newText) {
-    setText(newText);
-    setFieldError(null);
+  function handleSelectionChange(orderId, changes) {
+    setSelection(current =>
+      current.order.id === orderId ? { ...current, ...changes } : current,
+    );
+    scrollRef.current?.scrollTo({ y: 0 });
   }
 
   const routeCode = route.params?.code;
-  const submitRouteCode = useEffectEvent(() => submitCode(routeCode));
+  const submitRouteCode = useEffectEvent(() => enqueueCode(routeCode));
   useEffect(() => {
     if (routeCode) {
       submitRouteCode();
@@ -60,35 +52,51 @@ export function ReceiveScreen({ navigation, route }) {
   }, [navigation, routeCode]);
 
   return (
-    <Screen>
-      <TabHeader title="Receive">
-        <CodeField
-          value={text}
-          error={fieldError}
-          isLoading={lookup.isLoading}
-          onChangeText={handleChangeText}
-          onSubmit={() => submitCode(text.trim())}
+    <Screen style={[tw`bg-night`, { paddingTop: insets.top }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScrollScreen ref={scrollRef} contentContainerStyle={tw`gap-0 p-0`}>
+        <ScannerView
+          title="Receive"
+          hint="Point at a tube or box label"
+          isCollapsed={isKeyboardVisible}
+          onScan={enqueueCode}
+          style={tw.style('pb-9 pt-1', !isKeyboardVisible && 'min-h-72')}
         />
-      </TabHeader>
-      <ConnectionBanner />
-      <ScrollScreen ref={scrollRef}>
-        {lookup.isSuccess && (
-          <CodeMatchView
-            key={lookup.requestId}
-            match={lookup.data}
-            onLog={logEntry}
-            onSampleSelect={() => scrollRef.current.scrollTo({ y: 0 })}
+        <View
+          style={tw`-mt-6 grow gap-3 rounded-t-3xl bg-background px-4 pt-4`}
+        >
+          <CodeField onScan={enqueueCode} onMatch={handleMatch} />
+          <View style={tw`-mx-4 -my-1.5`}>
+            <ConnectionBanner />
+          </View>
+          <ReceiveLogCard
+            label="Unconfirmed codes"
+            entries={entries.filter(isUnresolved)}
+            onRetry={enqueueCode}
+            onDismiss={removeEntry}
           />
-        )}
-        {logEntries.length > 0 ? (
-          <ReceiveLogCard entries={logEntries} />
-        ) : (
-          <EmptyState
-            icon={ScanLine}
-            title="Ready for the next box"
-            message="Type the code on a tube to receive that sample, or the order code to see all of its samples."
+          {selection && (
+            <CodeMatchView
+              key={selection.order.id}
+              selection={selection}
+              onChange={changes =>
+                handleSelectionChange(selection.order.id, changes)
+              }
+              onLog={addEntry}
+            />
+          )}
+          <ReceiveLogCard
+            label="Recent codes"
+            entries={entries.filter(entry => !isUnresolved(entry))}
           />
-        )}
+          {!selection && entries.length === 0 && (
+            <EmptyState
+              icon={ScanLine}
+              title="Ready for the next box"
+              message="Scan a tube to receive it, or the order code to see all of its samples."
+            />
+          )}
+        </View>
       </ScrollScreen>
     </Screen>
   );

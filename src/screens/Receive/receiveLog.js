@@ -1,14 +1,27 @@
 import { formatEnumValue } from '../../utils/labels';
 
-/** @typedef {{code: string, label: string, kind: 'success'|'info'|'error'}} LogEntry */
+/**
+ * @typedef {object} LogEntry
+ * @property {string} code
+ * @property {string} label
+ * @property {'pending'|'success'|'info'|'error'} kind
+ * @property {boolean} [canRetry] The scan may succeed when it is sent again.
+ */
 
-const MAX_ENTRY_COUNT = 50;
+const MAX_RESOLVED_COUNT = 50;
 
-/** Prepends `entry`, which replaces an earlier entry of the same code. */
+export function isUnresolved({ kind }) {
+  return kind === 'pending' || kind === 'error';
+}
+
+export function removeLogEntry(entries, code) {
+  return entries.filter(entry => entry.code !== code);
+}
+
+/** Prepends `entry`, which replaces an earlier entry of the same code. Unresolved entries are never evicted. */
 export function addLogEntry(entries, entry) {
-  return [entry, ...entries.filter(({ code }) => code !== entry.code)].slice(
-    0,
-    MAX_ENTRY_COUNT,
+  return [entry, ...removeLogEntry(entries, entry.code)].filter(
+    (item, index) => index < MAX_RESOLVED_COUNT || isUnresolved(item),
   );
 }
 
@@ -19,7 +32,7 @@ export function buildMatchEntry({ order, sampleId }) {
   if (sample?.receivedAt) {
     return { code, label: 'Already received', kind: 'info' };
   }
-  if (order.receiveRefusal) {
+  if (order.receiveRefusal && (sample || order.status !== 'delivered')) {
     return { code, label: formatEnumValue(order.status), kind: 'error' };
   }
   return {
@@ -30,13 +43,20 @@ export function buildMatchEntry({ order, sampleId }) {
 }
 
 /** @returns {LogEntry} */
+export function buildErrorEntry(code, { status }) {
+  if (status === 404 || status === 422) {
+    return { code, label: 'Unknown code', kind: 'error' };
+  }
+  if (status === 409) {
+    return { code, label: 'Refused', kind: 'error' };
+  }
+  return { code, label: 'Not confirmed', kind: 'error', canRetry: true };
+}
+
+/** @returns {LogEntry} */
 export function buildReceiptEntry(code, { data: receipt, error }) {
   if (error) {
-    return {
-      code,
-      label: error.status === 409 ? 'Refused' : 'Not confirmed',
-      kind: 'error',
-    };
+    return buildErrorEntry(code, error);
   }
   const receivedCount = receipt.receivedSampleIds.length;
   if (receivedCount === 0) {
