@@ -129,3 +129,26 @@ it('disables Cancel order when offline', async () => {
   act(() => services.networkMonitor.setOnline(false));
   expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
 });
+
+it('offers no labels for a cancelled order', async () => {
+  const order = await workflow.submitOrder();
+  await workflow.client.post(`/orders/${order.id}/cancel`);
+  await openOrder(order);
+  await pressControl('More actions');
+  expect(screen.queryByText('Print labels')).toBeNull();
+});
+
+it('offers a veterinarian no sharing', async () => {
+  await openOrder(await createOrderInProgress(), VET);
+  await pressControl('More actions');
+  expect(screen.queryByText('Share with veterinarian')).toBeNull();
+});
+
+it('disables sharing when offline', async () => {
+  const services = await openOrder(await createOrderInProgress());
+  act(() => services.networkMonitor.setOnline(false));
+  await pressControl('More actions');
+  expect(
+    screen.getByRole('button', { name: /Share with veterinarian/ }),
+  ).toBeDisabled();
+});
