@@ -62,17 +62,20 @@ export function OrderSentScreen({ navigation, route }) {
             isLast={index === order.samples.length - 1}
           />
         )}
-        ListHeaderComponent={<OrderSentSummary order={order} />}
+        ListHeaderComponent={
+          <View>
+            <OrderSentSummary order={order} />
+            <IconButton
+              icon={X}
+              label="Close"
+              size={48}
+              iconSize={24}
+              onPress={() => navigation.goBack()}
+              style={tw`absolute left-0 top-0`}
+            />
+          </View>
+        }
         contentContainerStyle={tw`p-4`}
-      />
-      <IconButton
-        icon={X}
-        label="Close"
-        variant="filled"
-        size={48}
-        iconSize={24}
-        onPress={() => navigation.goBack()}
-        style={tw.style('absolute left-1', { top: insets.top })}
       />
       <ActionBar>
         <Button
