@@ -56,8 +56,12 @@ export function buildErrorKey(id, field) {
   return `${id}.${field}`;
 }
 
+function findById(items, id) {
+  return items.find(item => item.id === id);
+}
+
 export function getActiveGroup(draft) {
-  return draft.groups.find(group => group.id === draft.activeGroupId);
+  return findById(draft.groups, draft.activeGroupId);
 }
 
 /** Equal for groups with the same species, sample type and analyses. */
@@ -152,7 +156,7 @@ export const orderDraftSlice = createSlice({
       state.animalInput = '';
       delete state.errors.animalInput;
     },
-    /** Appends `{ animalRef }` items to the active group. */
+    /** Appends `{ animalRef, animalId?, isLot? }` items to the active group. */
     samplesAdded(state, { payload: animals }) {
       animals.forEach(animal => {
         state.lastId += 1;
@@ -167,6 +171,45 @@ export const orderDraftSlice = createSlice({
     sampleRemoved(state, { payload: sampleId }) {
       state.samples = state.samples.filter(sample => sample.id !== sampleId);
       delete state.errors.animalInput;
+    },
+    /** Sample IDs ascend in tube order, so sorting restores the index. */
+    sampleRestored(state, { payload: sample }) {
+      state.samples.push(sample);
+      state.samples.sort((first, second) => first.id - second.id);
+      delete state.errors[buildErrorKey(sample.groupId, 'samples')];
+    },
+    /** A different `animalRef` is a different animal, so the sample loses its identity. */
+    sampleRenamed(state, { payload: { sampleId, animalRef } }) {
+      const sample = findById(state.samples, sampleId);
+      if (sample.animalRef !== animalRef) {
+        sample.animalRef = animalRef;
+        delete sample.animalId;
+        delete sample.isLot;
+        delete state.errors[buildErrorKey(sampleId, 'animalRef')];
+      }
+    },
+    /** Moves the sample to the group with these analyses, created if needed. Its tube index stays. */
+    sampleAnalysesChanged(state, { payload: { sampleId, analysisCodes } }) {
+      const sample = findById(state.samples, sampleId);
+      const sourceGroup = findById(state.groups, sample.groupId);
+      const newGroup = { ...sourceGroup, id: state.lastId + 1, analysisCodes };
+      const key = getGroupKey(newGroup);
+      if (key === getGroupKey(sourceGroup)) {
+        return;
+      }
+      const existingGroup = state.groups.find(
+        group => getGroupKey(group) === key,
+      );
+      if (!existingGroup) {
+        state.groups.push(newGroup);
+        state.lastId = newGroup.id;
+      }
+      sample.groupId = (existingGroup ?? newGroup).id;
+      delete state.errors[buildErrorKey(sample.groupId, 'samples')];
+      if (!state.samples.some(({ groupId }) => groupId === sourceGroup.id)) {
+        state.groups = state.groups.filter(({ id }) => id !== sourceGroup.id);
+        state.activeGroupId = sample.groupId;
+      }
     },
     /** Records the messages, and opens the step and group of the first one. */
     errorsFound(state, { payload: errors }) {
@@ -208,6 +251,9 @@ export const {
   activeGroupRemoved,
   samplesAdded,
   sampleRemoved,
+  sampleRestored,
+  sampleRenamed,
+  sampleAnalysesChanged,
   errorsFound,
 } = orderDraftSlice.actions;
 export const { selectDraft, selectActiveGroup, selectHasDraftContent } =

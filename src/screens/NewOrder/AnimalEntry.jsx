@@ -9,6 +9,7 @@ import { TextField } from '../../components/TextField';
 import { useTheme } from '../../context/ThemeContext';
 import { buildErrorKey, fieldChanged } from '../../store/orderDraftSlice';
 import { joinDetails } from '../../utils/text';
+import { AnimalSources } from './AnimalSources';
 import { commitAnimalInput } from './draftValidation';
 import { useDraftField } from './useDraftField';
 
@@ -24,7 +25,7 @@ function formatHint(lastRow) {
 }
 
 /** The top of the card that the active group's `rows` continue. */
-export function AnimalEntry({ rows }) {
+export function AnimalEntry({ rows, onOpenSource }) {
   const { tw } = useTheme();
   const dispatch = useDispatch();
   const animalInput = useDraftField('animalInput');
@@ -79,6 +80,7 @@ export function AnimalEntry({ rows }) {
           />
         }
       />
+      <AnimalSources onOpen={onOpenSource} />
       {invalidRows.length > 0 && (
         <FieldError
           message={`The lab could not accept ${invalidRows.map(row => row.tubeLabel).join(', ')}. See the list below.`}

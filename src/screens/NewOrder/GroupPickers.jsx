@@ -1,30 +1,9 @@
 import { PickerSheet } from '../../components/PickerSheet';
 import { SpeciesTile } from '../../components/SpeciesTile';
-import {
-  formatCategory,
-  formatSampleType,
-  formatSpecies,
-  SPECIES,
-} from '../../utils/labels';
+import { formatSampleType, formatSpecies, SPECIES } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
-import {
-  formatTurnaround,
-  listCompatibleAnalyses,
-  listSampleTypes,
-} from './catalogueFilters';
+import { listAnalysisOptions, listSampleTypes } from './catalogueFilters';
 import { useGroupEditor } from './useGroupEditor';
-
-function buildAnalysisOption({ code, name, category, turnaroundDays }) {
-  return {
-    value: code,
-    label: name,
-    subtitle: joinDetails(
-      formatCategory(category),
-      formatTurnaround(turnaroundDays),
-    ),
-    keywords: code,
-  };
-}
 
 /**
  * The sheets that GroupSettings opens. They contain lists, so they are rendered outside the sample list.
@@ -74,9 +53,7 @@ export function GroupPickers({ analyses, openPicker, onClose }) {
         )}
         searchPlaceholder="Search analyses"
         emptyMessage="The lab offers no analyses for this sample type."
-        options={listCompatibleAnalyses(analyses, group).map(
-          buildAnalysisOption,
-        )}
+        options={listAnalysisOptions(analyses, group)}
       />
     </>
   );

@@ -17,10 +17,12 @@ import {
   stepOpened,
 } from '../../store/orderDraftSlice';
 import { AnimalEntry } from './AnimalEntry';
+import { AnimalSourceSheets } from './AnimalSourceSheets';
 import { GroupBar } from './GroupBar';
 import { GroupPickers } from './GroupPickers';
 import { GroupSettings } from './GroupSettings';
 import { OrderTotals } from './OrderTotals';
+import { SampleEditSheet } from './SampleEditSheet';
 import { SampleRow } from './SampleRow';
 import { commitAnimalInput, validateSamples } from './draftValidation';
 import { buildSampleRows } from './sampleRows';
@@ -30,22 +32,13 @@ function renderScrollComponent(scrollProps) {
   return <ScrollScreen {...scrollProps} />;
 }
 
-function renderRow({ item }) {
-  return (
-    <SampleRow
-      id={item.id}
-      tubeLabel={item.tubeLabel}
-      animalRef={item.animalRef}
-      repeatedTubeLabel={item.repeatedTubeLabel}
-    />
-  );
-}
-
 export function SamplesStep({ farms, analyses }) {
   const { tw } = useTheme();
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const [openPicker, setOpenPicker] = useState(null);
+  const [animalSource, setAnimalSource] = useState(null);
+  const [editedSampleId, setEditedSampleId] = useState(null);
   const farmId = useDraftField('farmId');
   const samples = useDraftField('samples');
   const groupId = useDraftField('activeGroupId');
@@ -54,7 +47,20 @@ export function SamplesStep({ farms, analyses }) {
     () => buildSampleRows(samples, groupId),
     [samples, groupId],
   );
+  const editedRow = rows.find(row => row.id === editedSampleId);
   const farmSpecies = farms.find(farm => farm.id === farmId)?.species ?? [];
+
+  function renderRow({ item }) {
+    return (
+      <SampleRow
+        id={item.id}
+        tubeLabel={item.tubeLabel}
+        animalRef={item.animalRef}
+        repeatedTubeLabel={item.repeatedTubeLabel}
+        onEdit={setEditedSampleId}
+      />
+    );
+  }
 
   function scrollToTop() {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -102,7 +108,7 @@ export function SamplesStep({ farms, analyses }) {
               analyses={analyses}
               onOpenPicker={setOpenPicker}
             />
-            <AnimalEntry rows={rows} />
+            <AnimalEntry rows={rows} onOpenSource={setAnimalSource} />
           </View>
         }
         ListFooterComponent={
@@ -117,7 +123,8 @@ export function SamplesStep({ farms, analyses }) {
                   onPress={() => switchGroup(groupAdded())}
                 />
                 <AppText variant="caption" tone="muted" style={tw`text-center`}>
-                  For another species, sample type or set of analyses.
+                  For another species, sample type or set of analyses. Tap a
+                  sample to change only that one.
                 </AppText>
               </View>
             )}
@@ -127,6 +134,18 @@ export function SamplesStep({ farms, analyses }) {
       <ActionBar note={<OrderTotals analyses={analyses} />}>
         <Button label="Continue" onPress={handleContinue} />
       </ActionBar>
+      <AnimalSourceSheets
+        source={animalSource}
+        rows={rows}
+        onClose={() => setAnimalSource(null)}
+      />
+      {editedRow && (
+        <SampleEditSheet
+          row={editedRow}
+          analyses={analyses}
+          onClose={() => setEditedSampleId(null)}
+        />
+      )}
       <GroupPickers
         analyses={analyses}
         openPicker={openPicker}

@@ -1,4 +1,5 @@
-import { formatCount } from '../../utils/text';
+import { formatCategory } from '../../utils/labels';
+import { formatCount, joinDetails } from '../../utils/text';
 
 export function listSampleTypes(analyses, species) {
   const sampleTypes = analyses
@@ -7,12 +8,28 @@ export function listSampleTypes(analyses, species) {
   return [...new Set(sampleTypes)].sort();
 }
 
-export function listCompatibleAnalyses(analyses, { species, sampleType }) {
+function listCompatibleAnalyses(analyses, { species, sampleType }) {
   return analyses.filter(
     analysis =>
       analysis.species.includes(species) &&
       analysis.sampleTypes.includes(sampleType),
   );
+}
+
+function buildAnalysisOption({ code, name, category, turnaroundDays }) {
+  return {
+    value: code,
+    label: name,
+    subtitle: joinDetails(
+      formatCategory(category),
+      formatTurnaround(turnaroundDays),
+    ),
+    keywords: code,
+  };
+}
+
+export function listAnalysisOptions(analyses, group) {
+  return listCompatibleAnalyses(analyses, group).map(buildAnalysisOption);
 }
 
 /** Returns `group` without the sample type and analyses that the catalogue does not offer for it. */

@@ -1,9 +1,5 @@
 import * as v from 'valibot';
-import {
-  buildListSchema,
-  buildRequiredTextSchema,
-  getLengthLimits,
-} from '../../api/formSchemas';
+import { buildListSchema, getLengthLimits } from '../../api/formSchemas';
 import { vOrderRequest, vSampleRequest } from '../../api/generated/schemas';
 import {
   buildErrorKey,
@@ -13,6 +9,10 @@ import {
   selectDraft,
   STEP,
 } from '../../store/orderDraftSlice';
+import {
+  findCapacityCause,
+  findRefusalCause,
+} from './animalImport/animalRefRules';
 
 /**
  * @typedef {object} DraftError
@@ -22,25 +22,45 @@ import {
  * @property {number} [groupId]
  */
 
-const MAX_SAMPLE_COUNT = getLengthLimits(
+export const MAX_SAMPLE_COUNT = getLengthLimits(
   vOrderRequest.entries.samples,
 ).maxLength;
-const NO_ANIMAL_MESSAGE = 'Add at least one animal or lot.';
-
-const animalRefSchema = buildRequiredTextSchema(
+export const MAX_ANIMAL_REF_LENGTH = getLengthLimits(
   vSampleRequest.entries.animalRef,
-  NO_ANIMAL_MESSAGE,
-);
+).maxLength;
+export const NO_ANALYSIS_MESSAGE = 'Choose at least one analysis.';
+const NO_ANIMAL_MESSAGE = 'Add at least one animal or lot.';
 
 const groupSchema = v.object({
   sampleType: v.string('Choose a sample type.'),
   analysisCodes: buildListSchema(
     vSampleRequest.entries.analysisCodes,
     v.string(),
-    'Choose at least one analysis.',
+    NO_ANALYSIS_MESSAGE,
   ),
   samples: v.pipe(v.array(v.unknown()), v.nonEmpty(NO_ANIMAL_MESSAGE)),
 });
+
+/** Returns `{ animalRef }` with its whitespace normalised, or `{ error }`. */
+export function parseAnimalRef(text) {
+  const animalRef = text.replace(/\s+/g, ' ').trim();
+  const error =
+    animalRef === ''
+      ? 'Enter an animal ID or lot.'
+      : findRefusalCause(animalRef);
+  return error ? { error } : { animalRef };
+}
+
+/** Returns a message if `draft` has no room for `addedCount` more samples, and null otherwise. */
+export function findCapacityError(draft, addedCount) {
+  const cause = findCapacityCause(
+    addedCount,
+    MAX_SAMPLE_COUNT - draft.samples.length,
+  );
+  return (
+    cause && `An order holds at most ${MAX_SAMPLE_COUNT} samples. ${cause}`
+  );
+}
 
 /** @returns {DraftError} */
 export function buildGroupError(groupId, field, message) {
@@ -78,25 +98,22 @@ function findGroupErrors({ groups, samples }) {
 /** Thunk that moves the typed text into the samples. Returns false when it is refused, which keeps the text. */
 export function commitAnimalInput() {
   return (dispatch, getState) => {
-    const { animalInput, samples } = selectDraft(getState());
-    if (animalInput.trim() === '') {
+    const draft = selectDraft(getState());
+    if (draft.animalInput.trim() === '') {
       return true;
     }
-    const { output, issues } = v.safeParse(
-      animalRefSchema,
-      animalInput.replace(/\s+/g, ' '),
-    );
-    const message =
-      samples.length >= MAX_SAMPLE_COUNT
-        ? `An order holds at most ${MAX_SAMPLE_COUNT} samples. Clear this field and put the rest in a second order.`
-        : issues?.[0].message;
+    const { animalRef, error } = parseAnimalRef(draft.animalInput);
+    const capacityError = findCapacityError(draft, 1);
+    const message = capacityError
+      ? `${capacityError} Clear this field to continue.`
+      : error;
     if (message) {
       dispatch(
         errorsFound([{ step: STEP.samples, key: 'animalInput', message }]),
       );
       return false;
     }
-    dispatch(samplesAdded([{ animalRef: output }]));
+    dispatch(samplesAdded([{ animalRef }]));
     dispatch(fieldChanged({ field: 'animalInput', value: '' }));
     return true;
   };

@@ -1,3 +1,5 @@
+import { normalizeAnimalRef } from './animalImport/animalRefRules';
+
 export function formatTubeLabel(sampleIndex) {
   return `S${sampleIndex + 1}`;
 }
@@ -14,7 +16,7 @@ export function buildSampleRows(samples, groupId) {
       return [];
     }
     const tubeLabel = formatTubeLabel(index);
-    const normalizedRef = sample.animalRef.replace(/\s/g, '').toLowerCase();
+    const normalizedRef = normalizeAnimalRef(sample.animalRef);
     const repeatedTubeLabel = firstTubeLabels.get(normalizedRef);
     firstTubeLabels.set(normalizedRef, repeatedTubeLabel ?? tubeLabel);
     return [{ ...sample, tubeLabel, repeatedTubeLabel }];
