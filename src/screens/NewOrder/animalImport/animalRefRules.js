@@ -42,5 +42,5 @@ export function findCapacityCause(count, remainingCount) {
   if (remainingCount <= 0) {
     return 'This order is full. Put these in a second order.';
   }
-  return `This order has room for ${formatCount(remainingCount, 'more sample')}, and these are ${count}. Split them between two orders.`;
+  return `This order has room for ${formatCount(remainingCount, 'more sample')}, not ${count}. Split them between two orders.`;
 }
