@@ -7,6 +7,8 @@ from zebulab.domain.enums import ResultType
 from zebulab.domain.fields import CamelModel, CatalogueCode, MultiLine, Reason, limit_length
 from zebulab.schemas.samples import ResultDetail, SampleSummary
 
+MAX_ENTRY_COUNT = 4000
+
 
 class ResultEntry(CamelModel):
     """Sets a value, marks the analyte as not tested, or, with neither, clears the result."""
@@ -26,7 +28,7 @@ class ResultEntry(CamelModel):
 
 
 class ResultEntries(CamelModel):
-    entries: list[ResultEntry] = Field(min_length=1, max_length=4000)
+    entries: list[ResultEntry] = Field(min_length=1, max_length=MAX_ENTRY_COUNT)
 
 
 class SavedResult(ResultDetail):

@@ -1,0 +1,32 @@
+"""Builders for the result mapper's input."""
+
+import csv
+
+from tests.support.data import CATALOGUE
+from zebulab.domain.result_import.mapper import map_table
+from zebulab.domain.result_import.model import OrderedAnalyte, OrderedSample, TableRow, TargetOrder
+
+ORDER_CODE = "ZL-2027-000131"
+
+
+def build_target_order(*analysis_codes, code=ORDER_CODE, species="pig", animal_refs=None):
+    analytes = [
+        OrderedAnalyte(analysis_code, CATALOGUE[analysis_code].name, definition)
+        for analysis_code in analysis_codes
+        for definition in CATALOGUE[analysis_code].analytes
+    ]
+    samples = {
+        index: OrderedSample(index, animal_ref, species, None, {a.key: a for a in analytes})
+        for index, animal_ref in enumerate(animal_refs or ["Lot A"] * 12, start=1)
+    }
+    return TargetOrder(code, samples)
+
+
+def map_text(text, order, delimiter=";", answers=None):
+    records = csv.reader(text.splitlines(), delimiter=delimiter)
+    rows = [TableRow(line_number, cells) for line_number, cells in enumerate(records, start=1)]
+    return map_table(rows, delimiter, order, answers or {})
+
+
+def list_values(mapping):
+    return [(v.sample.index, v.analyte.definition.code, v.value.text) for v in mapping.values]
