@@ -10,7 +10,7 @@ from zebulab.schemas.result_entry import ResultEntry
 
 class ImportRow(CamelModel):
     line_number: int = Field(ge=1, le=1_000_000)
-    cells: list[Annotated[str, limit_length(0, 500), MultiLine]] = Field(max_length=100)
+    cells: list[Annotated[str, limit_length(0, 500), MultiLine]] = Field(max_length=400)
 
 
 class ImportTable(CamelModel):

@@ -8,7 +8,7 @@ from tests.support.result_import import ORDER_CODE, build_target_order, list_val
 
 IMPORT_DIRECTORY = Path(__file__).parents[3] / "dev" / "testing" / "imports"
 PRRS_ORDER = build_target_order("PRRS-AB")
-TWO_ELISA_ORDER = build_target_order("PRRS-AB", "MHYO-AB")
+TWO_ELISA_ORDER = build_target_order("PRRS-AB", "MAP-AB")
 PANEL_ORDER = build_target_order("CHEM-SA", code="ZL-2027-000097", species="dog")
 S1 = f"{ORDER_CODE}-S1"
 PLATE_RESULTS = [(1, "0.45", "positive"), (2, "0.02", "negative"), (10, "1.25", "positive")]
@@ -74,9 +74,9 @@ def test_ambiguous_table_asks_and_maps_nothing(text, delimiter, order, question_
 
 
 def test_answer_selects_analyte():
-    mapping = map_text("1;0.5", TWO_ELISA_ORDER, answers={"analyte:1:": "MHYO-AB/RATIO"})
+    mapping = map_text("1;0.5", TWO_ELISA_ORDER, answers={"analyte:1:": "MAP-AB/RATIO"})
 
-    assert [value.analyte.key for value in mapping.values] == ["MHYO-AB/RATIO"]
+    assert [value.analyte.key for value in mapping.values] == ["MAP-AB/RATIO"]
 
 
 def test_answer_selects_sample_column():
@@ -101,7 +101,7 @@ def test_answer_selects_sample_column():
         ("Sample;S/P\nZL-2027-000132-S1;0.5\n2;0.5", ";", "full sample codes", True),
         ("Sample;S/P\nZL-2027-000132-S1;0.5", ";", "another order", False),
         ("Tube;Type;S/P\n1;Pos control;1.0", ";", "control", False),
-        ("Tube;Assay;S/P\n1;MHYO-AB;0.5", ";", "no analyte", False),
+        ("Tube;Assay;S/P\n1;MAP-AB;0.5", ";", "no analyte", False),
     ],
 )
 def test_excluded_row_has_cause(text, delimiter, reason, is_refused):
