@@ -1,14 +1,18 @@
-from pathlib import Path
-
 import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
 
-from tests.support.result_import import ORDER_CODE, build_target_order, list_values, map_text
+from tests.support.result_import import (
+    DEV_DIRECTORY,
+    ORDER_CODE,
+    build_target_order,
+    list_values,
+    map_text,
+)
 
-IMPORT_DIRECTORY = Path(__file__).parents[3] / "dev" / "testing" / "imports"
+IMPORT_DIRECTORY = DEV_DIRECTORY / "testing" / "imports"
 PRRS_ORDER = build_target_order("PRRS-AB")
-TWO_ELISA_ORDER = build_target_order("PRRS-AB", "MAP-AB")
+TWO_ELISA_ORDER = build_target_order("PRRS-AB", "MHYO-AB")
 PANEL_ORDER = build_target_order("CHEM-SA", code="ZL-2027-000097", species="dog")
 S1 = f"{ORDER_CODE}-S1"
 PLATE_RESULTS = [(1, "0.45", "positive"), (2, "0.02", "negative"), (10, "1.25", "positive")]
@@ -45,6 +49,7 @@ def test_sample_file_gives_expected_results(file_name, delimiter, order, expecte
         "Sample;Creatinine (mg/dL);CHEM-SA GLU\nS2;1.2;88",
         "Run;14\nNo.;Tube;CREA;GLU\n1;2;1.2;88",
         "Tube;CREA;GLU\n;mg/dL;mg/dL\n2;1.2;88",
+        "Tube;CREA;GLU\n-;mg/dL;-\n2;1.2;88",
         "ZL-2027-000097-S2;CREA;1.2\nZL-2027-000097-S2;GLU;88",
     ],
 )
@@ -74,9 +79,9 @@ def test_ambiguous_table_asks_and_maps_nothing(text, delimiter, order, question_
 
 
 def test_answer_selects_analyte():
-    mapping = map_text("1;0.5", TWO_ELISA_ORDER, answers={"analyte:1:": "MAP-AB/RATIO"})
+    mapping = map_text("1;0.5", TWO_ELISA_ORDER, answers={"analyte:1:": "MHYO-AB/RATIO"})
 
-    assert [value.analyte.key for value in mapping.values] == ["MAP-AB/RATIO"]
+    assert [value.analyte.key for value in mapping.values] == ["MHYO-AB/RATIO"]
 
 
 def test_answer_selects_sample_column():
@@ -95,13 +100,15 @@ def test_answer_selects_sample_column():
         (f"{S1},0,451", ",", "split a number", True),
         ("Tube;S/P\n1;0.5\n1;0.1", ";", "lines 2 and 3", True),
         ("Tube;S/P\n1;0.5;0.1", ";", "has 3 columns", True),
+        ("Tube;S/P\n1;4.5E-01", ";", "scientific notation", True),
+        ("Tube;CT;S/P\nUnit;Ct;%\n1;30;45", ";", "reports this in S/P", True),
         ("Tube;S/P\n1;OVER", ";", "Enter a number", True),
         ("Tube;S/P (%)\n1;45", ";", "reports this in S/P", True),
         (f"Sample;S/P\n{ORDER_CODE}-S99;0.5", ";", "no tube 99", True),
         ("Sample;S/P\nZL-2027-000132-S1;0.5\n2;0.5", ";", "full sample codes", True),
         ("Sample;S/P\nZL-2027-000132-S1;0.5", ";", "another order", False),
         ("Tube;Type;S/P\n1;Pos control;1.0", ";", "control", False),
-        ("Tube;Assay;S/P\n1;MAP-AB;0.5", ";", "no analyte", False),
+        ("Tube;Assay;S/P\n1;MHYO-AB;0.5", ";", "no analyte", False),
     ],
 )
 def test_excluded_row_has_cause(text, delimiter, reason, is_refused):

@@ -1,19 +1,26 @@
 """Builders for the result mapper's input."""
 
 import csv
+import json
+from pathlib import Path
 
-from tests.support.data import CATALOGUE
 from zebulab.domain.result_import.mapper import map_table
 from zebulab.domain.result_import.model import OrderedAnalyte, OrderedSample, TableRow, TargetOrder
+from zebulab.schemas.catalogue import AnalysisDefinition
 
+DEV_DIRECTORY = Path(__file__).parents[3] / "dev"
+DEMO_CATALOGUE = {
+    item["code"]: AnalysisDefinition(**item)
+    for item in json.loads((DEV_DIRECTORY / "seed/catalogue.json").read_bytes())["analyses"]
+}
 ORDER_CODE = "ZL-2027-000131"
 
 
 def build_target_order(*analysis_codes, code=ORDER_CODE, species="pig", animal_refs=None):
     analytes = [
-        OrderedAnalyte(analysis_code, CATALOGUE[analysis_code].name, definition)
+        OrderedAnalyte(analysis_code, DEMO_CATALOGUE[analysis_code].name, definition)
         for analysis_code in analysis_codes
-        for definition in CATALOGUE[analysis_code].analytes
+        for definition in DEMO_CATALOGUE[analysis_code].analytes
     ]
     samples = {
         index: OrderedSample(index, animal_ref, species, None, {a.key: a for a in analytes})

@@ -29,7 +29,10 @@ export function ImportReview({ orderId, table, onRestart }) {
     useSaveImportedResultsMutation(),
     {
       onSuccess: results => {
-        showToast({ message: `${formatCount(results.length, 'value')} saved` });
+        showToast({
+          tone: 'success',
+          message: `${formatCount(results.length, 'value')} saved`,
+        });
         navigation.goBack();
       },
       onError: error => {

@@ -53,7 +53,8 @@ def find_columns(
 
     unused_columns = [i for i in other_columns if i not in value_columns + analyte_columns]
     first_row = table.body[0]
-    has_unit_row = not first_row.get_cell(sample_column) and (
+    sample_label = labels.normalise_unit(first_row.get_cell(sample_column))
+    has_unit_row = sample_label in {"", *labels.UNIT_HEADINGS} and (
         is_text_row(first_row) or sum(map(bool, first_row.cells)) == 1
     )
     unit_row = first_row if table.header and has_unit_row else None

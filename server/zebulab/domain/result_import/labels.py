@@ -18,6 +18,7 @@ WELL_PATTERN = re.compile(r"[a-p][0-9]{1,2}", re.IGNORECASE)
 CONTROL_PATTERN = re.compile(
     r"\b(control|ctrl|blank|standard|std|calibrator|pc|nc|ntc|qc)[0-9]*\b", re.IGNORECASE
 )
+EXPONENT_PATTERN = re.compile(r"[+-]?[0-9.,]+e[+-]?[0-9]+", re.IGNORECASE)
 QUALIFIED_LABEL_PATTERN = re.compile(r"(.+)[(\[]([^()\[\]]+)[)\]]")
 
 
@@ -26,7 +27,8 @@ def normalise_label(text: str) -> str:
 
 
 def normalise_unit(text: str) -> str:
-    return normalise_label(text).strip("()[]").lstrip("x\N{MULTIPLICATION SIGN}")
+    """Return "" for a placeholder such as "-"."""
+    return normalise_label(text).strip("()[]-").lstrip("x\N{MULTIPLICATION SIGN}")
 
 
 def is_sample_code(text: str) -> bool:

@@ -5,7 +5,7 @@ from collections.abc import Iterable, Mapping, Sequence
 
 from zebulab.domain.enums import ResultType
 from zebulab.domain.result_import.columns import ColumnLayout, find_columns
-from zebulab.domain.result_import.labels import AnalyteIndex, normalise_unit
+from zebulab.domain.result_import.labels import EXPONENT_PATTERN, AnalyteIndex, normalise_unit
 from zebulab.domain.result_import.model import (
     MappedValue,
     OrderedAnalyte,
@@ -117,9 +117,11 @@ def get_source_refusal(
     definition, index = analyte.definition, series.column_index
     if definition.result_type != ResultType.NUMERIC:
         return None
-    for unit in filter(None, [*series.units, *layout.list_units(row, index)]):
+    for unit in filter(normalise_unit, [*series.units, *layout.list_units(row, index)]):
         if definition.unit and normalise_unit(unit) != normalise_unit(definition.unit):
             return f"The table says “{unit}”, but the lab reports this in {definition.unit}."
+    if EXPONENT_PATTERN.fullmatch(row.get_cell(index)):
+        return "This is scientific notation, which may have lost digits. Use a plain number."
     next_cell = row.get_cell(index + 1)
     if (
         table.is_comma_delimited
