@@ -50,7 +50,7 @@ export function AnimalScanSheet({ sampleCount, onClose }) {
       <ScannerView
         hint="Point at a tag or barcode"
         onScan={code => setResult(dispatch(addScannedAnimal(code)))}
-        style={tw`min-h-72 rounded-2xl`}
+        style={tw`rounded-2xl`}
       />
     </BottomSheet>
   );

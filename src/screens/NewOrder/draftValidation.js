@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import { buildListSchema, getLengthLimits } from '../../api/formSchemas';
+import {
+  buildListSchema,
+  buildRequiredTextSchema,
+  getLengthLimits,
+} from '../../api/formSchemas';
 import { vOrderRequest, vSampleRequest } from '../../api/generated/schemas';
 import {
   buildErrorKey,
@@ -31,6 +35,11 @@ export const MAX_ANIMAL_REF_LENGTH = getLengthLimits(
 export const NO_ANALYSIS_MESSAGE = 'Choose at least one analysis.';
 const NO_ANIMAL_MESSAGE = 'Add at least one animal or lot.';
 
+const animalRefSchema = buildRequiredTextSchema(
+  vSampleRequest.entries.animalRef,
+  'Enter an animal ID or lot.',
+);
+
 const groupSchema = v.object({
   sampleType: v.string('Choose a sample type.'),
   analysisCodes: buildListSchema(
@@ -43,11 +52,11 @@ const groupSchema = v.object({
 
 /** Returns `{ animalRef }` with its whitespace normalised, or `{ error }`. */
 export function parseAnimalRef(text) {
-  const animalRef = text.replace(/\s+/g, ' ').trim();
-  const error =
-    animalRef === ''
-      ? 'Enter an animal ID or lot.'
-      : findRefusalCause(animalRef);
+  const { output: animalRef, issues } = v.safeParse(
+    animalRefSchema,
+    text.replace(/\s+/g, ' '),
+  );
+  const error = issues?.[0].message ?? findRefusalCause(animalRef);
   return error ? { error } : { animalRef };
 }
 
