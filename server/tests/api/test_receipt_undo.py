@@ -14,7 +14,7 @@ def test_undo_only_receipt_restores_the_pending_order(client, lab):
     read_body(undo_receipt(lab, order))
 
     restored_order = client.get_order(order)
-    for key in ("status", "dueDate", "timeline", "samples", "canCancel"):
+    for key in ("status", "expectedReportDate", "timeline", "samples", "canCancel"):
         assert restored_order[key] == order[key]
 
 
@@ -26,7 +26,10 @@ def test_undo_latest_receipt_restores_the_earlier_due_date(client, lab, clock):
 
     order = read_body(undo_receipt(lab, order, order["samples"][1]))
 
-    assert (order["status"], order["dueDate"]) == ("in_progress", first_receipt["order"]["dueDate"])
+    assert (order["status"], order["expectedReportDate"]) == (
+        "in_progress",
+        first_receipt["order"]["expectedReportDate"],
+    )
 
 
 def test_undo_only_receipt_reopens_samples_that_never_arrived(client, lab):

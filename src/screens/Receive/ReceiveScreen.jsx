@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
@@ -17,10 +17,13 @@ import { buildMatchEntry, isUnresolved } from './receiveLog';
 import { ReceiveLogCard } from './ReceiveLogCard';
 import { useScanQueue } from './useScanQueue';
 
+const SCANNER_HEIGHT_RATIO = 0.34;
+
 /** Route params: `{ code }`, optional, an order code that is looked up on arrival. */
 export function ReceiveScreen({ navigation, route }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollRef = useRef(null);
@@ -60,7 +63,10 @@ export function ReceiveScreen({ navigation, route }) {
           hint="Point at a tube or box label"
           isCollapsed={isKeyboardVisible}
           onScan={enqueueCode}
-          style={tw.style('pb-9 pt-1', !isKeyboardVisible && 'min-h-72')}
+          style={[
+            tw`pb-9 pt-1`,
+            !isKeyboardVisible && { minHeight: height * SCANNER_HEIGHT_RATIO },
+          ]}
         />
         <View
           style={tw`-mt-6 grow gap-3 rounded-t-3xl bg-background px-4 pt-4`}
