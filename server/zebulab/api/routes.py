@@ -8,7 +8,10 @@ from zebulab.api import (
     auth,
     businesses,
     catalogue,
+    custody,
+    exports,
     health,
+    history,
     home,
     lab,
     labels,
@@ -20,6 +23,8 @@ from zebulab.api import (
     profile,
     report_shares,
     reports,
+    revisions,
+    search,
     vet_links,
 )
 from zebulab.schemas.common import ErrorResponse
@@ -45,3 +50,8 @@ router.include_router(account.router)
 router.include_router(attachments.router)
 router.include_router(animals.router)
 router.include_router(labels.router)
+router.include_router(history.router)
+router.include_router(search.router)
+router.include_router(exports.router)
+router.include_router(revisions.router)
+router.include_router(custody.router)

@@ -1,5 +1,7 @@
 import { accountRoutes } from './accountRoutes';
 import { catalogueRoutes } from './catalogueRoutes';
+import { custodyRoutes } from './custodyRoutes';
+import { historyRoutes } from './historyRoutes';
 import { homeRoutes } from './homeRoutes';
 import { labRoutes } from './labRoutes';
 import { manageRoutes } from './manageRoutes';
@@ -10,6 +12,7 @@ import { orderRoutes } from './orderRoutes';
 import { passkeyRoutes } from './passkeyRoutes';
 import { reportRoutes } from './reportRoutes';
 import { resultImportRoutes } from './resultImportRoutes';
+import { searchRoutes } from './searchRoutes';
 import { staffRoutes } from './staffRoutes';
 
 /**
@@ -35,6 +38,9 @@ const AREAS = [
   orderRoutes,
   newOrderRoutes,
   reportRoutes,
+  historyRoutes,
+  searchRoutes,
+  custodyRoutes,
   notificationRoutes,
   newsRoutes,
   manageRoutes,

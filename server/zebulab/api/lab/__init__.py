@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends
 
 from zebulab.api.dependencies import require_lab
 from zebulab.api.lab import (
+    amendments,
     attachments,
     bulk_results,
     catalogue,
@@ -27,3 +28,4 @@ router.include_router(staff.router)
 router.include_router(attachments.router)
 router.include_router(result_import.router)
 router.include_router(bulk_results.router)
+router.include_router(amendments.router)

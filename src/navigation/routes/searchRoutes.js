@@ -1,0 +1,2 @@
+/** @type {import('./index').AreaRoutes} */
+export const searchRoutes = { tabs: [], screens: [] };
