@@ -18,7 +18,6 @@ function getBackdropStyle(isTorchOn) {
   return {
     display: 'flex',
     flex: 1,
-    paddingTop: 70,
     background: `radial-gradient(circle at 50% 60%, ${centerColor}, #0B1220 75%)`,
   };
 }

@@ -60,7 +60,7 @@ function CorrectionForm({ sample, orderId, isVisible, onClose }) {
       isVisible={isVisible}
       onClose={onClose}
       title="Correct sample"
-      message={`Change the animal ID or species of ${sample.code}. A new species recalculates its ranges and flags.`}
+      message={`${sample.code}\nA new species recalculates ranges and flags.`}
       footer={
         <Button
           label={isUnchanged ? 'Nothing changed yet' : 'Save correction'}
