@@ -77,6 +77,7 @@ export function buildReportView(context, order) {
     orderedAt: order.createdAt,
     publishedByName: LAB_USER.displayName,
     attachments: [],
+    herdSummaries: [],
     headline: {
       ...orderView,
       animalRef: orderView.isJoint ? null : order.samples[0].animalRef,

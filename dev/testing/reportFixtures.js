@@ -73,6 +73,7 @@ export function buildReport({
     publishedByName: 'Lena Okafor',
     amendmentReason: null,
     comments: '',
+    herdSummaries: [],
     samples,
     attachments: [],
     ...overrides,

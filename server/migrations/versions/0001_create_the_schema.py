@@ -557,6 +557,7 @@ def upgrade() -> None:
         sa.Column("amendment_reason", sa.Text(), nullable=True),
         sa.Column("comments", sa.Text(), nullable=False),
         sa.Column("headline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("herd_summaries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("pdf_key", sa.Uuid(), nullable=False),
         sa.Column("published_by", sa.Uuid(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),

@@ -78,6 +78,7 @@ def build_report(**overrides):
         "amendment_reason": None,
         "attachments": [],
         "comments": "",
+        "herd_summaries": [],
         "samples": [build_sample()],
     }
     return ReportDetail(**defaults | overrides)

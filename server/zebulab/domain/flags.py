@@ -2,7 +2,7 @@
 
 from decimal import ROUND_HALF_DOWN, ROUND_HALF_UP, Decimal
 
-from zebulab.domain.analytes import AnalyteDefinition, Interval, convert_to_decimal
+from zebulab.domain.analytes import AnalyteDefinition, FlagBand, Interval, convert_to_decimal
 from zebulab.domain.enums import Flag, Species
 
 INFINITY = Decimal("Infinity")
@@ -17,12 +17,17 @@ def get_bounds(interval: Interval) -> tuple[Decimal, Decimal]:
 
 def compute_flag(analyte: AnalyteDefinition, species: Species, number: Decimal) -> Flag | None:
     """Return the flag of a rounded `number`, or None when no band or range applies."""
-    for band in analyte.bands:
+    return match_flag(analyte.bands, analyte.find_reference_range(species), number)
+
+
+def match_flag(
+    bands: list[FlagBand], reference_range: Interval | None, number: Decimal
+) -> Flag | None:
+    for band in bands:
         low, high = get_bounds(band)
         if low <= number <= high:
             return band.flag
 
-    reference_range = analyte.find_reference_range(species)
     if reference_range is None:
         return None
     low, high = get_bounds(reference_range)

@@ -46,6 +46,8 @@ class ReportRevision(Base):
     comments: Mapped[str]
     # A serialised schemas.reports.ReportHeadline.
     headline: Mapped[JsonObject]
+    # Serialised domain.herd_summaries.HerdSummary objects.
+    herd_summaries: Mapped[JsonList]
     pdf_key: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"))
     published_by: Mapped[UserId]
     published_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from pydantic import Field
 from zebulab.domain.enums import ReportStatus, Species
 from zebulab.domain.fields import CamelModel
 from zebulab.domain.findings import Finding
+from zebulab.domain.herd_summaries import HerdSummary
 from zebulab.schemas.attachments import Attachment
 from zebulab.schemas.businesses import FarmFilter
 from zebulab.schemas.catalogue import AnalysisName
@@ -52,5 +53,6 @@ class ReportDetail(ReportSummary):
     published_by_name: str
     amendment_reason: str | None
     comments: str
+    herd_summaries: list[HerdSummary]
     samples: list[SampleDetail]
     attachments: list[Attachment]

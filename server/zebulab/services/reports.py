@@ -81,6 +81,7 @@ def select_report_detail(role: Role) -> AnySelect:
             ReportRevision.id.label("revision_id"),
             ReportRevision.amendment_reason,
             ReportRevision.comments,
+            ReportRevision.herd_summaries,
             User.display_name.label("published_by_name"),
         )
         .join(User, User.id == ReportRevision.published_by)

@@ -68,6 +68,7 @@ async def insert_revision(
             amendment_reason=report.amendment_reason,
             comments=report.comments,
             headline=report.headline,
+            herd_summaries=report.herd_summaries,
             pdf_key=pdf_key,
             published_by=actor.id,
             published_at=report.published_at,

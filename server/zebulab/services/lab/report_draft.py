@@ -18,6 +18,7 @@ from zebulab.schemas.reports import ReportDetail, ReportHeadline
 from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor
 from zebulab.services.attachments import list_attachments
+from zebulab.services.lab.herd_summaries import compute_herd_summaries
 from zebulab.services.lab.locking import lock_editable_order
 from zebulab.services.queries import fetch_row
 from zebulab.services.reports import add_customer_columns, add_order_columns
@@ -70,6 +71,7 @@ async def build_draft_report(
         **report,
         status=ReportStatus.DRAFT,
         headline=build_headline(samples),
+        herd_summaries=await compute_herd_summaries(session, order_id=order_id, samples=samples),
         published_at=get_now(),
         published_by_name=actor.display_name,
         samples=samples,
