@@ -2,6 +2,7 @@ from contextlib import AbstractContextManager
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from random import Random
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,6 +23,8 @@ class SeedContext:
     # Both keyed by farm name.
     farms: dict[str, FarmSummary] = field(default_factory=dict)
     farm_owners: dict[str, Actor] = field(default_factory=dict)
+    # Keyed by farm name and animal name, tag or number.
+    animal_ids: dict[tuple[str, str], UUID | None] = field(default_factory=dict)
 
     @property
     def technician(self) -> Actor:

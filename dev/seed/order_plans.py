@@ -52,6 +52,65 @@ YARD = ("Wye Valley Yard", "horse")
 LAYERS = ("Larkhill Layers", "poultry")
 
 
+def list_johnes_plans() -> list[OrderPlan]:
+    """Quarterly tests of the dairy herd, with a rising share of positive cows."""
+    # (days ago, sample count, positive indexes, inconclusive indexes, comments)
+    rows = [
+        (292, 54, (11,), (), ""),
+        (201, 56, (11,), (32,), "Retest the inconclusive animal in 8 to 12 weeks."),
+        (110, 58, (11, 32), (7,), "Retest the inconclusive animal in 8 to 12 weeks."),
+        (
+            19,
+            60,
+            (7, 11, 32, 48),
+            (19, 53),
+            "Retest the two inconclusive animals in 8 to 12 weeks.",
+        ),
+    ]
+    return [
+        OrderPlan(
+            days_ago,
+            *DAIRY,
+            "serum",
+            ["MAP-AB"],
+            COWS[:sample_count],
+            positive_indexes=positive_indexes,
+            inconclusive_indexes=inconclusive_indexes,
+            comments=comments,
+            vet_name=MARTA,
+            is_shared=True,
+        )
+        for days_ago, sample_count, positive_indexes, inconclusive_indexes, comments in rows
+    ]
+
+
+def list_kidney_plans() -> list[OrderPlan]:
+    """One dog's biochemistry, with rising creatinine and urea and falling albumin."""
+    rows = [
+        (276, {"CREA": "1.1", "BUN": "19", "ALB": "3.2"}, ""),
+        (185, {"CREA": "1.4", "BUN": "24", "ALB": "2.9"}, ""),
+        (94, {"CREA": "1.9", "BUN": "31", "ALB": "2.6", "TBIL": "<0.1"}, ""),
+        (
+            3,
+            {"CREA": "2.4", "BUN": "39", "ALB": "2.1", "TBIL": "<0.1"},
+            "No haemolysis or lipaemia. Creatinine was confirmed on a second run.",
+        ),
+    ]
+    return [
+        OrderPlan(
+            days_ago,
+            KENNELS,
+            "dog",
+            "serum",
+            ["CHEM-SA"],
+            ["Bruno"],
+            values=values,
+            comments=comments,
+        )
+        for days_ago, values, comments in rows
+    ]
+
+
 def list_published_plans() -> list[OrderPlan]:
     bulk_milk_plans = [
         OrderPlan(days_ago, *DAIRY, "bulk_tank_milk", ["SCC-BULK"], ["Bulk tank"])
@@ -59,6 +118,8 @@ def list_published_plans() -> list[OrderPlan]:
     ]
     return [
         *bulk_milk_plans,
+        *list_johnes_plans(),
+        *list_kidney_plans(),
         OrderPlan(300, *FLOCK, "serum", ["SRLV-AB"], EWES, vet_name=MARTA, is_shared=True),
         OrderPlan(240, *FINISHERS, "serum", ["PRRS-AB"], list_numbered("Pen", 30)),
         OrderPlan(210, *YARD, "serum", ["EIA-AGID"], ["Juniper", "Clover", "Major Tom"]),
@@ -102,28 +163,6 @@ def list_published_plans() -> list[OrderPlan]:
         ),
         OrderPlan(33, *YARD, "edta_blood", ["CBC"], ["Juniper"], vet_name=MARTA, is_shared=True),
         OrderPlan(28, KENNELS, "dog", "edta_blood", ["CBC"], ["Tess"], vet_name=MARTA),
-        OrderPlan(
-            19,
-            *DAIRY,
-            "serum",
-            ["MAP-AB"],
-            COWS,
-            positive_indexes=(7, 11, 32, 48),
-            inconclusive_indexes=(19, 53),
-            comments="Retest the two inconclusive animals in 8 to 12 weeks.",
-            vet_name=MARTA,
-            is_shared=True,
-        ),
-        OrderPlan(
-            3,
-            KENNELS,
-            "dog",
-            "serum",
-            ["CHEM-SA"],
-            ["Bruno"],
-            values={"CREA": "2.4", "BUN": "39", "ALB": "2.1", "TBIL": "<0.1"},
-            comments="No haemolysis or lipaemia. Creatinine was confirmed on a second run.",
-        ),
     ]
 
 

@@ -52,6 +52,7 @@ async def submit_plan(context: SeedContext, plan: OrderPlan) -> UUID:
             SampleRequest(
                 species=plan.species,
                 animal_ref=animal_ref,
+                animal_id=context.animal_ids.get((plan.farm_name, animal_ref)),
                 sample_type=plan.sample_type,
                 analysis_codes=plan.analysis_codes,
             )
@@ -68,6 +69,9 @@ async def submit_plan(context: SeedContext, plan: OrderPlan) -> UUID:
 async def process_order(context: SeedContext, plan: OrderPlan, order_id: UUID) -> None:
     session, settings, actor = context.session, context.settings, context.technician
     order = await get_lab_order(session, order_id=order_id)
+    if len(order.samples) == 1:
+        (sample,) = order.samples
+        context.animal_ids[plan.farm_name, sample.animal_ref] = sample.animal_id
     samples = [sample for sample in order.samples if sample.index not in plan.missing_indexes]
     with context.freeze_past_time(plan.days_ago - 1, hour=9):
         sample_ids = [sample.id for sample in samples]
