@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { formatSampleType, formatSpecies } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
@@ -19,6 +23,7 @@ function listSampleAnalyses({ analysisCodes, results = [] }, orderAnalyses) {
 
 export function SampleCard({ sample, order }) {
   const { tw } = useTheme();
+  const navigation = useNavigation();
   const { badge, note } = describeSampleStatus(sample, order.status);
   const analyses = listSampleAnalyses(sample, order.analyses);
   const reportedAnalyses = analyses.filter(({ results }) => results.length > 0);
@@ -29,7 +34,16 @@ export function SampleCard({ sample, order }) {
       aria-label={`Sample ${sample.code}`}
       style={tw`mt-3 gap-2 py-3.5`}
     >
-      <View style={tw`gap-0.5`}>
+      <Touchable
+        accessibilityHint="Opens the chain of custody"
+        onPress={() =>
+          navigation.navigate('Custody', {
+            orderId: order.id,
+            sampleIndex: sample.index,
+          })
+        }
+        style={tw`gap-0.5 pr-6`}
+      >
         <View style={tw`flex-row flex-wrap items-start gap-x-2`}>
           <AppText weight="semibold" style={tw`shrink grow basis-32 pt-px`}>
             {sample.animalRef}
@@ -52,7 +66,10 @@ export function SampleCard({ sample, order }) {
             {note}
           </AppText>
         )}
-      </View>
+        <View style={tw`absolute inset-y-0 -right-1 justify-center`}>
+          <Icon icon={ChevronRight} tone="muted" size={18} />
+        </View>
+      </Touchable>
       {Boolean(sample.withdrawalReason) && (
         <Notice
           tone="amber"
