@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage, CLIENT, FARM } from '../../dev/testing/accountFixtures';
 import {
   flushRequests,
@@ -44,6 +44,28 @@ const buildHerd = sampleCount =>
   Array.from({ length: sampleCount }, (_, index) =>
     buildReportSample(index + 1),
   );
+
+const buildAnalyteSummary = (name, flag) => ({
+  code: name,
+  name,
+  counts: [{ outcome: flag, count: 2 }],
+  histograms: [
+    {
+      species: ['dog'],
+      unit: 'mmol/L',
+      referenceText: '≤ 9',
+      cutoffs: [{ value: 10, label: 'High above 9', flag: 'high' }],
+      bins: [{ start: 10, end: 12, label: '10–11', count: 2, flag }],
+      unplotted: [],
+    },
+  ],
+});
+
+async function openHerdSummary(...analytes) {
+  const herdSummaries = [{ analysisCode: 'KIDNEY', sampleCount: 2, analytes }];
+  await openReports(buildReport({ samples: buildHerd(2), herdSummaries }));
+  await pressControl(/Bruno/);
+}
 
 describe('Reports', () => {
   it('requests the reports of the selected farm', async () => {
@@ -124,9 +146,53 @@ describe('Report', () => {
     ).toBeSelected();
   });
 
+  it('lists positive samples before inconclusive and unflagged ones', async () => {
+    await openReport(
+      ['negative', 'inconclusive', 'positive'].map((flag, index) =>
+        buildReportSample(index + 1, { results: [buildResult({ flag })] }),
+      ),
+    );
+    expect(
+      screen.getAllByText(/^Animal \d$/).map(node => node.props.children),
+    ).toEqual(['Animal 3', 'Animal 2', 'Animal 1']);
+  });
+
+  it('describes the histogram in words', async () => {
+    await openHerdSummary(buildAnalyteSummary('Urea', 'high'));
+    expect(
+      screen.getByRole('img', {
+        name: 'Histogram of Urea (mmol/L). High above 9. 10–11: 2 samples, high',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a long panel on its flagged analytes', async () => {
+    await openHerdSummary(
+      buildAnalyteSummary('Urea', 'high'),
+      ...['Sodium', 'Calcium', 'Chloride', 'Glucose'].map(name =>
+        buildAnalyteSummary(name, 'normal'),
+      ),
+    );
+    expect(screen.getByText('2 high')).toBeOnTheScreen();
+    expect(screen.queryByText('Sodium')).toBeNull();
+    await pressControl('Show all 5 analytes');
+    expect(screen.getByText('Sodium')).toBeOnTheScreen();
+  });
+
   it('mounts only the rows near the viewport for 200 samples', async () => {
     await openReport(buildHerd(200));
     expect(screen.getAllByText(/^Animal \d+$/).length).toBeLessThan(30);
+  });
+
+  it('exports the results from the menu', async () => {
+    const { services } = await openReport();
+    await pressControl('More actions');
+    await pressControl('Export results (CSV)');
+    await waitFor(() =>
+      expect(services.fileStorage.sharedFiles).toEqual([
+        expect.objectContaining({ mimeType: 'text/csv' }),
+      ]),
+    );
   });
 
   it('shares the PDF under the order code', async () => {

@@ -22,6 +22,9 @@ const COLOR_TOKENS = {
   violetTint: ['#EDE9FE', '#33275E'],
   mutedTint: ['#E5E7EB', '#2A364B'],
   band: ['#8FDDD1', '#1C7C74'],
+  chartTeal: ['#2BA597', '#2DD4BF'],
+  chartAmber: ['#D97706', '#FBBF24'],
+  chartRed: ['#DC2626', '#F87171'],
   // These keep one value in both schemes: they are drawn on gradients, the camera or paper.
   white: ['#FFFFFF', '#FFFFFF'],
   black: ['#000000', '#000000'],

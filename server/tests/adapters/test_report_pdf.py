@@ -8,6 +8,8 @@ from pypdf import PdfReader
 from report_factories import ORDER_CODE, build_report, build_result, build_sample
 
 from zebulab.adapters.pdf.report import build_report_pdf
+from zebulab.domain.herd_summaries import build_herd_summary
+from zebulab.domain.histograms import HerdResult
 
 LAB = {"lab_name": "Zebu Lab", "lab_address": "4 Mill Lane", "time_zone": ZoneInfo("UTC")}
 SPECIAL_TEXTS = [
@@ -229,3 +231,22 @@ def test_concurrent_renders_keep_their_own_text():
         texts = list(executor.map(extract_text, reports))
 
     assert texts == [extract_text(report) for report in reports]
+
+
+def test_herd_summary_precedes_the_samples():
+    samples = build_samples(2)
+    results = [HerdResult(**dict(item.results[0]), species="dog", bands=[]) for item in samples]
+    summary = build_herd_summary("KIDNEY", ["final", "final"], results)
+
+    text = extract_text(build_report(samples=samples, herd_summaries=[summary]))
+
+    opening = text.partition(f"{ORDER_CODE}-S1")[0]
+    assert "Creatinine: 2 high µmol/L · Low below 44 · High above 159" in opening
+
+
+def test_single_analyte_herd_of_two_species_is_one_table():
+    samples = [build_sample(1), build_sample(2, species="cat"), build_sample(3)]
+
+    text = extract_text(build_report(samples=samples))
+
+    assert (text.count("ANIMAL OR LOT"), text.count("Cat · Serum")) == (1, 1)

@@ -127,3 +127,13 @@ def test_download_pdf_of_200_samples_holds_all_codes_in_order(client, lab, order
     assert re.findall(rf"{order['code']}-S\d+", read_pdf_text(response)) == expected_codes
     assert get_values(client.get_report(order)["samples"], "code") == expected_codes
     assert download_pdf(client, order).content == response.content
+
+
+def test_publish_report_stores_the_herd_summary(client, lab, orders):
+    order = orders.create_delivered()
+
+    [summary] = client.get_report(order)["herdSummaries"]
+
+    [analyte] = summary["analytes"]
+    assert analyte["counts"] == [{"outcome": "positive", "count": 2}]
+    assert analyte["histograms"][0]["cutoffs"][-1]["label"].startswith("Positive from")

@@ -15,8 +15,8 @@ from zebulab.domain.enums import Flag, ResultType, Species
 from zebulab.domain.fields import CamelModel
 
 TARGET_BIN_COUNT = 16
-# A value is an outlier beyond this many times the span of the quartiles and the cut-offs.
-OUTLIER_SPAN_FACTOR = 8
+# An outlier lies beyond the quartiles and cut-offs by this many times their largest magnitude.
+OUTLIER_FACTOR = 10
 
 
 class HerdResult(CamelModel):
@@ -104,7 +104,7 @@ def split_outliers(
         return [], [], []
     quartile_index = (len(ticks) + 1) // 4
     core = [ticks[quartile_index], ticks[-1 - quartile_index], *boundaries]
-    margin = OUTLIER_SPAN_FACTOR * max(max(core) - min(core), TARGET_BIN_COUNT)
+    margin = OUTLIER_FACTOR * max(*map(abs, core), TARGET_BIN_COUNT)
     start = bisect_left(ticks, min(core) - margin)
     end = bisect_right(ticks, max(core) + margin)
     return ticks[:start], ticks[start:end], ticks[end:]

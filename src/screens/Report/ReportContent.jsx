@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { useTheme } from '../../context/ThemeContext';
 import { AttachmentsCard } from '../Attachment/AttachmentsCard';
+import { HerdSummaryCards } from './HerdSummaryCards';
 import { ReportListRow } from './ReportListRow';
 import { buildReportRows, isFlaggedSample } from './reportRows';
 import { ReportSummaryCard } from './ReportSummaryCard';
@@ -33,6 +34,7 @@ export function ReportContent({ report }) {
   const header = (
     <View style={tw`gap-3`}>
       <ReportSummaryCard report={report} />
+      <HerdSummaryCards report={report} />
       {Boolean(amendmentReason) && (
         <Notice
           tone="amber"

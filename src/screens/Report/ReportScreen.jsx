@@ -11,6 +11,7 @@ import { isAccessDenied } from '../../api/errors';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { usePdfActions } from '../Document/usePdfActions';
+import { ReportMenu } from './ReportMenu';
 import { ReportViewer } from './ReportViewer';
 import { ShareSheet } from './ShareSheet';
 
@@ -48,7 +49,14 @@ export function ReportScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title="Report"
-        right={isShareable && <SharePdfButton report={query.currentData} />}
+        right={
+          isShareable && (
+            <>
+              <SharePdfButton report={query.currentData} />
+              <ReportMenu report={query.currentData} />
+            </>
+          )
+        }
       />
       <QueryView query={query}>
         {report => (

@@ -11,7 +11,7 @@ import { formatDateTime } from '../../utils/dates';
 import { formatSampleType, formatSpecies } from '../../utils/labels';
 import { formatCount, joinDetails } from '../../utils/text';
 import { HerdSummary } from './HerdSummary';
-import { findHerdResult } from './reportRows';
+import { findOnlySummary } from './reportRows';
 
 function getStatusBadge({ status, revisionNumber }) {
   if (status === 'draft') {
@@ -52,14 +52,14 @@ function describeSubject({ samples, analyses, farmName, orderCode }) {
       };
 }
 
-/** @param {{report: object, hasFinding?: boolean}} props A herd test shows its counts instead of the finding. */
+/** @param {{report: object, hasFinding?: boolean}} props A single-analyte herd test shows its counts instead of the finding. */
 export function ReportSummaryCard({
   report,
   hasFinding = report.samples.length > 1,
 }) {
   const { tw } = useTheme();
   const { title, subtitle, code } = describeSubject(report);
-  const herdResult = findHerdResult(report);
+  const summary = findOnlySummary(report);
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row gap-3`}>
@@ -78,16 +78,13 @@ export function ReportSummaryCard({
           <Badge {...getStatusBadge(report)} />
         </View>
       </View>
-      {herdResult ? (
-        <HerdSummary samples={report.samples} herdResult={herdResult} />
-      ) : (
-        hasFinding && (
-          <FindingBadge
-            finding={report.headline.finding}
-            style={tw`self-start`}
-          />
-        )
+      {hasFinding && summary?.analytes.length !== 1 && (
+        <FindingBadge
+          finding={report.headline.finding}
+          style={tw`self-start`}
+        />
       )}
+      {summary && <HerdSummary summary={summary} />}
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" tone="muted" isMono selectable>
           {code}

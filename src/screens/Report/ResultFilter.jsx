@@ -23,18 +23,25 @@ function buildLabels(samples) {
 
 export function ResultFilter({ samples, isFlaggedOnly, onChange }) {
   const labels = buildLabels(samples);
+  const allChip = (
+    <Chip
+      key="all"
+      label={labels.all}
+      isSelected={!isFlaggedOnly}
+      onPress={() => onChange(false)}
+    />
+  );
+  const flaggedChip = (
+    <Chip
+      key="flagged"
+      label={labels.flagged}
+      isSelected={isFlaggedOnly}
+      onPress={() => onChange(true)}
+    />
+  );
   return (
     <ChipRow isWrapping>
-      <Chip
-        label={labels.all}
-        isSelected={!isFlaggedOnly}
-        onPress={() => onChange(false)}
-      />
-      <Chip
-        label={labels.flagged}
-        isSelected={isFlaggedOnly}
-        onPress={() => onChange(true)}
-      />
+      {samples.length > 1 ? [flaggedChip, allChip] : [allChip, flaggedChip]}
     </ChipRow>
   );
 }

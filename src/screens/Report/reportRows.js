@@ -1,12 +1,4 @@
 const ATTENTION_FLAGS = ['positive', 'high', 'low', 'inconclusive'];
-const SUMMARY_ORDER = [
-  ...ATTENTION_FLAGS,
-  'negative',
-  'normal',
-  'no_flag',
-  'not_tested',
-  'not_final',
-];
 
 export function isFlaggedResult(result) {
   return ATTENTION_FLAGS.includes(result.flag);
@@ -17,7 +9,7 @@ export function isFlaggedSample(sample) {
 }
 
 /** Returns a representative result when all samples of a herd measure one analyte against one reference. */
-export function findHerdResult({ samples, analyses }) {
+function findHerdResult({ samples, analyses }) {
   const results = samples.flatMap(sample => sample.results);
   const isUniform = results.every(
     ({ analyteCode, referenceText, unit }) =>
@@ -30,20 +22,31 @@ export function findHerdResult({ samples, analyses }) {
     : undefined;
 }
 
-function getOutcome({ status, results: [result] }) {
-  if (!result) {
-    return status === 'not_tested' ? 'not_tested' : 'not_final';
-  }
-  return result.value === null ? 'not_tested' : (result.flag ?? 'no_flag');
+/** Returns the herd summary of a report that has a single analysis. */
+export function findOnlySummary({ analyses, herdSummaries }) {
+  return analyses.length === 1 ? herdSummaries[0] : undefined;
 }
 
-/** Counts samples of at most one result each, by flag or by the reason that they have none. */
-export function countOutcomes(samples) {
-  const outcomes = samples.map(getOutcome);
-  return SUMMARY_ORDER.map(outcome => ({
-    outcome,
-    count: outcomes.filter(item => item === outcome).length,
-  })).filter(({ count }) => count > 0);
+/** Ranks flagged samples by severity, then untested samples, then the rest. */
+function getSampleRank({ results }) {
+  const flagRank = ATTENTION_FLAGS.findIndex(flag =>
+    results.some(result => result.flag === flag),
+  );
+  if (flagRank >= 0) {
+    return flagRank;
+  }
+  const isTested = results.some(result => result.value !== null);
+  return ATTENTION_FLAGS.length + (isTested ? 1 : 0);
+}
+
+function sortFlaggedFirst(samples) {
+  return samples
+    .map(sample => ({ sample, rank: getSampleRank(sample) }))
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || first.sample.index - second.sample.index,
+    )
+    .map(({ sample }) => sample);
 }
 
 function markCardEdges(rows) {
@@ -85,9 +88,9 @@ function buildCards(report, isFlaggedOnly) {
         );
   }
 
-  const samples = isFlaggedOnly
-    ? report.samples.filter(isFlaggedSample)
-    : report.samples;
+  const samples = sortFlaggedFirst(
+    isFlaggedOnly ? report.samples.filter(isFlaggedSample) : report.samples,
+  );
   if (findHerdResult(report)) {
     return [
       samples.map(sample => ({ type: 'herdSample', key: sample.id, sample })),

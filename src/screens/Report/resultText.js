@@ -1,4 +1,7 @@
-import { formatFlag } from '../../utils/labels';
+import { formatEnumValue, formatFlag } from '../../utils/labels';
+
+/** The label of an `OutcomeCount`: a flag, "No flag", "Not tested" or "Not final". */
+export const formatOutcome = formatEnumValue;
 
 /** "Range 44–159", "Reference: Negative ≤ 0.39", or '' without a reference. */
 export function formatReference({ refLow, refHigh, referenceText }) {

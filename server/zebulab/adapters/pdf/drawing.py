@@ -51,6 +51,10 @@ def draw_row_box(canvas: Canvas, row: Row, bottom: float, width: float) -> None:
     if row.border_colour:
         canvas.setFillColor(row.border_colour)
         canvas.rect(0, bottom, width, BORDER_WIDTH, stroke=0, fill=1)
+    text_top = bottom + row.height - row.margin_top - row.padding_top
+    for box in row.boxes:
+        canvas.setFillColor(box.colour)
+        canvas.rect(box.left, text_top - box.top, box.width, -box.height, stroke=0, fill=1)
 
 
 def draw_badges(canvas: Canvas, spans: list[PositionedSpan]) -> None:

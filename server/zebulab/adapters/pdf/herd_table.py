@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 
 from zebulab.adapters.pdf import styles
 from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
-from zebulab.adapters.pdf.labels import describe_samples
+from zebulab.adapters.pdf.labels import describe_samples, format_sample_kind
 from zebulab.adapters.pdf.result_cells import (
     ResultColumns,
     build_column_header,
@@ -43,8 +43,8 @@ MULTIPLE_ANALYSES_HEADER = build_column_header(
 def build_herd_tables(
     samples: list[SampleDetail], analysis_names: dict[str, str], time_zone: ZoneInfo
 ) -> list[Row]:
-    """Build one table for each run of samples with the same species, type and analyses."""
-    groups = groupby(samples, lambda item: (item.species, item.sample_type, item.analysis_codes))
+    """Build one table for each run of samples with the same analyses."""
+    groups = groupby(samples, lambda item: item.analysis_codes)
     return [
         row for _, group in groups for row in build_herd_table([*group], analysis_names, time_zone)
     ]
@@ -61,10 +61,11 @@ def build_herd_table(
     )
     headers = [heading, SINGLE_ANALYSIS_HEADER if len(names) == 1 else MULTIPLE_ANALYSES_HEADER]
 
+    has_mixed_kinds = len({format_sample_kind(sample) for sample in samples}) > 1
     rows = [*headers]
     for sample in samples:
         row = Row(
-            layout_sample(sample, analysis_names),
+            layout_sample(sample, analysis_names, has_kind=has_mixed_kinds),
             border_colour=styles.BORDER_COLOUR,
             headers=headers,
         )
@@ -77,9 +78,13 @@ def build_herd_table(
     return rows
 
 
-def layout_sample(sample: SampleDetail, analysis_names: dict[str, str]) -> list[Line]:
+def layout_sample(
+    sample: SampleDetail, analysis_names: dict[str, str], *, has_kind: bool
+) -> list[Line]:
     has_single_analysis = len(sample.analysis_codes) == 1
     code = layout_text(sample.code, CODE_COLUMN, CODE_STYLE)
+    if has_kind:
+        code += layout_text(format_sample_kind(sample), CODE_COLUMN, styles.MUTED)
     if has_single_analysis:
         identity = join_columns(code, layout_text(sample.animal_ref, ANIMAL_COLUMN, styles.CELL))
         analyte_column = ANALYTE_COLUMN

@@ -29,7 +29,8 @@ def format_sample_kind(sample: SampleDetail) -> str:
 
 
 def describe_samples(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -> str:
-    """Describe `samples` that share a species and a sample type."""
+    """Describe the receipt of `samples`, after their species and type when all share them."""
     receipt_dates = format_receipt_dates(samples, time_zone)
     receipt = f"Received {receipt_dates}" if receipt_dates else "Not received"
-    return f"{format_sample_kind(samples[0])} · {receipt}"
+    kinds = {format_sample_kind(sample) for sample in samples}
+    return f"{kinds.pop()} · {receipt}" if len(kinds) == 1 else receipt

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from zebulab.adapters.pdf import styles
 from zebulab.adapters.pdf.document import render_document
+from zebulab.adapters.pdf.herd_summary import build_herd_summary_rows
 from zebulab.adapters.pdf.herd_table import build_herd_tables
 from zebulab.adapters.pdf.panel_table import build_panel_table
 from zebulab.adapters.pdf.report_sections import (
@@ -16,6 +17,7 @@ from zebulab.adapters.pdf.report_sections import (
 )
 from zebulab.adapters.pdf.rows import Row
 from zebulab.schemas.reports import ReportDetail
+from zebulab.schemas.samples import SampleDetail
 
 MAX_HERD_RESULT_COUNT = 3
 
@@ -29,9 +31,12 @@ def build_report_pdf(
         title = f"Amended: revision {report.revision_number} replaces all earlier revisions"
         body += build_note(title, report.amendment_reason or "", styles.AMBER)
     body += build_finding(report)
+    analysis_names = {analysis.code: analysis.name for analysis in report.analyses}
+    for summary in report.herd_summaries:
+        body += build_herd_summary_rows(summary, analysis_names[summary.analysis_code])
     if report.comments:
         body += build_note("Lab comments", report.comments, styles.PRIMARY)
-    body += build_result_tables(report, time_zone)
+    body += build_result_tables(report.samples, analysis_names, time_zone)
     # The sign-off never stands on a page without a result.
     body[-1] = replace(body[-1], keep_with_next=True)
     body.append(build_sign_off(report, time_zone))
@@ -47,9 +52,9 @@ def build_report_pdf(
     )
 
 
-def build_result_tables(report: ReportDetail, time_zone: ZoneInfo) -> list[Row]:
-    samples = report.samples
-    analysis_names = {analysis.code: analysis.name for analysis in report.analyses}
+def build_result_tables(
+    samples: list[SampleDetail], analysis_names: dict[str, str], time_zone: ZoneInfo
+) -> list[Row]:
     if len(samples) > 1 and all(len(item.results) <= MAX_HERD_RESULT_COUNT for item in samples):
         return build_herd_tables(samples, analysis_names, time_zone)
     return [row for item in samples for row in build_panel_table(item, analysis_names, time_zone)]

@@ -2,12 +2,23 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from typing import NamedTuple
 
 from reportlab.lib.colors import Color
 
 from zebulab.adapters.pdf.text import Line
 
 MAX_UNBROKEN_LINE_COUNT = 8
+
+
+class Box(NamedTuple):
+    """A filled rectangle. `top` is measured downwards from the first line of its row."""
+
+    left: float
+    top: float
+    width: float
+    height: float
+    colour: Color
 
 
 @dataclass(frozen=True)
@@ -20,6 +31,7 @@ class Row:
     background: Color | None = None
     border_colour: Color | None = None
     keep_with_next: bool = False
+    boxes: Sequence[Box] = ()
     headers: Sequence["Row"] = ()
     """The rows to repeat above this row when it is the first of a page."""
 
@@ -39,7 +51,9 @@ def split_row(row: Row, continuation_headers: Sequence[Row]) -> list[Row]:
     while len(row.lines) > MAX_UNBROKEN_LINE_COUNT:
         head, tail = row.lines[:MAX_UNBROKEN_LINE_COUNT], row.lines[MAX_UNBROKEN_LINE_COUNT:]
         parts.append(replace(row, lines=head, padding_bottom=0, border_colour=None))
-        row = replace(row, lines=tail, margin_top=0, padding_top=0, headers=continuation_headers)
+        row = replace(
+            row, lines=tail, margin_top=0, padding_top=0, headers=continuation_headers, boxes=()
+        )
     return [*parts, row]
 
 

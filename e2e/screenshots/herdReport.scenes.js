@@ -1,0 +1,86 @@
+import {
+  buildSamples,
+  createClient,
+  createOrder,
+  expect,
+  finaliseSamples,
+  publishReport,
+  test,
+} from '../support';
+import { publishHerdReport } from '../support/herdReport';
+
+const CELL_COUNT = {
+  analysisCode: 'SCC',
+  analyteCode: 'SCC',
+  sampleType: 'milk',
+};
+const HERDS = {
+  'two values': { values: ['0.04', '0.61'] },
+  'equal values': { values: Array(8).fill('0.05') },
+  'outlier and one-sided range': {
+    ...CELL_COUNT,
+    values: [
+      '<10',
+      '45',
+      '80',
+      '95',
+      '110',
+      '150',
+      '200',
+      '201',
+      '340',
+      '9800',
+    ],
+  },
+};
+
+async function openLatestReport(openApp, client) {
+  const page = await openApp(client.email);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('button', { name: /ZL-/ }).click();
+  await expect(page.getByRole('button', { name: 'View PDF' })).toBeVisible();
+  return page;
+}
+
+async function capturePdf(page, capture, name) {
+  await page.getByRole('button', { name: 'View PDF' }).click();
+  await expect(page.getByText(/^Page 1 of \d$/)).toBeVisible();
+  await capture(page, { name });
+}
+
+for (const [title, herd] of Object.entries(HERDS)) {
+  test(title, async ({ openApp, capture }) => {
+    const client = await createClient();
+    await publishHerdReport(client, herd);
+    await capture(await openLatestReport(openApp, client));
+  });
+}
+
+test('fifty values', async ({ openApp, capture }) => {
+  const client = await createClient();
+  await publishHerdReport(client, {
+    values: [
+      ...Array.from({ length: 44 }, (_, index) => `0.0${index % 9}`),
+      ...['0.12', '0.21', '0.31', '0.58', '0.62', '0.74'],
+    ],
+    comments: 'Retest the two inconclusive animals in 8 to 12 weeks.',
+  });
+  const page = await openLatestReport(openApp, client);
+  await capture(page);
+  await capturePdf(page, capture, 'pdf');
+});
+
+test('panel', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, {
+    status: 'in_progress',
+    samples: buildSamples(4, { analysisCodes: ['CHEM-LA'] }),
+  });
+  await finaliseSamples(order, order.samples.slice(0, 3), { GLU: '66' });
+  await finaliseSamples(order, order.samples.slice(3), { GLU: '31' });
+  await publishReport(order);
+  const page = await openLatestReport(openApp, client);
+  await page.getByRole('button', { name: /^Glucose 1 low/ }).click();
+  await capture(page);
+  await capturePdf(page, capture, 'panel pdf');
+});
