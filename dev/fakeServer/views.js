@@ -53,6 +53,7 @@ export function buildLabOrderView(context, order) {
     ...buildOrderView(context, order),
     reportId: order.report.id,
     comments: order.report.comments,
+    amendmentReason: null,
     receiveRefusal: getReceiveRefusal(order),
     editRefusal: getEditRefusal(order),
     publishRefusal: getPublishRefusal(order),

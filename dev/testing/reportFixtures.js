@@ -72,6 +72,8 @@ export function buildReport({
     dispatchDate: '2027-01-07',
     publishedByName: 'Lena Okafor',
     amendmentReason: null,
+    changes: [],
+    isSuperseded: false,
     comments: '',
     herdSummaries: [],
     samples,

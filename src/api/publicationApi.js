@@ -16,8 +16,9 @@ export const publicationApi = baseApi.injectEndpoints({
         method: 'PUT',
         data: { comments },
       }),
-      invalidatesTags: (_data, error, { orderId }) =>
-        error?.status === 409 ? [{ type: 'Order', id: orderId }] : [],
+      // The preview of an amendment lists the comments among its changes.
+      invalidatesTags: (_data, error, { orderId, isAmendment }) =>
+        isAmendment || error?.status === 409 ? [{ type: 'Order', id: orderId }] : [],
       // Patches the cache, so that an autosave does not reload every sample.
       async onQueryStarted(
         { orderId, comments },

@@ -33,6 +33,14 @@ export function buildReportPdfRequest(report) {
       path: `previews/${orderCode}-draft.pdf`,
     };
   }
+  if (report.isSuperseded) {
+    return {
+      title: `Revision ${revisionNumber} (superseded)`,
+      url: `/reports/${id}/revisions/${revisionNumber}/pdf`,
+      path: `${businessId}/reports/${id}/superseded/${orderCode}-revision-${revisionNumber}-superseded.pdf`,
+      isImmutable: true,
+    };
+  }
   return {
     url: `/reports/${id}/pdf`,
     path: `${businessId}/reports/${id}/${revisionNumber}/${orderCode}.pdf`,

@@ -1,8 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { formatRelativeDay } from '../utils/dates';
 import { joinDetails } from '../utils/text';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { FindingBadge } from './FindingBadge';
 import { SpeciesTile } from './SpeciesTile';
 import { Touchable } from './Touchable';
@@ -25,7 +27,8 @@ export function ReportRow({ report, onPress, hasOrderCode = false }) {
           <AppText weight="semibold" style={tw`shrink grow`}>
             {headline.animalRef ?? report.farmName}
           </AppText>
-          <FindingBadge finding={headline.finding} />
+          {report.revisionNumber > 1 && <Badge label="Amended" tone="amber" icon={Pencil} />}
+<FindingBadge finding={headline.finding} />
         </View>
         <AppText variant="caption" tone="muted" numberOfLines={2}>
           {joinDetails(

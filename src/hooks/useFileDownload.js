@@ -5,6 +5,7 @@ import { useAuth } from '../context/AuthContext';
  * @typedef {object} FileRequest
  * @property {string} url API route, such as `/reports/1/pdf`.
  * @property {string} path Location within the user's directory, ending in the file name.
+ * @property {string} [title] Replaces the document viewer's title.
  * @property {boolean} [isImmutable] Reuses a stored copy; `path` must then identify the revision.
  */
 

@@ -142,6 +142,16 @@ export function createAccessMiddleware(offlineCache) {
     },
   });
 
+  // The saved PDF of an earlier revision does not say that it is superseded.
+  startListening({
+    matcher: reportsApi.endpoints.getReport.matchFulfilled,
+    effect({ payload: { id, revisionNumber } }) {
+      for (let number = 1; number < revisionNumber; number += 1) {
+        deleteFilesOf(`/reports/${id}/${number}/`);
+      }
+    },
+  });
+
   startListening({
     matcher: ordersApi.endpoints.getOrder.matchFulfilled,
     effect(action, listenerApi) {

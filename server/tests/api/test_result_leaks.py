@@ -20,13 +20,25 @@ COMMENTS = "Xylophone comment"
 REOPENING_REASON = "Quasar reason"
 ATTACHMENT_NAME = "Zeppelin findings.pdf"
 ATTACHMENT_TEXT = "Juniper histology"
-SECRETS = (POSITIVE_VALUE, COMMENTS, REOPENING_REASON, ATTACHMENT_NAME, ATTACHMENT_TEXT, "positive")
+AMENDMENT_REASON = "Nebula amendment"
+SECRETS = (
+    POSITIVE_VALUE,
+    COMMENTS,
+    AMENDMENT_REASON,
+    REOPENING_REASON,
+    ATTACHMENT_NAME,
+    ATTACHMENT_TEXT,
+    "positive",
+)
 # UUIDs, generated e-mail addresses and order codes differ between two runs.
 GENERATED_VALUE = re.compile(r"[0-9a-f-]{32,36}|ZL-\d+-\d+")
 
 
 def create_orders(factory, clock, vet, value):
-    """Create a provisional and a published order by both the client and `vet`."""
+    """Create a provisional and a published order by both the client and `vet`.
+
+    The client's report has an open amendment, and that of `vet` a published one.
+    """
     lab = factory.create_user("lab", "Priya Nair")
     order_factory = OrderFactory(factory, vet.client, lab)
     orders = []
@@ -44,6 +56,10 @@ def create_orders(factory, clock, vet, value):
             if is_published:
                 read_body(lab.finalise_sample(order["samples"][0]))
                 order_factory.publish_order(order)
+                read_body(lab.start_amendment(order, AMENDMENT_REASON))
+                read_body(lab.save_comments(order, f"{COMMENTS}, corrected"))
+                if creator is vet:
+                    order_factory.publish_order(order)
             orders.append(order)
     Outbox(factory.http).deliver_all()
     return orders

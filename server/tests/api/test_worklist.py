@@ -27,7 +27,7 @@ def test_list_worklist_holds_the_orders_of_each_stage(lab, orders_by_status):
 def test_count_work_omits_closed_and_unapproved_orders(lab):
     counts = lab.get_json("/lab/work-counts")
 
-    assert counts == {"expected": 1, "testing": 1, "readyToPublish": 1, "overdue": 0}
+    assert counts == {"expected": 1, "testing": 1, "readyToPublish": 1, "amending": 0, "overdue": 0}
 
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(1, 0), (2, 1)])

@@ -130,3 +130,9 @@ class LabApi(ApiClient):
 
     def publish_report(self, order):
         return self.post(f"/lab/orders/{order['id']}/publish")
+
+    def start_amendment(self, order, reason="Transcription error"):
+        return self.post(f"/lab/orders/{order['id']}/amendment", {"reason": reason})
+
+    def discard_amendment(self, order):
+        return self.delete(f"/lab/orders/{order['id']}/amendment")

@@ -38,6 +38,19 @@ def get_approval_refusal(status: OrderStatus) -> str | None:
     return "This order no longer needs approval."
 
 
+def get_work_status(status: OrderStatus, amendment_reason: str | None) -> OrderStatus:
+    """Return the status that lab actions check. An order under amendment counts as in progress."""
+    return status if amendment_reason is None else OrderStatus.IN_PROGRESS
+
+
+def get_amendment_refusal(status: OrderStatus, amendment_reason: str | None) -> str | None:
+    if status != OrderStatus.DELIVERED:
+        return "Only a published report can be amended."
+    if amendment_reason is not None:
+        return "This report is already being amended."
+    return None
+
+
 def get_receive_refusal(status: OrderStatus, business_name: str) -> str | None:
     if status == OrderStatus.AWAITING_APPROVAL:
         return f"This order is awaiting approval. Contact {business_name} before testing."

@@ -15,6 +15,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from zebulab.domain.enums import OrderEventType, OrderStatus, Role
+from zebulab.domain.order_status import get_work_status
 from zebulab.models.base import Base, CreationTime, JsonList, PrimaryKey, UserId
 
 # lpad truncates, so the width grows with the number.
@@ -61,6 +62,10 @@ class Order(Base):
     turnaround_days: Mapped[int]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
+
+    @property
+    def work_status(self) -> OrderStatus:
+        return get_work_status(self.status, self.amendment_reason)
 
 
 class OrderEvent(Base):

@@ -19,6 +19,7 @@ class LabOrder(OrderSummary):
     notes: str
     report_id: UUID
     comments: str
+    amendment_reason: str | None = Field(description="Set while the report is being amended.")
     receive_refusal: str | None
     edit_refusal: str | None
     publish_refusal: str | None

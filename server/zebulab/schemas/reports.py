@@ -11,6 +11,7 @@ from zebulab.schemas.attachments import Attachment
 from zebulab.schemas.businesses import FarmFilter
 from zebulab.schemas.catalogue import AnalysisName
 from zebulab.schemas.common import PageQuery
+from zebulab.schemas.report_changes import ReportChange
 from zebulab.schemas.samples import SampleDetail
 
 
@@ -52,6 +53,8 @@ class ReportDetail(ReportSummary):
     dispatch_date: date
     published_by_name: str
     amendment_reason: str | None
+    changes: list[ReportChange] = Field(default=[], description="Since the previous revision.")
+    is_superseded: bool = False
     comments: str
     herd_summaries: list[HerdSummary]
     samples: list[SampleDetail]

@@ -12,6 +12,7 @@ class WorkStage(StrEnum):
     EXPECTED = auto()
     TESTING = auto()
     READY_TO_PUBLISH = auto()
+    AMENDING = auto()
 
 
 class WorklistQuery(PageQuery):
@@ -31,6 +32,7 @@ class WorkCounts(CamelModel):
     expected: int
     testing: int
     ready_to_publish: int
+    amending: int
     overdue: int
 
 

@@ -15,8 +15,10 @@ from zebulab.domain.animals import (
 from zebulab.domain.enums import Species
 from zebulab.errors import InvalidFieldsError
 from zebulab.models.orders import Order
+from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.models.samples import Sample
 from zebulab.schemas.order_submission import SampleRequest
+from zebulab.services.reports import IS_LATEST_REVISION
 
 
 async def load_known_animals(
@@ -24,12 +26,19 @@ async def load_known_animals(
 ) -> set[tuple[UUID | None, Species, str]]:
     if not animal_ids:
         return set()
-    rows = await session.execute(
+    working_animals = (
         select(Sample.animal_id, Sample.species, Sample.animal_ref)
         .join(Order)
         .where(Sample.animal_id.in_(animal_ids), Order.farm_id == farm_id)
-        .distinct()
     )
+    # During an amendment, customers still know an animal by its published identity.
+    published_animals = (
+        select(PublishedSample.animal_id, PublishedSample.species, PublishedSample.animal_ref)
+        .join(ReportRevision, ReportRevision.id == PublishedSample.revision_id)
+        .join(Report, IS_LATEST_REVISION)
+        .where(PublishedSample.animal_id.in_(animal_ids), Report.farm_id == farm_id)
+    )
+    rows = await session.execute(working_animals.union(published_animals))
     return {(animal_id, species, normalise_animal_ref(ref)) for animal_id, species, ref in rows}
 
 

@@ -10,6 +10,7 @@ from zebulab.domain.order_status import FINISHED_SAMPLE_STATUSES, PENDING_STATUS
 from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, Farm
 from zebulab.models.orders import Order
+from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.models.samples import Sample
 from zebulab.schemas.common import Page
 from zebulab.schemas.orders import OrderQuery, OrderSummary
@@ -21,8 +22,20 @@ from zebulab.services.queries import AnySelect
 NEWEST_FIRST = Keyset(Order.number, is_descending=True)
 
 IS_IN_PROGRESS = Order.status == OrderStatus.IN_PROGRESS
+IS_AMENDING = Order.amendment_reason.is_not(None)
 IS_FINISHED_SAMPLE = Sample.status.in_(FINISHED_SAMPLE_STATUSES)
 FIRST_SPECIES = select(Sample.species).where(Sample.order_id == Order.id, Sample.index == 1)
+PUBLISHED_FIRST_SPECIES = (
+    select(PublishedSample.species)
+    .join(ReportRevision, ReportRevision.id == PublishedSample.revision_id)
+    .join(Report, Report.id == ReportRevision.report_id)
+    .where(
+        Report.order_id == Order.id,
+        ReportRevision.number == Report.revision_number,
+        PublishedSample.index == 1,
+    )
+    .correlate(Order)
+)
 FINISHED_SAMPLE_COUNT = select(func.count()).where(Sample.order_id == Order.id, IS_FINISHED_SAMPLE)
 
 
@@ -39,7 +52,10 @@ def select_order_summaries(role: Role) -> AnySelect:
             Business.name.label("business_name"),
             Order.farm_id,
             Farm.name.label("farm_name"),
-            FIRST_SPECIES.label("species"),
+            case(
+                (IS_AMENDING, PUBLISHED_FIRST_SPECIES.scalar_subquery()),
+                else_=FIRST_SPECIES.scalar_subquery(),
+            ).label("species"),
             Order.analyses,
             Order.sample_count,
             case((IS_IN_PROGRESS, FINISHED_SAMPLE_COUNT.scalar_subquery())).label(

@@ -12,9 +12,10 @@ from zebulab.domain.enums import OrderEventType, OrderStatus, Role
 from zebulab.domain.order_status import get_cancel_refusal, is_allowed_to_cancel
 from zebulab.errors import ConflictError, ForbiddenError
 from zebulab.models.orders import Order, OrderEvent
+from zebulab.schemas.live_events import LiveEvent, LiveEventType
 from zebulab.services.access import Actor, select_visible_orders
 from zebulab.services.queries import AnySelect, build_not_found_error, get_table
-from zebulab.services.side_effects import get_pending_side_effects
+from zebulab.services.side_effects import get_pending_side_effects, queue_lab_event
 
 INSERT_ORDER_EVENT = insert(get_table(OrderEvent))
 
@@ -47,8 +48,13 @@ async def record_order_event(
     event_type: OrderEventType,
     sample_indexes: Iterable[int] = (),
     reason: str | None = None,
+    is_lab_only: bool = False,
 ) -> None:
-    get_pending_side_effects(session).changed_order_ids.add(order_id)
+    """With `is_lab_only`, customers get no live event."""
+    if is_lab_only:
+        queue_lab_event(session, LiveEvent(type=LiveEventType.ORDER_CHANGED, order_id=order_id))
+    else:
+        get_pending_side_effects(session).changed_order_ids.add(order_id)
     await session.execute(
         INSERT_ORDER_EVENT,
         {

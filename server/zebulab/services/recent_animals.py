@@ -2,58 +2,89 @@
 
 from uuid import UUID
 
-from sqlalchemy import String, bindparam, func, select
+from sqlalchemy import String, bindparam, func, select, union_all
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderStatus
 from zebulab.models.orders import Order
+from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.models.samples import Sample
 from zebulab.schemas.animals import RecentAnimal, RecentAnimalQuery
 from zebulab.schemas.common import Page
 from zebulab.services.access import Actor
 from zebulab.services.businesses import get_farm
+from zebulab.services.order_list import IS_AMENDING
 from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.queries import AnySelect
+from zebulab.services.reports import IS_LATEST_REVISION
 
 # Bounds the cost of a request, whatever the farm's order count.
 RECENT_ORDER_COUNT = 100
 
 RECENT_ORDERS = (
-    select(Order.id, Order.number, Order.status)
+    select(
+        Order.id,
+        Order.number,
+        Order.status,
+        Order.code,
+        Order.created_at,
+        IS_AMENDING.label("is_amending"),
+    )
     .where(Order.farm_id == bindparam("farm_id"))
     .order_by(Order.number.desc())
     .limit(RECENT_ORDER_COUNT)
-    .subquery("recent_orders")
+    .cte("recent_orders")
 )
-SELECT_LATEST_SAMPLE_IDS = (
-    select(Sample.id)
-    .join(RECENT_ORDERS, RECENT_ORDERS.c.id == Sample.order_id)
-    .where(
-        RECENT_ORDERS.c.status.not_in([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
-        Sample.animal_id.is_not(None),
-        Sample.species == bindparam("species"),
-        func.strpos(
-            func.lower(func.replace(Sample.animal_ref, " ", "")),
-            func.lower(bindparam("search", type_=String)),
+
+
+def select_matching_samples(model: type[Sample | PublishedSample]) -> AnySelect:
+    return (
+        select(
+            model.animal_id,
+            model.animal_ref,
+            model.index.label("sample_index"),
+            RECENT_ORDERS.c.number,
+            RECENT_ORDERS.c.code.label("last_order_code"),
+            RECENT_ORDERS.c.created_at.label("last_ordered_at"),
         )
-        > 0,
+        .select_from(RECENT_ORDERS)
+        .where(
+            RECENT_ORDERS.c.status.not_in([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
+            model.animal_id.is_not(None),
+            model.species == bindparam("species"),
+            func.strpos(
+                func.lower(func.replace(model.animal_ref, " ", "")),
+                func.lower(bindparam("search", type_=String)),
+            )
+            > 0,
+        )
     )
-    .ext(distinct_on(Sample.animal_id))
-    .order_by(Sample.animal_id, RECENT_ORDERS.c.number.desc(), Sample.index)
-    .correlate(None)
-)
-SELECT_RECENT_ANIMALS = (
-    select(
-        Sample.animal_id,
-        Sample.animal_ref,
-        Order.code.label("last_order_code"),
-        Order.created_at.label("last_ordered_at"),
+
+
+# The working rows of an order under amendment hold unpublished corrections.
+MATCHING_SAMPLES = union_all(
+    select_matching_samples(Sample)
+    .join(Sample, Sample.order_id == RECENT_ORDERS.c.id)
+    .where(~RECENT_ORDERS.c.is_amending),
+    select_matching_samples(PublishedSample)
+    .join(Report, Report.order_id == RECENT_ORDERS.c.id)
+    .join(ReportRevision, IS_LATEST_REVISION)
+    .join(PublishedSample, PublishedSample.revision_id == ReportRevision.id)
+    .where(RECENT_ORDERS.c.is_amending),
+).subquery("matching_samples")
+LATEST_SAMPLES = (
+    select(MATCHING_SAMPLES)
+    .ext(distinct_on(MATCHING_SAMPLES.c.animal_id))
+    .order_by(
+        MATCHING_SAMPLES.c.animal_id,
+        MATCHING_SAMPLES.c.number.desc(),
+        MATCHING_SAMPLES.c.sample_index,
     )
-    .join_from(Sample, Order)
-    # An array is evaluated first, so the planner cannot walk all orders to satisfy the sort.
-    .where(Sample.id == func.any(func.array(SELECT_LATEST_SAMPLE_IDS.scalar_subquery())))
+    .subquery("latest_samples")
 )
-NEWEST_FIRST = Keyset(Order.number, Sample.index, is_descending=True)
+SELECT_RECENT_ANIMALS = select(*(LATEST_SAMPLES.c[name] for name in RecentAnimal.model_fields))
+NEWEST_FIRST = Keyset(LATEST_SAMPLES.c.number, LATEST_SAMPLES.c.sample_index, is_descending=True)
 
 
 async def list_recent_animals(

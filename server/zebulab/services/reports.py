@@ -12,7 +12,7 @@ from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, Farm
 from zebulab.models.files import StoredFile
 from zebulab.models.orders import Order
-from zebulab.models.reports import PublishedSample, Report, ReportRevision
+from zebulab.models.reports import Report, ReportRevision
 from zebulab.schemas.common import Page
 from zebulab.schemas.files import FileDownload
 from zebulab.schemas.reports import ReportDetail, ReportQuery, ReportSummary
@@ -21,13 +21,14 @@ from zebulab.services.attachments import list_attachments
 from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, fetch_row
-from zebulab.services.samples import SELECT_PUBLISHED_SAMPLES, fetch_sample_rows
+from zebulab.services.report_changes import attach_changes
+from zebulab.services.revisions import IS_REQUESTED_REVISION
+from zebulab.services.samples import SELECT_SAMPLES_WITH_RESULTS, fetch_sample_rows
 
 LATEST_FIRST = Keyset(Report.published_at, Report.id, is_descending=True)
 IS_LATEST_REVISION = and_(
     ReportRevision.report_id == Report.id, ReportRevision.number == Report.revision_number
 )
-SELECT_SAMPLES_WITH_RESULTS = SELECT_PUBLISHED_SAMPLES.add_columns(PublishedSample.results)
 
 
 def add_order_columns(statement: AnySelect) -> AnySelect:
@@ -62,24 +63,28 @@ def add_customer_columns(statement: AnySelect) -> AnySelect:
 
 
 @cache
-def select_report_summaries(role: Role, filter_names: tuple[str, ...] = ()) -> AnySelect:
+def select_report_summaries(
+    role: Role, filter_names: tuple[str, ...] = (), *, is_latest: bool = True
+) -> AnySelect:
+    """Without `is_latest`, the parameter "revision_number" selects the revision."""
     statement = select_visible_reports(
         role,
         ReportRevision.headline,
         ReportRevision.number.label("revision_number"),
         ReportRevision.published_at,
-    ).join(ReportRevision, IS_LATEST_REVISION)
+    ).join(ReportRevision, IS_LATEST_REVISION if is_latest else IS_REQUESTED_REVISION)
     return apply_farm_filter(add_order_columns(statement), Report, filter_names)
 
 
 @cache
-def select_report_detail(role: Role) -> AnySelect:
+def select_report_detail(role: Role, *, is_latest: bool) -> AnySelect:
     return (
-        add_customer_columns(select_report_summaries(role))
+        add_customer_columns(select_report_summaries(role, is_latest=is_latest))
         .add_columns(
             Report.status,
             ReportRevision.id.label("revision_id"),
             ReportRevision.amendment_reason,
+            (ReportRevision.number < Report.revision_number).label("is_superseded"),
             ReportRevision.comments,
             ReportRevision.herd_summaries,
             User.display_name.label("published_by_name"),
@@ -113,11 +118,13 @@ async def list_reports(
     )
 
 
-async def get_report(session: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportDetail:
-    parameters = {"viewer_id": actor.id, "report_id": report_id}
-    report = await fetch_row(
-        session, select_report_detail(actor.role), parameters, object_name="report"
-    )
+async def get_report(
+    session: AsyncSession, *, actor: Actor, report_id: UUID, revision_number: int | None = None
+) -> ReportDetail:
+    """`revision_number` defaults to the latest revision."""
+    parameters = {"viewer_id": actor.id, "report_id": report_id, "revision_number": revision_number}
+    statement = select_report_detail(actor.role, is_latest=revision_number is None)
+    report = await fetch_row(session, statement, parameters, object_name="report")
     samples = await fetch_sample_rows(
         session,
         SELECT_SAMPLES_WITH_RESULTS,
@@ -127,7 +134,9 @@ async def get_report(session: AsyncSession, *, actor: Actor, report_id: UUID) ->
     attachments = await list_attachments(
         session, report_id=report["id"], revision_number=report["revision_number"]
     )
-    return ReportDetail(**report, samples=samples, attachments=attachments)
+    detail = ReportDetail(**report, samples=samples, attachments=attachments)
+    await attach_changes(session, detail)
+    return detail
 
 
 async def get_report_pdf(session: AsyncSession, *, actor: Actor, report_id: UUID) -> FileDownload:

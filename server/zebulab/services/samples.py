@@ -28,6 +28,7 @@ SELECT_WORKING_SAMPLES = (
 SELECT_PUBLISHED_SAMPLES = select_sample_summaries(PublishedSample).where(
     PublishedSample.revision_id == bindparam("revision_id")
 )
+SELECT_SAMPLES_WITH_RESULTS = SELECT_PUBLISHED_SAMPLES.add_columns(PublishedSample.results)
 SELECT_FINAL_RESULTS = (
     select(
         Result.sample_id,

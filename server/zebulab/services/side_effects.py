@@ -34,6 +34,11 @@ def queue_user_event(session: AsyncSession, live_event: LiveEvent, *user_ids: UU
     get_pending_side_effects(session).events.append(addressed_event)
 
 
+def queue_lab_event(session: AsyncSession, live_event: LiveEvent) -> None:
+    addressed_event = AddressedEvent(event=live_event, roles=[Role.LAB])
+    get_pending_side_effects(session).events.append(addressed_event)
+
+
 def queue_public_event(session: AsyncSession, event_type: LiveEventType) -> None:
     addressed_event = AddressedEvent(event=LiveEvent(type=event_type), roles=list(Role))
     get_pending_side_effects(session).events.append(addressed_event)

@@ -1,4 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { ReportChangesScreen } from '../../screens/Amendment/ReportChangesScreen';
+import { ReportRevisionScreen } from '../../screens/Amendment/ReportRevisionScreen';
 import { AttachmentImageScreen } from '../../screens/Attachment/AttachmentImageScreen';
 import { DocumentScreen } from '../../screens/Document/DocumentScreen';
 import { PublishScreen } from '../../screens/Publish/PublishScreen';
@@ -19,6 +21,8 @@ export const reportRoutes = {
   ],
   screens: [
     { name: 'Report', component: ReportScreen, roles: ALL_ROLES },
+    { name: 'ReportChanges', component: ReportChangesScreen, roles: ALL_ROLES },
+    { name: 'ReportRevision', component: ReportRevisionScreen, roles: ALL_ROLES },
     { name: 'Document', component: DocumentScreen, roles: ALL_ROLES },
     {
       name: 'AttachmentImage',

@@ -48,7 +48,7 @@ export function LabHomeScreen({ navigation }) {
       <ScrollScreen {...pullToRefresh}>
         <View style={tw`flex-row flex-wrap gap-3`}>
           {Object.entries(WORK_STAGES).map(
-            ([stage, { label, countKey, icon, tone }]) => (
+            ([stage, { label, countKey, icon, tone, isHiddenWhenEmpty }]) => (!isHiddenWhenEmpty || counts[countKey] > 0) && (
               <CountTile
                 key={stage}
                 label={label}

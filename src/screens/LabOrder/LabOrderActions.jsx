@@ -11,7 +11,7 @@ import { useBulkOutcome } from './useBulkOutcome';
 /** Returns the order's next step as `{ label, target }`, or null. `target` holds the arguments of `navigate`. */
 function getNextStep(order) {
   const orderId = order.id;
-  if (order.status === 'delivered') {
+  if (order.status === 'delivered' && !order.amendmentReason) {
     return {
       label: 'Open report',
       target: ['Report', { reportId: order.reportId }],
@@ -55,7 +55,7 @@ export function LabOrderActions({ order }) {
   const canFinalise = order.completeSampleCount > 0;
   const note = canFinalise
     ? isOffline && 'Connect to mark samples final'
-    : order.status === 'in_progress' && order.publishRefusal;
+    : !order.editRefusal && order.publishRefusal;
 
   return (
     <>

@@ -9,6 +9,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
+import { AmendingBadge } from '../Amendment/AmendingBadge';
+import { OpenAmendmentNotice } from '../Amendment/OpenAmendmentNotice';
+import { StartAmendmentButton } from '../Amendment/StartAmendmentButton';
 import { BulkEntryButtons } from './BulkEntryButtons';
 import { formatOrderDeadline } from './formatOrderDeadline';
 import { findNextOpenSample } from './labSamples';
@@ -39,7 +42,7 @@ export function LabOrderSummary({ order }) {
             <AppText variant="heading" isMono>
               {order.code}
             </AppText>
-            <OrderStatusBadge status={order.status} />
+            {order.amendmentReason ? <AmendingBadge /> : <OrderStatusBadge status={order.status} />}
           </View>
           <AppText variant="caption" tone="muted">
             {joinDetails(
@@ -63,6 +66,7 @@ export function LabOrderSummary({ order }) {
           value={order.analyses.map(analysis => analysis.name).join(', ')}
         />
       </Card>
+{order.status === 'delivered' && (order.amendmentReason ? <OpenAmendmentNotice order={order} /> : <StartAmendmentButton order={order} />)}
       {order.status !== 'delivered' && order.receiveRefusal && (
         <Notice
           tone="amber"

@@ -18,10 +18,12 @@ import { useToast } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { AmendmentNotice } from '../Amendment/AmendmentNotice';
 import { ReportSummaryCard } from '../Report/ReportSummaryCard';
 import { AttachmentsField } from './AttachmentsField';
 import { CommentsField } from './CommentsField';
 import { useAttachmentUpload } from './useAttachmentUpload';
+import { getPublicationTexts } from './publicationTexts';
 import { useCommentsAutosave } from './useCommentsAutosave';
 
 /** @param {{order: object, preview: object}} props A `LabOrder` and its draft `ReportDetail`. */
@@ -31,6 +33,7 @@ export function PublishForm({ order, preview }) {
   const isOffline = useIsOffline();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const texts = getPublicationTexts(order);
   const autosave = useCommentsAutosave(order);
   const upload = useAttachmentUpload(order.id);
   const { discardSheetProps } = useDiscardGuard(autosave.hasUnsavedChanges);
@@ -39,7 +42,7 @@ export function PublishForm({ order, preview }) {
     {
       onSuccess() {
         setIsConfirming(false);
-        showToast({ tone: 'success', message: 'Report published' });
+        showToast({ tone: 'success', message: texts.success });
         navigation.goBack();
       },
       onError: () => setIsConfirming(false),
@@ -69,8 +72,10 @@ export function PublishForm({ order, preview }) {
     runAfterSave(() => navigation.navigate(routeName, params));
   }
 
+  const isEmptyAmendment = order.amendmentReason !== null && preview.changes.length === 0 && !autosave.hasUnsavedChanges;
   const refusal =
     order.publishRefusal ??
+(isEmptyAmendment ? 'Nothing differs from the published report yet.' : null) ??
     (isOffline ? 'Publishing needs a connection.' : null) ??
     (upload.isUploading ? 'Wait for the file to finish uploading.' : null);
   return (
@@ -80,6 +85,7 @@ export function PublishForm({ order, preview }) {
           report={preview}
           hasFinding={order.publishRefusal === null}
         />
+        <AmendmentNotice report={preview} />
         <CommentsField
           autosave={autosave}
           isEditable={order.editRefusal === null}
@@ -110,7 +116,7 @@ export function PublishForm({ order, preview }) {
       </ScrollScreen>
       <ActionBar note={refusal}>
         <Button
-          label="Publish report"
+          label={texts.action}
           icon={Send}
           isDisabled={refusal !== null}
           isLoading={isLoading}
@@ -119,8 +125,8 @@ export function PublishForm({ order, preview }) {
       </ActionBar>
       <ConfirmSheet
         isVisible={isConfirming}
-        title="Publish this report?"
-        message={`${order.businessName} will be able to read report ${order.code} straight away. A published report cannot be edited.`}
+        title={texts.question}
+        message={texts.consequence}
         confirmLabel="Publish"
         isLoading={isLoading}
         onConfirm={() => publishReport(order.id)}

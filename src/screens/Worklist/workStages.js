@@ -1,8 +1,9 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Package from 'lucide-react-native/icons/package';
+import Pencil from 'lucide-react-native/icons/pencil';
 
-/** By the API's `WorkStage`. `countKey` is a key of `WorkCounts`, and `empty` holds EmptyState props. */
+/** By the API's `WorkStage`. `countKey` is a key of `WorkCounts`, and `empty` holds EmptyState props. `isHiddenWhenEmpty` applies to the tile on Home. */
 export const WORK_STAGES = {
   expected: {
     label: 'Expected',
@@ -32,6 +33,17 @@ export const WORK_STAGES = {
     empty: {
       title: 'Nothing to publish',
       message: 'An order appears here once all of its samples are finished.',
+    },
+  },
+  amending: {
+    label: 'Amending',
+    countKey: 'amending',
+    icon: Pencil,
+    tone: 'amber',
+    isHiddenWhenEmpty: true,
+    empty: {
+      title: 'No open amendments',
+      message: 'To correct a published report, open its order and choose Amend report.',
     },
   },
 };

@@ -4,6 +4,7 @@ from dataclasses import replace
 from zoneinfo import ZoneInfo
 
 from zebulab.adapters.pdf import styles
+from zebulab.adapters.pdf.changes_table import build_changes_table
 from zebulab.adapters.pdf.document import render_document
 from zebulab.adapters.pdf.herd_summary import build_herd_summary_rows
 from zebulab.adapters.pdf.herd_table import build_herd_tables
@@ -30,6 +31,7 @@ def build_report_pdf(
     if report.revision_number > 1:
         title = f"Amended: revision {report.revision_number} replaces all earlier revisions"
         body += build_note(title, report.amendment_reason or "", styles.AMBER)
+        body += build_changes_table(report)
     body += build_finding(report)
     analysis_names = {analysis.code: analysis.name for analysis in report.analyses}
     for summary in report.herd_summaries:

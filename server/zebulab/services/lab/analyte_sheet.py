@@ -64,7 +64,7 @@ async def get_analyte_sheet(
 ) -> AnalyteSheet:
     order = await load_order(session, order_id=order_id)
     cells = await load_order_cells(session, order_id=order_id)
-    order_refusal = get_edit_refusal(order.status)
+    order_refusal = get_edit_refusal(order.work_status)
     return AnalyteSheet(
         rows=[
             AnalyteSheetRow(

@@ -17,7 +17,7 @@ from zebulab.services.queries import build_not_found_error
 
 async def lock_editable_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> Order:
     order = await lock_order(session, actor=actor, order_id=order_id)
-    if refusal := get_edit_refusal(order.status):
+    if refusal := get_edit_refusal(order.work_status):
         raise ConflictError("order_not_editable", refusal)
     return order
 

@@ -7,7 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.codes import parse_code
 from zebulab.domain.enums import Role
-from zebulab.domain.order_status import get_edit_refusal, get_publish_refusal, get_receive_refusal
+from zebulab.domain.order_status import (
+    get_edit_refusal,
+    get_publish_refusal,
+    get_receive_refusal,
+    get_work_status,
+)
 from zebulab.errors import NotFoundError
 from zebulab.models.orders import Order
 from zebulab.models.reports import Report
@@ -20,7 +25,12 @@ from zebulab.services.samples import SELECT_WORKING_SAMPLES, fetch_sample_rows
 
 SELECT_LAB_ORDER = (
     select_one_order(Role.LAB)
-    .add_columns(Order.notes, Report.id.label("report_id"), Report.draft_comments.label("comments"))
+    .add_columns(
+        Order.notes,
+        Order.amendment_reason,
+        Report.id.label("report_id"),
+        Report.draft_comments.label("comments"),
+    )
     .join(Report, Report.order_id == Order.id)
 )
 SELECT_LAB_SAMPLES = SELECT_WORKING_SAMPLES.add_columns(
@@ -34,7 +44,7 @@ async def get_lab_order(session: AsyncSession, *, order_id: UUID) -> LabOrder:
     samples = await fetch_sample_rows(
         session, SELECT_LAB_SAMPLES, parameters, order_code=order["code"]
     )
-    status = order["status"]
+    status = get_work_status(order["status"], order["amendment_reason"])
     return LabOrder(
         **order,
         receive_refusal=get_receive_refusal(status, order["business_name"]),

@@ -26,8 +26,10 @@ async def publish_report(
 ) -> None:
     order = await lock_order(session, actor=actor, order_id=order_id)
     report = await build_draft_report(session, actor=actor, order_id=order_id)
-    if refusal := get_publish_refusal(order.status, (item.status for item in report.samples)):
+    if refusal := get_publish_refusal(order.work_status, (item.status for item in report.samples)):
         raise ConflictError("report_not_publishable", refusal)
+    if order.amendment_reason is not None and not report.changes:
+        raise ConflictError("amendment_empty", "Nothing differs from the published report.")
 
     report.status = ReportStatus.PUBLISHED
     await insert_revision(session, actor, report, await render_report_pdf(settings, report))
@@ -44,6 +46,7 @@ async def publish_report(
         vet_user_ids=await list_reader_ids(session, report_id=report.id),
         includes_client=True,
     )
+    order.amendment_reason = None
     await change_order_status(
         session,
         actor=actor,

@@ -55,7 +55,7 @@ async def undo_receipt(
 
 
 async def validate_undo(session: AsyncSession, *, order: Order, samples: Sequence[Sample]) -> None:
-    if refusal := get_edit_refusal(order.status):
+    if refusal := get_edit_refusal(order.work_status):
         raise ConflictError("order_not_editable", refusal)
     sample_ids_with_results = set(
         await session.scalars(

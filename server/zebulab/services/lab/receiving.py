@@ -35,7 +35,7 @@ async def receive_samples(
     if not new_samples:
         return []
     business = await session.get_one(Business, order.business_id)
-    if refusal := get_receive_refusal(order.status, business.name):
+    if refusal := get_receive_refusal(order.work_status, business.name):
         raise ConflictError("order_not_receivable", refusal)
 
     order.due_date = add_working_days(get_today(settings.lab_time_zone), order.turnaround_days)

@@ -21,6 +21,7 @@ from zebulab.services.attachments import list_attachments
 from zebulab.services.lab.herd_summaries import compute_herd_summaries
 from zebulab.services.lab.locking import lock_editable_order
 from zebulab.services.queries import fetch_row
+from zebulab.services.report_changes import attach_changes
 from zebulab.services.reports import add_customer_columns, add_order_columns
 from zebulab.services.samples import SELECT_WORKING_SAMPLES, attach_final_results, fetch_sample_rows
 from zebulab.settings import Settings
@@ -67,7 +68,7 @@ async def build_draft_report(
     attachments = await list_attachments(
         session, report_id=report["id"], revision_number=report["revision_number"]
     )
-    return ReportDetail(
+    draft = ReportDetail(
         **report,
         status=ReportStatus.DRAFT,
         headline=build_headline(samples),
@@ -77,6 +78,8 @@ async def build_draft_report(
         samples=samples,
         attachments=attachments,
     )
+    await attach_changes(session, draft)
+    return draft
 
 
 async def render_report_pdf(settings: Settings, report: ReportDetail) -> FileDownload:

@@ -30,7 +30,7 @@ async def preview_import(
     order = await session.get(Order, order_id)
     if order is None:
         raise build_not_found_error("order")
-    if refusal := get_edit_refusal(order.status):
+    if refusal := get_edit_refusal(order.work_status):
         return build_refused_preview(refusal)
 
     samples = list(

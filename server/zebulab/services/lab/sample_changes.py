@@ -23,7 +23,10 @@ async def change_samples(
     reason: str | None = None,
 ) -> None:
     """Write `values` to `samples` of the locked `order` in one UPDATE, and record the event."""
-    order.updated_at = get_now()
+    # Customers read `updated_at`, and must not learn of an amendment before its publication.
+    is_amending = order.amendment_reason is not None
+    if not is_amending:
+        order.updated_at = get_now()
     await session.execute(
         update(Sample).where(Sample.id.in_([sample.id for sample in samples])).values(values)
     )
@@ -34,4 +37,5 @@ async def change_samples(
         event_type=event_type,
         sample_indexes=(sample.index for sample in samples),
         reason=reason,
+        is_lab_only=is_amending,
     )

@@ -60,7 +60,7 @@ async def get_sample_sheet(session: AsyncSession, *, sample_id: UUID) -> SampleS
     sample, order = row
 
     cells = await load_cells(session, samples=[sample])
-    order_refusal = get_edit_refusal(order.status)
+    order_refusal = get_edit_refusal(order.work_status)
     is_finished = sample.status in FINISHED_SAMPLE_STATUSES
     return SampleSheet(
         order_id=order.id,

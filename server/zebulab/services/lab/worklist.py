@@ -19,7 +19,12 @@ from zebulab.schemas.worklist import (
     WorkStage,
 )
 from zebulab.services.access import select_visible_orders
-from zebulab.services.order_list import IS_FINISHED_SAMPLE, IS_IN_PROGRESS, select_order_summaries
+from zebulab.services.order_list import (
+    IS_AMENDING,
+    IS_FINISHED_SAMPLE,
+    IS_IN_PROGRESS,
+    select_order_summaries,
+)
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, fetch_rows
 from zebulab.settings import Settings
@@ -32,12 +37,13 @@ STAGE_CONDITIONS = {
     WorkStage.EXPECTED: Order.status == OrderStatus.PENDING,
     WorkStage.TESTING: and_(IS_IN_PROGRESS, HAS_UNFINISHED_SAMPLE),
     WorkStage.READY_TO_PUBLISH: and_(IS_IN_PROGRESS, ~HAS_UNFINISHED_SAMPLE),
+    WorkStage.AMENDING: IS_AMENDING,
 }
 SELECT_WORK_COUNTS = select_visible_orders(
     Role.LAB,
     *(func.count().filter(condition).label(stage) for stage, condition in STAGE_CONDITIONS.items()),
     func.count().filter(IS_OVERDUE).label("overdue"),
-).where(Order.status.in_((OrderStatus.PENDING, OrderStatus.IN_PROGRESS)))
+).where(Order.status.in_((OrderStatus.PENDING, OrderStatus.IN_PROGRESS)) | IS_AMENDING)
 
 IS_WAITING_SAMPLE = Sample.status.in_((SampleStatus.RECEIVED, SampleStatus.PROCESSING))
 WAITS_FOR_ANALYSIS = exists().where(
