@@ -4,10 +4,15 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { useTheme } from '../../context/ThemeContext';
+import { AmendmentNotice } from '../Amendment/AmendmentNotice';
 import { AttachmentsCard } from '../Attachment/AttachmentsCard';
 import { HerdSummaryCards } from './HerdSummaryCards';
 import { ReportListRow } from './ReportListRow';
-import { buildReportRows, isFlaggedSample } from './reportRows';
+import {
+  buildReportRows,
+  findOnlySummary,
+  isFlaggedSample,
+} from './reportRows';
 import { ReportSummaryCard } from './ReportSummaryCard';
 import { ResultFilter } from './ResultFilter';
 
@@ -19,7 +24,7 @@ const renderRow = ({ item }) => <ReportListRow row={item} />;
 /** The summary, comments, attachments and results of a `ReportDetail`, as one virtualised list. */
 export function ReportContent({ report }) {
   const { tw } = useTheme();
-  const { samples, comments, amendmentReason } = report;
+  const { samples, comments } = report;
   const [isFilterSelected, setIsFilterSelected] = useState(
     samples.length > MAX_UNFILTERED_SAMPLE_COUNT &&
       samples.every(sample => sample.status === 'final'),
@@ -33,15 +38,9 @@ export function ReportContent({ report }) {
 
   const header = (
     <View style={tw`gap-3`}>
+      <AmendmentNotice report={report} />
       <ReportSummaryCard report={report} />
-      <HerdSummaryCards report={report} />
-      {Boolean(amendmentReason) && (
-        <Notice
-          tone="amber"
-          title="Reason for the amendment"
-          message={amendmentReason}
-        />
-      )}
+      {!findOnlySummary(report) && <HerdSummaryCards report={report} />}
       {comments !== '' && (
         <Notice>
           <AppText role="heading" variant="overline" tone="primary">

@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { formatDateTime } from '../../utils/dates';
 import { formatSampleType, formatSpecies } from '../../utils/labels';
 import { formatCount, joinDetails } from '../../utils/text';
+import { FarmTrendLink } from '../History/FarmTrendLink';
 import { HerdSummary } from './HerdSummary';
 import { findOnlySummary } from './reportRows';
 
@@ -84,7 +85,16 @@ export function ReportSummaryCard({
           style={tw`self-start`}
         />
       )}
-      {summary && <HerdSummary summary={summary} />}
+      {summary && (
+        <>
+          <HerdSummary summary={summary} />
+          <FarmTrendLink
+            report={report}
+            analysisCode={summary.analysisCode}
+            style={tw`-my-2`}
+          />
+        </>
+      )}
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" tone="muted" isMono selectable>
           {code}

@@ -5,6 +5,7 @@ from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
 from zebulab.adapters.pdf.result_cells import FLAG_TONES, build_table_heading
 from zebulab.adapters.pdf.rows import Box, Row, split_row
 from zebulab.adapters.pdf.text import Column, Line, Span, join_columns, layout_text
+from zebulab.domain.flags import UNREMARKABLE_FLAGS
 from zebulab.domain.herd_summaries import AnalyteSummary, HerdSummary
 from zebulab.domain.histograms import Histogram
 from zebulab.domain.wording import format_count
@@ -22,14 +23,18 @@ CHART_LABEL = styles.MUTED._replace(size=6.5)
 def build_herd_summary_rows(summary: HerdSummary, analysis_name: str) -> list[Row]:
     title = f"Summary: {analysis_name} · {format_count(summary.sample_count, 'sample')}"
     heading = build_table_heading(layout_text(title, FULL_WIDTH, styles.HEADING))
-    line_count = CHART_LINE_COUNT if len(summary.analytes) == 1 else PANEL_CHART_LINE_COUNT
+    is_panel = len(summary.analytes) > 1
+    line_count = PANEL_CHART_LINE_COUNT if is_panel else CHART_LINE_COUNT
     rows = []
     for analyte in summary.analytes:
         counts = " · ".join(
             f"{item.count} {item.outcome.replace('_', ' ')}" for item in analyte.counts
         )
-        lines = layout_text(f"{analyte.name}: {counts}", TEXT_COLUMN, styles.BOLD_CELL)
-        for histogram in analyte.histograms:
+        # Like the app, a panel opens without the charts of its unremarkable analytes.
+        is_muted = is_panel and all(item.outcome in UNREMARKABLE_FLAGS for item in analyte.counts)
+        style = styles.CELL if is_muted else styles.BOLD_CELL
+        lines = layout_text(f"{analyte.name}: {counts}", TEXT_COLUMN, style)
+        for histogram in [] if is_muted else analyte.histograms:
             lines += layout_text(describe_scale(analyte, histogram), TEXT_COLUMN, styles.MUTED)
             rows += build_histogram_rows(lines, histogram, line_count, heading)
             lines = []
