@@ -21,7 +21,7 @@ import { findWithdrawnReports } from './withdrawnReports';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const REPORT_KEY_PATTERN = /^getReport\("(.+)"\)$/;
-const RESULT_FIELD_PATTERN = /"(flag|headline)":/;
+const RESULT_FIELD_PATTERN = /"(flag|headline|positiveCount)":/;
 
 const selectProfileQuery = meApi.endpoints.getProfile.select();
 

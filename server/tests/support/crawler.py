@@ -8,13 +8,15 @@ from tests.support.responses import read_pdf_text
 from zebulab.models.accounts import User
 from zebulab.models.base import Base
 from zebulab.models.notifications import OutboxMessage
+from zebulab.models.samples import Sample
 
 PAGINATION_PARAMETERS = ("cursor", "limit")
 
 
 def list_object_ids(database):
-    """Return the ID of every row that a route could name."""
-    return [
+    """Return the ID of every row and animal that a route could name."""
+    animal_ids = select(Sample.animal_id).where(Sample.animal_id.is_not(None)).distinct()
+    return [str(animal_id) for (animal_id,) in database.fetch_rows(animal_ids)] + [
         str(object_id)
         for table in Base.metadata.sorted_tables
         if table not in (User.__table__, OutboxMessage.__table__)

@@ -1,6 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
+from zebulab.domain.analytes import FlagBand
 from zebulab.domain.enums import Flag, ResultType, SampleStatus, Species
 from zebulab.domain.fields import CamelModel
 
@@ -19,6 +22,7 @@ class ResultDetail(CamelModel):
     ref_low: float | None
     ref_high: float | None
     reference_text: str
+    bands: list[FlagBand] = Field(default=[], exclude_if=lambda bands: not bands)
     flag: Flag | None
     not_tested_reason: str | None
     provisional: bool = False

@@ -4,6 +4,7 @@ import { buildReportPdfRequest } from '../../api/reportsApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { ReportHistoryProvider } from '../History/ReportHistoryContext';
 import { ReportContent } from './ReportContent';
 import { OFFLINE_NOTE } from './ShareSheet';
 
@@ -21,7 +22,9 @@ export function ReportViewer({ report, onShare }) {
 
   return (
     <>
-      <ReportContent report={report} />
+      <ReportHistoryProvider report={report}>
+        <ReportContent report={report} />
+      </ReportHistoryProvider>
       <ActionBar note={onShare && isOffline && OFFLINE_NOTE}>
         {onShare && (
           <Button

@@ -6,6 +6,8 @@ import { ReferenceRangeBar } from '../../components/ReferenceRangeBar';
 import { useTheme } from '../../context/ThemeContext';
 import { formatFlag } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
+import { HistoryLink } from '../History/HistoryLink';
+import { useHistoryLink } from '../History/ReportHistoryContext';
 import { formatReference, hasDistinctValue } from './resultText';
 import { ResultValue } from './ResultValue';
 
@@ -22,6 +24,7 @@ function buildCaption(result) {
 
 export function ResultRow({ result }) {
   const { tw } = useTheme();
+  const { openHistory, previousText } = useHistoryLink(result);
   const caption = buildCaption(result);
   const isText = result.resultType === 'text';
   const hasInlineValue = !isText && hasDistinctValue(result);
@@ -33,7 +36,7 @@ export function ResultRow({ result }) {
     );
 
   return (
-    <View accessible style={tw`gap-1 py-3`}>
+    <HistoryLink onPress={openHistory} style={tw`gap-1 py-3`}>
       <View
         style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}
       >
@@ -49,11 +52,23 @@ export function ResultRow({ result }) {
       </View>
       {isText && result.value !== null && <AppText>{result.value}</AppText>}
       <ReferenceRangeBar result={result} />
-      {caption !== '' && (
-        <AppText variant="caption" tone="muted">
-          {caption}
-        </AppText>
-      )}
-    </View>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+        {caption !== '' && (
+          <AppText variant="caption" tone="muted" style={tw`shrink`}>
+            {caption}
+          </AppText>
+        )}
+        {Boolean(previousText) && (
+          <AppText
+            variant="caption"
+            tone="muted"
+            numberOfLines={2}
+            style={tw`shrink`}
+          >
+            {previousText}
+          </AppText>
+        )}
+      </View>
+    </HistoryLink>
   );
 }

@@ -5,6 +5,8 @@ import { FlagBadge } from '../../components/FlagBadge';
 import { useTheme } from '../../context/ThemeContext';
 import { formatSampleType, formatSpecies } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
+import { HistoryLink } from '../History/HistoryLink';
+import { useHistoryLink } from '../History/ReportHistoryContext';
 import { hasDistinctValue } from './resultText';
 import { ResultValue } from './ResultValue';
 
@@ -12,6 +14,7 @@ import { ResultValue } from './ResultValue';
 export function SampleRow({ sample, isCompact = false }) {
   const { tw } = useTheme();
   const result = isCompact ? sample.results[0] : undefined;
+  const { openHistory, previousText } = useHistoryLink(result ?? sample);
   const notTestedReason =
     sample.status === 'not_tested'
       ? sample.notTestedReason
@@ -19,7 +22,7 @@ export function SampleRow({ sample, isCompact = false }) {
   const isUnfinished = !['final', 'not_tested'].includes(sample.status);
 
   return (
-    <View accessible style={tw`gap-1 py-3`}>
+    <HistoryLink onPress={openHistory} style={tw`gap-1 py-3`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
         <View style={tw`shrink grow`}>
           <AppText variant={isCompact ? 'body' : 'heading'} weight="semibold">
@@ -29,6 +32,7 @@ export function SampleRow({ sample, isCompact = false }) {
             <AppText variant="caption" tone="muted" isMono>
               {isCompact ? `S${sample.index}` : sample.code}
             </AppText>
+            {Boolean(previousText) && ` · ${previousText}`}
             {!isCompact &&
               ` · ${joinDetails(formatSpecies(sample.species), formatSampleType(sample.sampleType))}`}
           </AppText>
@@ -49,6 +53,6 @@ export function SampleRow({ sample, isCompact = false }) {
           {notTestedReason}
         </AppText>
       )}
-    </View>
+    </HistoryLink>
   );
 }

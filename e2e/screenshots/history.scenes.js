@@ -1,0 +1,116 @@
+import {
+  buildHistory,
+  buildNumericResult,
+  buildTrend,
+} from '../../dev/testing/historyFixtures';
+import { buildResult } from '../../dev/testing/reportFixtures';
+import { expect, TEST_LOGINS, test } from '../support';
+import { openReportRow } from '../support/history';
+
+const HIGH = { flag: 'high' };
+const ONE_SIDED = { refLow: null, refHigh: 14, referenceText: '≤ 14' };
+const CUTOFFS = {
+  refLow: null,
+  refHigh: null,
+  bands: [
+    { flag: 'negative', low: null, high: 59 },
+    { flag: 'inconclusive', low: 60, high: 69 },
+    { flag: 'positive', low: 70, high: null },
+  ],
+};
+
+const HISTORIES = {
+  'one point': [buildNumericResult('118')],
+  'fifty points': Array.from({ length: 50 }, (_, index) => {
+    const value = Math.round(90 + index * 2 + 18 * Math.sin(index));
+    return buildNumericResult(String(value), value > 159 ? HIGH : {});
+  }),
+  'equal values': ['100', '100', '100'].map(value => buildNumericResult(value)),
+  outlier: [
+    buildNumericResult('70'),
+    buildNumericResult('140'),
+    buildNumericResult('98000', HIGH),
+    buildNumericResult('171', HIGH),
+  ],
+  'one-sided range': [
+    buildNumericResult('<5', ONE_SIDED),
+    buildNumericResult('11', ONE_SIDED),
+    buildNumericResult('>25', { ...ONE_SIDED, ...HIGH }),
+  ],
+  'changed unit and range': [
+    buildNumericResult('1.1', {
+      unit: 'mg/dL',
+      refLow: 0.6,
+      refHigh: 1.4,
+      referenceText: '0.6–1.4',
+    }),
+    buildNumericResult('132'),
+    buildNumericResult('140', {
+      refHigh: 125,
+      referenceText: '44–125',
+      ...HIGH,
+    }),
+  ],
+  'cut-offs and a word': [
+    buildResult({
+      value: 'Not detected',
+      numericValue: null,
+      flag: 'negative',
+    }),
+    buildNumericResult('22', { ...CUTOFFS, flag: 'negative' }),
+    buildNumericResult('104', { ...CUTOFFS, flag: 'positive' }),
+  ],
+};
+
+const getChart = page => page.getByRole('img', { name: /^Chart of/ }).first();
+
+/** Replaces the body of each later response of `urlPattern`. */
+function replaceResponse(page, urlPattern, json) {
+  return page.route(urlPattern, async route =>
+    route.fulfill({ response: await route.fetch(), json }),
+  );
+}
+
+test('animal', async ({ openApp, capture }) => {
+  test.slow();
+  const page = await openReportRow(openApp, TEST_LOGINS.client, /Bruno/);
+  const resultRow = page.getByRole('button', { name: /Creatinine.*Was/ });
+  await expect(resultRow).toBeVisible();
+  await capture(page, { name: 'previous values' });
+  await resultRow.click();
+  await expect(getChart(page)).toBeVisible();
+  await capture(page);
+
+  for (const [name, results] of Object.entries(HISTORIES)) {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await replaceResponse(
+      page,
+      /\/animals\/.+\/history$/,
+      buildHistory(results),
+    );
+    await resultRow.click();
+    await expect(page.getByText('Kidney profile')).toBeVisible();
+    await capture(page, { name });
+  }
+});
+
+test('farm trend', async ({ openApp, capture }) => {
+  const page = await openReportRow(
+    openApp,
+    TEST_LOGINS.client,
+    /4 of 60 positive/,
+  );
+  const trendLink = page.getByRole('button', { name: /Farm trend/ });
+  await expect(page.getByText(/Was \d/).first()).toBeVisible();
+  await capture(page, { name: 'herd previous values', height: 1200 });
+  await trendLink.click();
+  await expect(page.getByRole('img', { name: /in 4 reports/ })).toBeVisible();
+  await capture(page);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  const counts = Array.from({ length: 50 }, (_, index) => index % 7);
+  await replaceResponse(page, /\/trend\?/, buildTrend(counts));
+  await trendLink.click();
+  await expect(page.getByRole('img', { name: /in 50 reports/ })).toBeVisible();
+  await capture(page, { name: 'fifty reports' });
+});

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { FlagBadge } from '../../components/FlagBadge';
+import { ListRow } from '../../components/ListRow';
+import { useTheme } from '../../context/ThemeContext';
+import { FLAG_TONES } from '../../theme/tones';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { isFlaggedResult } from '../Report/reportRows';
+import { formatReference, hasDistinctValue } from '../Report/resultText';
+import { formatValue, groupByUnit } from './analyteSeries';
+import { HistoryChart } from './HistoryChart';
+
+function LatestValue({ point }) {
+  const { tw } = useTheme();
+  const isNumber = point.numericValue !== null;
+  return (
+    <View accessible style={tw`flex-row flex-wrap items-center gap-x-3`}>
+      <View style={tw`shrink grow`}>
+        <AppText variant="caption" tone="muted">
+          {`Latest, ${formatDate(point.time)}`}
+        </AppText>
+        <AppText
+          variant={isNumber ? 'display' : 'heading'}
+          tone={isFlaggedResult(point) ? FLAG_TONES[point.flag] : 'ink'}
+        >
+          {point.value}
+          {isNumber && (
+            <AppText variant="caption" tone="muted">{` ${point.unit}`}</AppText>
+          )}
+        </AppText>
+      </View>
+      <View>{hasDistinctValue(point) && <FlagBadge flag={point.flag} />}</View>
+    </View>
+  );
+}
+
+function ValueList({ points }) {
+  return (
+    <View>
+      {[...points].reverse().map(point => (
+        <View key={point.sampleId}>
+          <Divider />
+          <ListRow
+            accessible
+            title={formatValue(point)}
+            subtitle={joinDetails(
+              formatDate(point.time),
+              point.numericValue !== null && formatReference(point),
+            )}
+            trailing={<FlagBadge flag={point.flag} />}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One chart per unit. The list of values is always shown when a chart cannot hold all of them. */
+export function AnalyteCard({ series: { points, analysisName } }) {
+  const { tw } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const unitGroups = groupByUnit(points);
+  const hasWords = points.some(point => point.numericValue === null);
+  return (
+    <Card style={tw`gap-2 pb-1`}>
+      <AppText role="heading" variant="overline">
+        {analysisName}
+      </AppText>
+      <LatestValue point={points[points.length - 1]} />
+      {unitGroups.map(group => (
+        <View key={group[0].unit} style={tw`gap-1`}>
+          {(unitGroups.length > 1 || hasWords) && (
+            <AppText variant="caption" weight="semibold" style={tw`pt-2`}>
+              {group[0].unit
+                ? `Values in ${group[0].unit}`
+                : 'Values without a unit'}
+            </AppText>
+          )}
+          <HistoryChart points={group} />
+        </View>
+      ))}
+      {!hasWords && (
+        <Button
+          variant="link"
+          label={isExpanded ? 'Hide values' : 'Show values'}
+          aria-expanded={isExpanded}
+          style={tw`-mt-1 self-start`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {(hasWords || isExpanded) && <ValueList points={points} />}
+    </Card>
+  );
+}

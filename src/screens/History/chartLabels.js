@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseDate } from '../../utils/dates';
+
+export const LABEL_HEIGHT = 14;
+const CHARACTER_WIDTH = 7.2;
+const LABEL_GAP = 6;
+
+/** Centres each `{ text, x, y }` inside `width`, and drops one that overlaps an earlier one. */
+export function placeLabels(labels, width) {
+  const placedLabels = [];
+  for (const label of labels) {
+    const halfWidth = (label.text.length * CHARACTER_WIDTH) / 2;
+    const x = Math.min(Math.max(label.x, halfWidth), width - halfWidth);
+    const overlaps = other =>
+      Math.abs(other.x - x) < other.halfWidth + halfWidth + LABEL_GAP &&
+      Math.abs(other.y - label.y) < LABEL_HEIGHT;
+    if (!placedLabels.some(overlaps)) {
+      placedLabels.push({ ...label, x, halfWidth });
+    }
+  }
+  return placedLabels;
+}
+
+/** Labels a time axis from `{ time, x }`, oldest first. The two ends have priority. */
+export function placeDateLabels(positions, { y, width }) {
+  const dates = positions.map(({ time }) => parseDate(time));
+  const pattern = isSameYear(dates[0], dates[dates.length - 1])
+    ? 'd MMM'
+    : 'MMM ’yy';
+  const labels = positions.map(({ x }, index) => ({
+    text: format(dates[index], pattern),
+    x,
+    y,
+  }));
+  return placeLabels([labels.pop(), ...labels], width);
+}

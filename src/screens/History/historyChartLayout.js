@@ -1,0 +1,104 @@
+import { scaleLinear, scaleSymlog } from 'd3-scale';
+import { placeDateLabels, placeLabels } from './chartLabels';
+
+export const CHART_HEIGHT = 204;
+const PLOT_BOTTOM = 180;
+const INSET = { x: 26, top: 30, bottom: 24 };
+// Beyond this ratio to the median, one value would flatten all others on a linear scale.
+const OUTLIER_RATIO = 10;
+
+/** The point's reference range or, without one, its flag bands. A null bound is open. */
+function getZones({ refLow, refHigh, bands = [] }) {
+  return refLow === null && refHigh === null
+    ? bands.map(({ flag, low = null, high = null }) => ({ flag, low, high }))
+    : [{ flag: 'normal', low: refLow, high: refHigh }];
+}
+
+function createValueScale(points) {
+  const bounds = points
+    .flatMap(getZones)
+    .flatMap(zone => [zone.low, zone.high]);
+  const values = [
+    ...points.map(point => point.numericValue),
+    ...new Set(bounds.filter(bound => bound !== null)),
+  ];
+  const positives = values.filter(value => value > 0).sort((a, b) => a - b);
+  const median = positives[Math.floor((positives.length - 1) / 2)];
+  const isLogarithmic = Math.max(...values) > OUTLIER_RATIO * median;
+  const scale = isLogarithmic
+    ? scaleSymlog().constant(positives[0])
+    : scaleLinear();
+  scale
+    .domain([Math.min(...values), Math.max(...values)])
+    .range([PLOT_BOTTOM - INSET.bottom, INSET.top]);
+  return { scaleY: scale, isLogarithmic };
+}
+
+/** Each run of markers with equal zones gets its own rectangles, ending halfway to the next run. */
+function buildZoneRuns(markers, scaleY, width) {
+  const getSignature = marker => JSON.stringify(getZones(marker));
+  const starts = markers.flatMap((marker, index) => {
+    const previous = markers[index - 1];
+    if (!previous) {
+      return [{ marker, x: 0 }];
+    }
+    return getSignature(previous) === getSignature(marker)
+      ? []
+      : [{ marker, x: (previous.x + marker.x) / 2 }];
+  });
+  return starts.map(({ marker, x }, index) =>
+    getZones(marker).map(zone => ({
+      ...zone,
+      left: x,
+      right: starts[index + 1]?.x ?? width,
+      top: zone.high === null ? 0 : scaleY(zone.high),
+      bottom: zone.low === null ? PLOT_BOTTOM : scaleY(zone.low),
+    })),
+  );
+}
+
+/** Only consecutive results are joined: a word or another unit between two markers breaks the line. */
+function buildSegments(markers) {
+  return markers
+    .slice(1)
+    .map((end, index) => ({ start: markers[index], end }))
+    .filter(({ start, end }) => end.index === start.index + 1);
+}
+
+function placeValueLabels(markers, width) {
+  const byHeight = [...markers].sort((first, second) => first.y - second.y);
+  const prioritized = [
+    markers[markers.length - 1],
+    byHeight[0],
+    byHeight[byHeight.length - 1],
+    ...(markers.length <= 12 ? markers : []),
+  ];
+  return placeLabels(
+    prioritized.map(({ value, x, y }) => ({ text: value, x, y: y - 12 })),
+    width,
+  );
+}
+
+/** Lays out numeric points of one unit, as `groupByUnit` returns them. */
+export function computeHistoryLayout(points, width) {
+  const scaleX = scaleLinear()
+    .domain([points[0].time, points[points.length - 1].time])
+    .range([INSET.x, width - INSET.x]);
+  const { scaleY, isLogarithmic } = createValueScale(points);
+  const markers = points.map(point => ({
+    ...point,
+    x: scaleX(point.time),
+    y: scaleY(point.numericValue),
+    comparator: point.value.match(/^[<>]/)?.[0],
+  }));
+  const zoneRuns = buildZoneRuns(markers, scaleY, width);
+  return {
+    markers,
+    segments: buildSegments(markers),
+    zones: zoneRuns.flat(),
+    valueLabels: placeValueLabels(markers, width),
+    dateLabels: placeDateLabels(markers, { y: CHART_HEIGHT - 5, width }),
+    isLogarithmic,
+    hasChangedReference: zoneRuns.length > 1,
+  };
+}
