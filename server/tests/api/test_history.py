@@ -1,6 +1,7 @@
 import pytest
 
 from tests.api.test_query_counts import record_statements
+from tests.support.amendments import correct_identity, replace_value
 from tests.support.bodies import build_entry, build_sample
 from tests.support.responses import read_body
 from zebulab.services import farm_trend
@@ -159,3 +160,15 @@ def test_history_has_the_cutoffs_that_flagged_the_value(client, publish_value):
         {"flag": "negative", "low": None, "high": 0.39},
         {"flag": "positive", "low": 0.4, "high": None},
     ]
+
+
+def test_amendment_changes_the_value_but_not_its_position(client, lab, clock, publish_value):
+    first_order, last_order = publish_value("0.90"), publish_value("0.80")
+    clock.advance(minutes=1)
+    read_body(lab.start_amendment(first_order))
+    replace_value(lab, first_order, "0.12")
+    read_body(lab.publish_report(first_order))
+
+    assert get_previous_values(client, last_order) == ["0.12"]
+    assert get_history_values(client, last_order) == ["0.80", "0.12"]
+    assert get_trend_counts(client) == [(1, 1), (0, 1)]
