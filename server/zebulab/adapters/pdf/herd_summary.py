@@ -5,6 +5,7 @@ from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
 from zebulab.adapters.pdf.result_cells import FLAG_TONES, build_table_heading
 from zebulab.adapters.pdf.rows import Box, Row, split_row
 from zebulab.adapters.pdf.text import Column, Line, Span, join_columns, layout_text
+from zebulab.domain.enums import Flag
 from zebulab.domain.flags import UNREMARKABLE_FLAGS
 from zebulab.domain.herd_summaries import AnalyteSummary, HerdSummary
 from zebulab.domain.histograms import Histogram
@@ -18,6 +19,9 @@ CHART_LINE_COUNT = 7
 PANEL_CHART_LINE_COUNT = 4
 MIN_BAR_SIZE = 1.5
 CHART_LABEL = styles.MUTED._replace(size=6.5)
+BAR_COLOURS = {flag: tone.foreground for flag, tone in FLAG_TONES.items()} | {
+    Flag.INCONCLUSIVE: styles.CHART_AMBER
+}
 
 
 def build_herd_summary_rows(summary: HerdSummary, analysis_name: str) -> list[Row]:
@@ -97,8 +101,8 @@ def layout_chart(histogram: Histogram, line_count: int) -> tuple[list[Line], tup
         width = max(get_x(item.end) - get_x(item.start) - 2, MIN_BAR_SIZE)
         height = max(plot_height * item.count / max_count, MIN_BAR_SIZE)
         centre = get_x((item.start + item.end) / 2)
-        tone = FLAG_TONES[item.flag] if item.flag else styles.GREY
-        boxes.append(Box(centre - width / 2, baseline - height, width, height, tone.foreground))
+        colour = BAR_COLOURS[item.flag] if item.flag else styles.GREY.foreground
+        boxes.append(Box(centre - width / 2, baseline - height, width, height, colour))
         count_labels.append(centre_label(str(item.count), centre))
     boxes += [
         Box(get_x(cutoff.value), LINE_HEIGHT, 0.5, plot_height + 2, styles.TEXT_COLOUR)

@@ -20,6 +20,7 @@ class TextStyle(NamedTuple):
 
 
 TEXT_COLOUR = HexColor("#111827")
+CHART_AMBER = HexColor("#D97706")
 BORDER_COLOUR = HexColor("#E5E7EB")
 
 PRIMARY = Tone(HexColor("#0F766E"), HexColor("#DDF5F1"))
