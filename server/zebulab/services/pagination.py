@@ -5,7 +5,7 @@ from functools import lru_cache
 from typing import Annotated, Any, TypeVar
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
-from sqlalchemy import Integer, bindparam, tuple_
+from sqlalchemy import ColumnElement, Integer, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -27,7 +27,7 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 class Keyset:
     """A sort order. `columns` must be non-null and, taken together, unique."""
 
-    def __init__(self, *columns: QueryableAttribute[Any], is_descending: bool = False) -> None:
+    def __init__(self, *columns: QueryableAttribute[Any] | ColumnElement[Any], is_descending: bool = False) -> None:
         self.columns = columns
         self.is_descending = is_descending
         self.keys = [f"cursor_{index}" for index in range(len(columns))]
