@@ -1,5 +1,11 @@
 import { expect, test } from './support';
-import { AMENDMENT_REASON, openDeliveredOrder, publishAmendment, replaceFirstValue, startAmendment } from './support/amendments';
+import {
+  AMENDMENT_REASON,
+  openDeliveredOrder,
+  publishAmendment,
+  replaceFirstValue,
+  startAmendment,
+} from './support/amendments';
 import { pressButton } from './support/labScreens';
 import { openInbox } from './support/notifications';
 
@@ -18,8 +24,14 @@ test('amends a report and notifies its reader', async ({ openApp }) => {
   await expect(clientPage.getByText(/^1\.25.* · Positive$/)).toBeVisible();
 
   await pressButton(clientPage, 'Open revision 1');
-  await expect(clientPage.getByText('Superseded', { exact: true })).toBeVisible();
-  const pdfResponse = clientPage.waitForResponse(response => response.url().endsWith('/revisions/1/pdf') && response.request().method() === 'GET');
+  await expect(
+    clientPage.getByText('Superseded', { exact: true }),
+  ).toBeVisible();
+  const pdfResponse = clientPage.waitForResponse(
+    response =>
+      response.url().endsWith('/revisions/1/pdf') &&
+      response.request().method() === 'GET',
+  );
   await pressButton(clientPage, 'View PDF');
   expect((await pdfResponse).status()).toBe(200);
   await expect(clientPage.getByText('Revision 1 (superseded)')).toBeVisible();
@@ -32,7 +44,9 @@ test('does not publish an amendment without changes', async ({ openApp }) => {
   await pressButton(page, 'Review and publish');
 
   await expect(page.getByText(/^Nothing differs/)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Publish amendment' })).toBeDisabled();
+  await expect(
+    page.getByRole('button', { name: 'Publish amendment' }),
+  ).toBeDisabled();
 });
 
 test('publishes an amendment of the comments alone', async ({ openApp }) => {
@@ -41,7 +55,9 @@ test('publishes an amendment of the comments alone', async ({ openApp }) => {
   await pressButton(page, 'Review and publish');
 
   await page.getByRole('textbox', { name: 'Lab comments' }).fill('Retest');
-  await expect(page.getByRole('button', { name: 'See 1 change' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'See 1 change' }),
+  ).toBeVisible();
   await publishAmendment(page);
 
   const report = await client.api.get(`/reports/${order.reportId}`);
@@ -55,5 +71,7 @@ test('discards a mistaken amendment', async ({ openApp }) => {
   await pressButton(page, 'Discard amendment');
   await pressButton(page, 'Discard');
 
-  await expect(page.getByRole('button', { name: 'Amend report' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Amend report' }),
+  ).toBeVisible();
 });

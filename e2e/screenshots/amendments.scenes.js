@@ -1,5 +1,10 @@
 import { expect, TEST_LOGINS, test } from '../support';
-import { openDeliveredOrder, publishAmendment, replaceFirstValue, startAmendment } from '../support/amendments';
+import {
+  openDeliveredOrder,
+  publishAmendment,
+  replaceFirstValue,
+  startAmendment,
+} from '../support/amendments';
 import { pressButton } from '../support/labScreens';
 
 test.slow();
@@ -34,7 +39,9 @@ test('worklist', async ({ openApp, capture }) => {
   await startAmendment(orderPage);
   const page = await openApp(TEST_LOGINS.lab);
   await page.getByRole('button', { name: /^Amending, \d+/ }).click();
-  await expect(page.getByRole('button', { name: /ZL-.*Amending/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /ZL-.*Amending/ }).first(),
+  ).toBeVisible();
   await capture(page);
 });
 

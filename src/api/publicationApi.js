@@ -18,7 +18,9 @@ export const publicationApi = baseApi.injectEndpoints({
       }),
       // The preview of an amendment lists the comments among its changes.
       invalidatesTags: (_data, error, { orderId, isAmendment }) =>
-        isAmendment || error?.status === 409 ? [{ type: 'Order', id: orderId }] : [],
+        isAmendment || error?.status === 409
+          ? [{ type: 'Order', id: orderId }]
+          : [],
       // Patches the cache, so that an autosave does not reload every sample.
       async onQueryStarted(
         { orderId, comments },

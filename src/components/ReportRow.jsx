@@ -27,8 +27,10 @@ export function ReportRow({ report, onPress, hasOrderCode = false }) {
           <AppText weight="semibold" style={tw`shrink grow`}>
             {headline.animalRef ?? report.farmName}
           </AppText>
-          {report.revisionNumber > 1 && <Badge label="Amended" tone="amber" icon={Pencil} />}
-<FindingBadge finding={headline.finding} />
+          {report.revisionNumber > 1 && (
+            <Badge label="Amended" tone="amber" icon={Pencil} />
+          )}
+          <FindingBadge finding={headline.finding} />
         </View>
         <AppText variant="caption" tone="muted" numberOfLines={2}>
           {joinDetails(

@@ -22,7 +22,11 @@ export const reportRoutes = {
   screens: [
     { name: 'Report', component: ReportScreen, roles: ALL_ROLES },
     { name: 'ReportChanges', component: ReportChangesScreen, roles: ALL_ROLES },
-    { name: 'ReportRevision', component: ReportRevisionScreen, roles: ALL_ROLES },
+    {
+      name: 'ReportRevision',
+      component: ReportRevisionScreen,
+      roles: ALL_ROLES,
+    },
     { name: 'Document', component: DocumentScreen, roles: ALL_ROLES },
     {
       name: 'AttachmentImage',

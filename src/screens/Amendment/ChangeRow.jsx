@@ -38,11 +38,18 @@ export function ChangeRow({ change, numberOfLines }) {
       </View>
       <ValueLine label="Was">
         <AppText tone="muted" numberOfLines={numberOfLines} style={tw`shrink`}>
-          {joinDetails(previous.text, previous.flag && formatFlag(previous.flag))}
+          {joinDetails(
+            previous.text,
+            previous.flag && formatFlag(previous.flag),
+          )}
         </AppText>
       </ValueLine>
       <ValueLine label="Now">
-        <AppText weight="semibold" numberOfLines={numberOfLines} style={tw`shrink`}>
+        <AppText
+          weight="semibold"
+          numberOfLines={numberOfLines}
+          style={tw`shrink`}
+        >
           {current.text}
         </AppText>
         <FlagBadge flag={current.flag} />

@@ -48,16 +48,17 @@ export function LabHomeScreen({ navigation }) {
       <ScrollScreen {...pullToRefresh}>
         <View style={tw`flex-row flex-wrap gap-3`}>
           {Object.entries(WORK_STAGES).map(
-            ([stage, { label, countKey, icon, tone, isHiddenWhenEmpty }]) => (!isHiddenWhenEmpty || counts[countKey] > 0) && (
-              <CountTile
-                key={stage}
-                label={label}
-                count={counts[countKey]}
-                icon={icon}
-                tone={tone}
-                onPress={() => openWorklist(stage)}
-              />
-            ),
+            ([stage, { label, countKey, icon, tone, isHiddenWhenEmpty }]) =>
+              (!isHiddenWhenEmpty || counts[countKey] > 0) && (
+                <CountTile
+                  key={stage}
+                  label={label}
+                  count={counts[countKey]}
+                  icon={icon}
+                  tone={tone}
+                  onPress={() => openWorklist(stage)}
+                />
+              ),
           )}
           <CountTile
             label="Overdue"

@@ -42,7 +42,11 @@ export function LabOrderSummary({ order }) {
             <AppText variant="heading" isMono>
               {order.code}
             </AppText>
-            {order.amendmentReason ? <AmendingBadge /> : <OrderStatusBadge status={order.status} />}
+            {order.amendmentReason ? (
+              <AmendingBadge />
+            ) : (
+              <OrderStatusBadge status={order.status} />
+            )}
           </View>
           <AppText variant="caption" tone="muted">
             {joinDetails(
@@ -66,7 +70,12 @@ export function LabOrderSummary({ order }) {
           value={order.analyses.map(analysis => analysis.name).join(', ')}
         />
       </Card>
-{order.status === 'delivered' && (order.amendmentReason ? <OpenAmendmentNotice order={order} /> : <StartAmendmentButton order={order} />)}
+      {order.status === 'delivered' &&
+        (order.amendmentReason ? (
+          <OpenAmendmentNotice order={order} />
+        ) : (
+          <StartAmendmentButton order={order} />
+        ))}
       {order.status !== 'delivered' && order.receiveRefusal && (
         <Notice
           tone="amber"

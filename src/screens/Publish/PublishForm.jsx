@@ -72,10 +72,15 @@ export function PublishForm({ order, preview }) {
     runAfterSave(() => navigation.navigate(routeName, params));
   }
 
-  const isEmptyAmendment = order.amendmentReason !== null && preview.changes.length === 0 && !autosave.hasUnsavedChanges;
+  const isEmptyAmendment =
+    order.amendmentReason !== null &&
+    preview.changes.length === 0 &&
+    !autosave.hasUnsavedChanges;
   const refusal =
     order.publishRefusal ??
-(isEmptyAmendment ? 'Nothing differs from the published report yet.' : null) ??
+    (isEmptyAmendment
+      ? 'Nothing differs from the published report yet.'
+      : null) ??
     (isOffline ? 'Publishing needs a connection.' : null) ??
     (upload.isUploading ? 'Wait for the file to finish uploading.' : null);
   return (

@@ -55,7 +55,11 @@ export function useCommentsAutosave(order) {
           baseApi.util.getRunningQueryThunk('getLabOrder', order.id),
         );
         setSentComments(comments.trim());
-        return sendComments({ orderId: order.id, comments: comments.trim(), isAmendment: order.amendmentReason !== null });
+        return sendComments({
+          orderId: order.id,
+          comments: comments.trim(),
+          isAmendment: order.amendmentReason !== null,
+        });
       },
     );
     return !(await lastSaveRef.current).error;

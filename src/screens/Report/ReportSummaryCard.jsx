@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -14,7 +15,10 @@ import { FarmTrendLink } from '../History/FarmTrendLink';
 import { HerdSummary } from './HerdSummary';
 import { findOnlySummary } from './reportRows';
 
-function getStatusBadge({ status, revisionNumber }) {
+function getStatusBadge({ status, revisionNumber, isSuperseded }) {
+  if (isSuperseded) {
+    return { label: 'Superseded', tone: 'red', icon: TriangleAlert };
+  }
   if (status === 'draft') {
     return { label: 'Draft', tone: 'amber', icon: Pencil };
   }

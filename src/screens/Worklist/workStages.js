@@ -43,7 +43,8 @@ export const WORK_STAGES = {
     isHiddenWhenEmpty: true,
     empty: {
       title: 'No open amendments',
-      message: 'To correct a published report, open its order and choose Amend report.',
+      message:
+        'To correct a published report, open its order and choose Amend report.',
     },
   },
 };
