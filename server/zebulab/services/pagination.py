@@ -27,7 +27,9 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 class Keyset:
     """A sort order. `columns` must be non-null and, taken together, unique."""
 
-    def __init__(self, *columns: QueryableAttribute[Any] | ColumnElement[Any], is_descending: bool = False) -> None:
+    def __init__(
+        self, *columns: QueryableAttribute[Any] | ColumnElement[Any], is_descending: bool = False
+    ) -> None:
         self.columns = columns
         self.is_descending = is_descending
         self.keys = [f"cursor_{index}" for index in range(len(columns))]
