@@ -40,7 +40,7 @@ test('worklist', async ({ openApp, capture }) => {
   const page = await openApp(TEST_LOGINS.lab);
   await page.getByRole('button', { name: /^Amending, \d+/ }).click();
   await expect(
-    page.getByRole('button', { name: /ZL-.*Amending/ }).first(),
+    page.getByRole('button', { name: /Amending ZL-/ }).first(),
   ).toBeVisible();
   await capture(page);
 });

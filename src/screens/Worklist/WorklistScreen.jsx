@@ -34,7 +34,7 @@ export function WorklistScreen({ navigation, route }) {
           )
         }
       >
-        <ChipRow>
+        <ChipRow isWrapping>
           {Object.entries(WORK_STAGES).map(([value, { label }]) => (
             <Chip
               key={value}
