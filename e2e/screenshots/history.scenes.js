@@ -12,6 +12,7 @@ const ONE_SIDED = { refLow: null, refHigh: 14, referenceText: '≤ 14' };
 const CUTOFFS = {
   refLow: null,
   refHigh: null,
+  referenceText: 'Negative ≤ 59',
   bands: [
     { flag: 'negative', low: null, high: 59 },
     { flag: 'inconclusive', low: 60, high: 69 },

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.api.test_query_counts import record_statements
-from tests.support.amendments import correct_identity, replace_value
+from tests.support.amendments import replace_value
 from tests.support.bodies import build_entry, build_sample
 from tests.support.responses import read_body
 from zebulab.services import farm_trend

@@ -11,11 +11,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.codes import format_sample_code
 from zebulab.domain.enums import Role
+from zebulab.domain.order_status import MAX_SAMPLE_COUNT
 from zebulab.models.businesses import Farm
 from zebulab.models.orders import Order
 from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.schemas.history import AnimalHistory, AnimalReport
-from zebulab.schemas.order_submission import MAX_SAMPLE_COUNT
 from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor, select_visible_reports
 from zebulab.services.lab.report_draft import build_headline

@@ -33,7 +33,10 @@ function describeZone({ flag, low, high }, { referenceText }) {
   if (flag === 'normal') {
     return `Reference range ${referenceText}`;
   }
-  const bounds = [low !== null && `from ${low}`, high !== null && `to ${high}`];
+  const bounds = [
+    low !== null && `from ${low}`,
+    high !== null && `up to ${high}`,
+  ];
   return [formatFlag(flag), ...bounds].filter(Boolean).join(' ');
 }
 

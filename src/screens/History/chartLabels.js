@@ -27,7 +27,7 @@ export function placeDateLabels(positions, { y, width }) {
   const dates = positions.map(({ time }) => parseDate(time));
   const pattern = isSameYear(dates[0], dates[dates.length - 1])
     ? 'd MMM'
-    : 'MMM ’yy';
+    : 'MMM yyyy';
   const labels = positions.map(({ x }, index) => ({
     text: format(dates[index], pattern),
     x,

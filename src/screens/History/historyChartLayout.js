@@ -6,6 +6,7 @@ const PLOT_BOTTOM = 180;
 const INSET = { x: 26, top: 30, bottom: 24 };
 // Beyond this ratio to the median, one value would flatten all others on a linear scale.
 const OUTLIER_RATIO = 10;
+const MAX_LABELLED_MARKER_COUNT = 12;
 
 /** The point's reference range or, without one, its flag bands. A null bound is open. */
 function getZones({ refLow, refHigh, bands = [] }) {
@@ -65,18 +66,21 @@ function buildSegments(markers) {
     .filter(({ start, end }) => end.index === start.index + 1);
 }
 
+/** A dense chart labels only its extremes, where no line crosses the text. */
 function placeValueLabels(markers, width) {
-  const byHeight = [...markers].sort((first, second) => first.y - second.y);
-  const prioritized = [
-    markers[markers.length - 1],
-    byHeight[0],
-    byHeight[byHeight.length - 1],
-    ...(markers.length <= 12 ? markers : []),
-  ];
-  return placeLabels(
-    prioritized.map(({ value, x, y }) => ({ text: value, x, y: y - 12 })),
-    width,
+  const buildLabel = ({ value, x, y }, offsetY = -12) => ({
+    text: value,
+    x,
+    y: y + offsetY,
+  });
+  const [highest, ...others] = [...markers].sort(
+    (first, second) => first.y - second.y,
   );
+  const labels =
+    markers.length > MAX_LABELLED_MARKER_COUNT
+      ? [buildLabel(highest), buildLabel(others.pop(), 18)]
+      : [highest, ...[...markers].reverse()].map(marker => buildLabel(marker));
+  return placeLabels(labels, width);
 }
 
 /** Lays out numeric points of one unit, as `groupByUnit` returns them. */

@@ -24,7 +24,7 @@ export function SampleRow({ sample, isCompact = false }) {
   return (
     <HistoryLink onPress={openHistory} style={tw`gap-1 py-3`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
-        <View style={tw`shrink grow`}>
+        <View style={tw`shrink grow basis-36`}>
           <AppText variant={isCompact ? 'body' : 'heading'} weight="semibold">
             {sample.animalRef}
           </AppText>
