@@ -5,6 +5,14 @@ from typing import Literal
 
 
 @dataclass(frozen=True)
+class AmendmentPlan:
+    days_ago: int
+    reason: str
+    # The first sample's corrected values, by analyte code.
+    values: dict[str, str]
+
+
+@dataclass(frozen=True)
 class OrderPlan:
     days_ago: int
     farm_name: str
@@ -30,6 +38,7 @@ class OrderPlan:
     # Whether the owner shares the results with `vet_name` on approval.
     is_shared: bool = False
     reject_reason: str = ""
+    amendment: AmendmentPlan | None = None
 
 
 def list_tags(herd_mark: int, count: int) -> list[str]:
@@ -87,9 +96,9 @@ def list_johnes_plans() -> list[OrderPlan]:
 def list_kidney_plans() -> list[OrderPlan]:
     """One dog's biochemistry, with rising creatinine and urea and falling albumin."""
     rows = [
-        (276, {"CREA": "1.1", "BUN": "19", "ALB": "3.2"}, ""),
-        (185, {"CREA": "1.4", "BUN": "24", "ALB": "2.9"}, ""),
-        (94, {"CREA": "1.9", "BUN": "31", "ALB": "2.6", "TBIL": "<0.1"}, ""),
+        (276, {"CREA": "1.1", "BUN": "19", "ALB": "3.6"}, ""),
+        (185, {"CREA": "1.4", "BUN": "24", "ALB": "3.3"}, ""),
+        (94, {"CREA": "1.9", "BUN": "31", "ALB": "2.8", "TBIL": "<0.1"}, ""),
         (
             3,
             {"CREA": "2.4", "BUN": "39", "ALB": "2.1", "TBIL": "<0.1"},
@@ -162,7 +171,19 @@ def list_published_plans() -> list[OrderPlan]:
             },
         ),
         OrderPlan(33, *YARD, "edta_blood", ["CBC"], ["Juniper"], vet_name=MARTA, is_shared=True),
-        OrderPlan(28, KENNELS, "dog", "edta_blood", ["CBC"], ["Tess"], vet_name=MARTA),
+        OrderPlan(
+            28,
+            KENNELS,
+            "dog",
+            "edta_blood",
+            ["CBC"],
+            ["Tess"],
+            vet_name=MARTA,
+            values={"PLT": "31"},
+            amendment=AmendmentPlan(
+                25, "The platelet count was typed with a digit missing.", {"PLT": "312"}
+            ),
+        ),
     ]
 
 

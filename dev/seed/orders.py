@@ -2,6 +2,7 @@
 
 from uuid import UUID, uuid4
 
+from seed.amendments import amend_report
 from seed.context import SeedContext
 from seed.order_plans import OrderPlan
 from seed.values import invent_value
@@ -40,6 +41,8 @@ async def seed_orders(context: SeedContext, plans: list[OrderPlan]) -> None:
                 )
         if plan.stage in ("testing", "ready", "delivered"):
             await process_order(context, plan, order_id)
+        if plan.amendment:
+            await amend_report(context, plan.amendment, order_id)
 
 
 async def submit_plan(context: SeedContext, plan: OrderPlan) -> UUID:
