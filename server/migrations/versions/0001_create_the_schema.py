@@ -336,6 +336,12 @@ def upgrade() -> None:
         ["status", "due_date", "number"],
         unique=False,
     )
+    op.create_index(
+        "ix_orders_open_amendments",
+        "orders",
+        ["due_date", "number"],
+        postgresql_where=sa.text("amendment_reason IS NOT NULL"),
+    )
     op.create_table(
         "order_events",
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -727,6 +733,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_business_id_published_at_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_table("order_events")
+    op.drop_index("ix_orders_open_amendments", table_name="orders")
     op.drop_index(op.f("ix_orders_status_due_date_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_farm_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_status_number"), table_name="orders")

@@ -10,6 +10,7 @@ from sqlalchemy import (
     Index,
     SmallInteger,
     UniqueConstraint,
+    text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
@@ -32,6 +33,12 @@ class Order(Base):
         Index(None, "business_id", "status", "number"),
         Index(None, "farm_id", "number"),
         Index(None, "status", "due_date", "number"),
+        Index(
+            "ix_orders_open_amendments",
+            "due_date",
+            "number",
+            postgresql_where=text("amendment_reason IS NOT NULL"),
+        ),
         CheckConstraint("sample_count BETWEEN 1 AND 200", name="sample_count"),
         CheckConstraint("(status = 'rejected') = (reject_reason IS NOT NULL)", name="rejection"),
     )
