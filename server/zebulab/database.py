@@ -26,6 +26,21 @@ def create_database_engine(settings: DatabaseSettings, **pool_options: Any) -> A
     )
 
 
+def create_read_engine(settings: DatabaseSettings, **pool_options: Any) -> AsyncEngine:
+    """Create an engine for requests that only read.
+
+    Without a transaction they save BEGIN and ROLLBACK, and keep their prepared statements,
+    which psycopg discards at each rollback. Under READ COMMITTED they see the same data.
+    """
+    return create_database_engine(
+        settings,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+        connect_args={"options": "-c default_transaction_read_only=on"},
+        **pool_options,
+    )
+
+
 def create_session(engine: AsyncEngine) -> AsyncSession:
     return AsyncSession(engine, expire_on_commit=False)
 

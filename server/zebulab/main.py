@@ -1,6 +1,7 @@
 """The API application. Run it with `uvicorn --factory zebulab.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,26 +15,35 @@ from zebulab.api.live_events import webhooks
 from zebulab.api.middleware import DefaultHeadersMiddleware
 from zebulab.api.routes import router
 from zebulab.api.socket_registry import SocketRegistry
-from zebulab.database import create_database_engine
+from zebulab.database import create_database_engine, create_read_engine
 from zebulab.services.dispatch import Dispatcher
 from zebulab.settings import Settings
 
 MAX_BODY_BYTES = 1024 * 1024
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings = app.state.settings = app.state.settings or Settings()
-    app.state.engine = create_database_engine(settings, pool_size=settings.database_pool_size)
+    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0}
+    app.state.engine = create_database_engine(settings, **pool_options)
+    app.state.read_engine = create_read_engine(settings, **pool_options)
     event_bus = EventBus(settings)
-    app.state.dispatcher = Dispatcher(event_bus, TaskQueue(create_celery(settings)))
+    app.state.dispatcher = Dispatcher(
+        event_bus, TaskQueue(create_celery(settings)), app.state.read_engine
+    )
     app.state.socket_registry = SocketRegistry()
     forwarding = asyncio.create_task(app.state.socket_registry.forward_events(event_bus))
+    # Keeps the garbage collector from rescanning the loaded modules during large responses.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
     forwarding.cancel()
     await asyncio.wait([forwarding])
     await event_bus.close()
     await app.state.engine.dispose()
+    await app.state.read_engine.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:

@@ -15,6 +15,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: PostgresDsn
+    # Connections in each of an API process's two pools, for reading and for writing.
     database_pool_size: PositiveInt = 10
 
 

@@ -5,11 +5,12 @@ from collections.abc import Awaitable, Callable
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.event_bus import EventBus
 from zebulab.adapters.task_queue import DELIVERY_TASK_NAME, TaskQueue, create_celery
-from zebulab.database import open_standalone_session
+from zebulab.database import create_database_engine, create_session
 from zebulab.services.dispatch import Dispatcher
 from zebulab.services.outbox_delivery import (
     delete_delivered_messages,
@@ -26,6 +27,8 @@ ResultT = TypeVar("ResultT")
 settings = Settings()
 app = create_celery(settings)
 task_queue = TaskQueue(app)
+# Each task has an event loop of its own, and a pooled connection cannot outlive its loop.
+engine = create_database_engine(settings, poolclass=NullPool)
 # The default scheduler keeps a state file in the working directory, which is not needed here.
 app.conf.beat_scheduler = "celery.beat:Scheduler"
 # By default the worker exits after 100 failed attempts to reach Redis.
@@ -45,11 +48,11 @@ def run_in_transaction(service: Callable[[AsyncSession], Awaitable[ResultT]]) ->
     async def call_and_commit() -> ResultT:
         event_bus = EventBus(settings)
         try:
-            async with open_standalone_session(settings) as session:
+            async with create_session(engine) as session:
                 result = await service(session)
                 await session.commit()
-                await Dispatcher(event_bus, task_queue).dispatch_side_effects(session)
-                return result
+            await Dispatcher(event_bus, task_queue, engine).dispatch_side_effects(session)
+            return result
         finally:
             await event_bus.close()
 

@@ -14,12 +14,14 @@ def record_statements(http):
     def record_statement(_connection, _cursor, statement, parameters, _context, is_executemany):
         statements.extend([statement] * (len(parameters) if is_executemany else 1))
 
-    engine = http.app.state.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", record_statement)
+    engines = [http.app.state.engine.sync_engine, http.app.state.read_engine.sync_engine]
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
+        for engine in engines:
+            event.remove(engine, "before_cursor_execute", record_statement)
 
 
 def count_queries_by_request(client, lab, database, sample_count):

@@ -20,14 +20,16 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return cast(Settings, connection.app.state.settings)
 
 
-async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Never commits: code after this yield runs once the response is sent."""
-    async with create_session(connection.app.state.engine) as session:
-        try:
+    state = request.app.state
+    session = create_session(state.read_engine if request.method == "GET" else state.engine)
+    try:
+        async with session:
             yield session
-        finally:
-            # A route that fails after its commit still owes the side effects of that commit.
-            await connection.app.state.dispatcher.dispatch_side_effects(session)
+    finally:
+        # A route that fails after its commit still owes the side effects of that commit.
+        await state.dispatcher.dispatch_side_effects(session)
 
 
 async def get_ip_address(request: Request) -> str:

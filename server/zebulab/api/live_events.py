@@ -28,7 +28,7 @@ def describe_live_event(body: LiveEvent) -> None:
 
 async def authenticate_socket(socket: WebSocket, token: str) -> SignedInActor:
     """Uses a session of its own, so that an open socket holds no database connection."""
-    async with create_session(socket.app.state.engine) as session:
+    async with create_session(socket.app.state.read_engine) as session:
         return await authenticate_token(session, settings=socket.app.state.settings, token=token)
 
 

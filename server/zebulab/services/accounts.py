@@ -1,6 +1,7 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Select, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,17 +26,22 @@ async def create_user(session: AsyncSession, *, email: str, role: Role, display_
     return user
 
 
-async def lock_active_user(
-    session: AsyncSession, *, user_id: UUID, is_shared: bool = False
-) -> User:
-    """Serialise the transaction with the account's deletion, and raise if that came first."""
-    user = await session.scalar(
+@cache
+def select_user_for_update(is_shared: bool) -> Select[User]:
+    return (
         select(User)
-        .where(User.id == user_id, User.active)
+        .where(User.id == bindparam("user_id"), User.active)
         # FOR SHARE or FOR NO KEY UPDATE. Neither blocks a foreign key check.
         .with_for_update(read=is_shared, key_share=not is_shared)
         .execution_options(populate_existing=True)
     )
+
+
+async def lock_active_user(
+    session: AsyncSession, *, user_id: UUID, is_shared: bool = False
+) -> User:
+    """Serialise the transaction with the account's deletion, and raise if that came first."""
+    user = await session.scalar(select_user_for_update(is_shared), {"user_id": user_id})
     if user is None:
         raise UnauthenticatedError
     return user

@@ -5,14 +5,13 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from zebulab.adapters.event_bus import EventBus
 from zebulab.adapters.task_queue import TaskQueue
 from zebulab.domain.enums import Role
 from zebulab.schemas.live_events import AddressedEvent, LiveEvent, LiveEventType
 from zebulab.services.access import SELECT_ORDER_AUDIENCE
-from zebulab.services.queries import fetch_rows
 from zebulab.services.side_effects import pop_committed_side_effects
 
 
@@ -20,14 +19,11 @@ from zebulab.services.side_effects import pop_committed_side_effects
 class Dispatcher:
     event_bus: EventBus
     task_queue: TaskQueue
+    engine: AsyncEngine
 
     async def dispatch_side_effects(self, session: AsyncSession) -> None:
         for side_effects in pop_committed_side_effects(session):
-            # A failed statement after the commit leaves the session's transaction aborted.
-            await session.rollback()
-            order_events = await address_order_events(session, side_effects.changed_order_ids)
-            # Redis may be slow to fail, so the database connection is returned first.
-            await session.close()
+            order_events = await address_order_events(self.engine, side_effects.changed_order_ids)
             await self.event_bus.publish_events([*side_effects.events, *order_events])
             if side_effects.outbox_message_ids:
                 await asyncio.to_thread(
@@ -36,11 +32,12 @@ class Dispatcher:
 
 
 async def address_order_events(
-    session: AsyncSession, order_ids: Collection[UUID]
+    engine: AsyncEngine, order_ids: Collection[UUID]
 ) -> list[AddressedEvent]:
     if not order_ids:
         return []
-    rows = await fetch_rows(session, SELECT_ORDER_AUDIENCE, {"order_ids": list(order_ids)})
+    async with engine.connect() as connection:
+        result = await connection.execute(SELECT_ORDER_AUDIENCE, {"order_ids": list(order_ids)})
     return [
         AddressedEvent(
             event=LiveEvent(
@@ -51,5 +48,5 @@ async def address_order_events(
             user_ids=[row["owner_user_id"], *(row["vet_user_ids"] or [])],
             roles=[Role.LAB],
         )
-        for row in rows
+        for row in result.mappings()
     ]

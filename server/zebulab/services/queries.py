@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import Executable, Select, Table, bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from zebulab.errors import NotFoundError
 from zebulab.models.base import Base
@@ -19,9 +20,16 @@ Parameters = Mapping[str, Any]
 async def fetch_rows(
     session: AsyncSession, statement: Executable, parameters: Parameters | None = None
 ) -> list[Row]:
-    result = await session.execute(statement, parameters)
-    keys = tuple(result.keys())
-    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+    """Return the rows of a statement that selects columns."""
+
+    def execute_statement(sync_session: Session) -> list[Row]:
+        # Columns need none of the ORM's result handling, so this goes to the connection.
+        sync_session.flush()
+        result = sync_session.connection().execute(statement, parameters)
+        keys = tuple(result.keys())
+        return [dict(zip(keys, row, strict=True)) for row in result.all()]
+
+    return await session.run_sync(execute_statement)
 
 
 async def fetch_row(
