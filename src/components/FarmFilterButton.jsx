@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTheme } from '../context/ThemeContext';
 import { useFarmPicker } from '../hooks/useFarmPicker';
 import { isScopeFiltered } from '../store/farmScopeSlice';
@@ -28,7 +27,6 @@ export function FarmFilterButton({ scope, onChange, style }) {
           style,
         ]}
       >
-        <Icon icon={MapPin} tone={isFiltered ? 'primary' : 'muted'} size={18} />
         <AppText
           weight="medium"
           tone={tone}

@@ -15,8 +15,9 @@ import { Touchable } from './Touchable';
  * @param {object} props.report A `ReportSummary`.
  * @param {() => void} props.onPress
  * @param {boolean} [props.hasOrderCode]
+ * @param {import('react').ReactNode} [props.children] Further lines; nothing pressable.
  */
-export function ReportRow({ report, onPress, hasOrderCode = false }) {
+export function ReportRow({ report, onPress, hasOrderCode = false, children }) {
   const { tw } = useTheme();
   const { headline } = report;
   return (
@@ -48,6 +49,7 @@ export function ReportRow({ report, onPress, hasOrderCode = false }) {
             </AppText>
           </View>
         )}
+        {children}
       </View>
     </Touchable>
   );

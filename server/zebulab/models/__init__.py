@@ -10,6 +10,7 @@ from zebulab.models import (
     orders,
     reports,
     samples,
+    search,
 )
 
 __all__ = [
@@ -22,4 +23,5 @@ __all__ = [
     "orders",
     "reports",
     "samples",
+    "search",
 ]

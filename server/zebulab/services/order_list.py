@@ -85,6 +85,10 @@ def select_filtered_orders(
     role: Role, filter_names: tuple[str, ...], status: OrderStatus | None
 ) -> AnySelect:
     statement = apply_farm_filter(select_order_summaries(role), Order, filter_names)
+    return apply_status_filter(statement, status)
+
+
+def apply_status_filter(statement: AnySelect, status: OrderStatus | None) -> AnySelect:
     if status == OrderStatus.PENDING:
         return statement.where(Order.status.in_(PENDING_STATUSES))
     return statement.where(Order.status == status) if status else statement

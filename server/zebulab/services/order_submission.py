@@ -24,6 +24,7 @@ from zebulab.services.order_notifications import notify_approval_needed
 from zebulab.services.order_transitions import record_order_event
 from zebulab.services.order_validation import authorise_farm, validate_order
 from zebulab.services.queries import Row, build_bulk_insert, fetch_rows, get_table
+from zebulab.services.search_index import index_order
 from zebulab.settings import Settings
 
 RETURNED_COLUMNS = (Order.id, Order.code, Order.status, Order.request_hash)
@@ -108,6 +109,7 @@ async def create_order(
         return None
 
     await insert_samples(session, order_id, request)
+    await index_order(session, order_id=order_id)
     await session.execute(INSERT_REPORT, {**ownership, "order_id": order_id})
     await record_order_event(
         session, actor=actor, order_id=order_id, event_type=OrderEventType.CREATED

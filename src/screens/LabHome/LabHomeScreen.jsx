@@ -19,6 +19,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { formatGreeting } from '../Home/greeting';
+import { LabSearchButton } from '../Search/LabSearchButton';
 import { WorklistCard } from '../Worklist/WorklistCard';
 import { WORK_STAGES } from '../Worklist/workStages';
 
@@ -97,6 +98,7 @@ export function LabHomeScreen({ navigation }) {
   return (
     <Screen>
       <TabHeader
+        right={<LabSearchButton />}
         title={
           <>
             <AppText variant="caption" tone="muted" numberOfLines={1}>

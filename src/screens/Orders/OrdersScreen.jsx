@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useListOrdersInfiniteQuery } from '../../api/ordersApi';
+import { useSearchOrdersInfiniteQuery } from '../../api/searchApi';
 import { EmptyState } from '../../components/EmptyState';
-import { FarmFilterButton } from '../../components/FarmFilterButton';
 import { OrderCard } from '../../components/OrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,10 @@ import { TabHeader } from '../../components/TabHeader';
 import { useFarmFilter } from '../../hooks/useFarmFilter';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { ALL_FARMS_SCOPE, isScopeFiltered } from '../../store/farmScopeSlice';
+import { MatchedAnimals } from '../Search/MatchedAnimals';
+import { SearchBar } from '../Search/SearchBar';
+import { SearchResults } from '../Search/SearchResults';
+import { useSearch } from '../Search/useSearch';
 import { NewOrderButton } from './NewOrderButton';
 import { NoOrdersState } from './NoOrdersState';
 import { OfflineOrderNote } from './OfflineOrderNote';
@@ -19,6 +23,7 @@ import { useHasNoFarms } from './useHasNoFarms';
 export function OrdersScreen({ navigation, route }) {
   const { status = null } = route.params ?? {};
   const [scope, setScope] = useFarmFilter();
+  const search = useSearch();
   const query = useListOrdersInfiniteQuery({ status, ...scope });
   const hasNoFarms = useHasNoFarms();
   useRefetchOnFocus(query.refetch);
@@ -26,6 +31,19 @@ export function OrdersScreen({ navigation, route }) {
   function clearFilters() {
     navigation.setParams({ status: null });
     setScope(ALL_FARMS_SCOPE);
+  }
+
+  function renderOrder({ item: order }) {
+    return (
+      <OrderCard
+        order={order}
+        onPress={() =>
+          navigation.navigate('OrderDetail', { orderId: order.id })
+        }
+      >
+        <MatchedAnimals animalRefs={order.matchedAnimalRefs} />
+      </OrderCard>
+    );
   }
 
   const empty =
@@ -53,7 +71,12 @@ export function OrdersScreen({ navigation, route }) {
         {!hasNoFarms && (
           <>
             <OfflineOrderNote />
-            <FarmFilterButton scope={scope} onChange={setScope} />
+            <SearchBar
+              label="Search orders"
+              search={search}
+              scope={scope}
+              onChangeScope={setScope}
+            />
             <StatusFilter
               status={status}
               onChange={value => navigation.setParams({ status: value })}
@@ -61,18 +84,18 @@ export function OrdersScreen({ navigation, route }) {
           </>
         )}
       </TabHeader>
-      <PagedList
-        query={query}
-        empty={empty}
-        renderItem={({ item: order }) => (
-          <OrderCard
-            order={order}
-            onPress={() =>
-              navigation.navigate('OrderDetail', { orderId: order.id })
-            }
-          />
-        )}
-      />
+      {search.term ? (
+        <SearchResults
+          useSearchQuery={useSearchOrdersInfiniteQuery}
+          search={search}
+          itemName="orders"
+          filters={{ status, ...scope }}
+          onClearFilters={clearFilters}
+          renderItem={renderOrder}
+        />
+      ) : (
+        <PagedList query={query} empty={empty} renderItem={renderOrder} />
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useTheme } from '../../context/ThemeContext';
+import { LabSearchButton } from '../Search/LabSearchButton';
 import { AnalysisWorklist } from './AnalysisWorklist';
 import { OrderWorklist } from './OrderWorklist';
 import { WORK_STAGES } from './workStages';
@@ -20,20 +21,7 @@ export function WorklistScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <TabHeader
-        title="Worklist"
-        right={
-          canGroup && (
-            <Button
-              label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
-              icon={isByAnalysis ? ClipboardList : FlaskConical}
-              variant="link"
-              style={tw`shrink`}
-              onPress={() => setIsByAnalysis(!isByAnalysis)}
-            />
-          )
-        }
-      >
+      <TabHeader title="Worklist" right={<LabSearchButton />}>
         <ChipRow isWrapping>
           {Object.entries(WORK_STAGES).map(([value, { label }]) => (
             <Chip
@@ -44,6 +32,15 @@ export function WorklistScreen({ navigation, route }) {
             />
           ))}
         </ChipRow>
+        {canGroup && (
+          <Button
+            label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
+            icon={isByAnalysis ? ClipboardList : FlaskConical}
+            variant="link"
+            style={tw`-my-2 self-start`}
+            onPress={() => setIsByAnalysis(!isByAnalysis)}
+          />
+        )}
       </TabHeader>
       {canGroup && isByAnalysis ? (
         <AnalysisWorklist />

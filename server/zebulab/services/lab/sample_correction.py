@@ -17,6 +17,7 @@ from zebulab.services.lab.result_entry import build_result_row
 from zebulab.services.lab.sample_changes import change_samples
 from zebulab.services.lab.worksheet import Cell, load_cells
 from zebulab.services.queries import Row, build_bulk_upsert
+from zebulab.services.search_index import index_order
 
 
 async def correct_sample(
@@ -45,6 +46,7 @@ async def correct_sample(
         event_type=OrderEventType.SAMPLE_CORRECTED,
         reason=correction.reason,
     )
+    await index_order(session, order_id=order.id)
     if has_new_species:
         await session.refresh(sample)
         cells = await load_cells(session, samples=[sample])
