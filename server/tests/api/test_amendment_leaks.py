@@ -4,7 +4,7 @@ from tests.support.amendments import correct_identity, replace_value
 from tests.support.api_server import run_api_server
 from tests.support.attachments import attach_file
 from tests.support.bodies import build_sample
-from tests.support.crawler import Crawler
+from tests.support.crawler import Crawler, list_object_ids
 from tests.support.responses import read_body
 from tests.support.sockets import open_authenticated_socket
 
@@ -22,12 +22,15 @@ def test_get_routes_are_unchanged_by_open_amendment(client, lab, orders, databas
     outbox.deliver_all()
     clock.advance(minutes=1)
     texts = ["Sow 1", "Gilt 71", "PRRS-AB", "RATIO", order["code"]]
-    expected_bodies = Crawler(client, database, texts).fetch_bodies()
+    crawler = Crawler(client, database, texts)
+    expected_bodies = crawler.fetch_bodies()
 
     edit_under_amendment(lab, order)
     outbox.deliver_all()
 
-    bodies = Crawler(client, database, texts).fetch_bodies()
+    # The correction replaces an animal ID, and both IDs must be requested.
+    crawler.object_ids = list({*crawler.object_ids, *list_object_ids(database)})
+    bodies = crawler.fetch_bodies()
     assert [path for path in bodies if bodies[path] != expected_bodies[path]] == []
 
 
