@@ -180,3 +180,13 @@ def test_discard_amendment_with_changed_result_is_409(lab, order):
 
 def test_discard_amendment_after_publication_is_409(lab, amended_order):
     assert read_error(lab.discard_amendment(amended_order)) == (409, "no_amendment")
+
+
+def test_search_finds_corrected_animal_after_publication(client, lab, order):
+    correct_identity(lab, order, animal_ref="Gilt 71")
+    read_body(lab.finalise_sample(order["samples"][0]))
+
+    read_body(lab.publish_report(order))
+
+    [match] = client.list_items("/search/reports", search="Gilt 71")
+    assert match["matchedAnimalRefs"] == ["Gilt 71"]

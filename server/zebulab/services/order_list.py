@@ -2,7 +2,7 @@
 
 from functools import cache
 
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import and_, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderStatus, Role
@@ -25,15 +25,15 @@ IS_IN_PROGRESS = Order.status == OrderStatus.IN_PROGRESS
 IS_AMENDING = Order.amendment_reason.is_not(None)
 IS_FINISHED_SAMPLE = Sample.status.in_(FINISHED_SAMPLE_STATUSES)
 FIRST_SPECIES = select(Sample.species).where(Sample.order_id == Order.id, Sample.index == 1)
+IS_PUBLISHED_SAMPLE_OF_ORDER = and_(
+    Report.order_id == Order.id,
+    ReportRevision.report_id == Report.id,
+    ReportRevision.number == Report.revision_number,
+    PublishedSample.revision_id == ReportRevision.id,
+)
 PUBLISHED_FIRST_SPECIES = (
     select(PublishedSample.species)
-    .join(ReportRevision, ReportRevision.id == PublishedSample.revision_id)
-    .join(Report, Report.id == ReportRevision.report_id)
-    .where(
-        Report.order_id == Order.id,
-        ReportRevision.number == Report.revision_number,
-        PublishedSample.index == 1,
-    )
+    .where(IS_PUBLISHED_SAMPLE_OF_ORDER, PublishedSample.index == 1)
     .correlate(Order)
 )
 FINISHED_SAMPLE_COUNT = select(func.count()).where(Sample.order_id == Order.id, IS_FINISHED_SAMPLE)

@@ -5,17 +5,31 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Text, and_, any_, bindparam, func, null, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    null,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import Role
 from zebulab.models.businesses import Business, Farm
 from zebulab.models.orders import Order
+from zebulab.models.reports import PublishedSample
 from zebulab.models.samples import Sample
 from zebulab.models.search import SearchEntry
 from zebulab.schemas.search import SearchQuery
 from zebulab.services.access import Actor, is_business_visible
 from zebulab.services.farm_filter import get_filter_names
+from zebulab.services.order_list import IS_AMENDING, IS_PUBLISHED_SAMPLE_OF_ORDER
 from zebulab.services.queries import AnySelect, Parameters, fetch_rows
 
 SAMPLE_CODE_PATTERN = re.compile(r"(?P<prefix>.*[0-9]-s)(?P<index>[1-9][0-9]{0,2})")
@@ -46,22 +60,26 @@ def escape_like(text: str) -> str:
     return LIKE_METACHARACTERS.sub(r"\\\g<0>", text)
 
 
-MATCHED_ANIMAL_REFS = func.array(
-    select(Sample.animal_ref)
-    .where(
-        Sample.order_id == Order.id,
-        or_(
-            contains_term(Sample.animal_ref),
-            and_(
-                Sample.index == SAMPLE_INDEX,
-                func.lower(Order.code + "-S").like(SAMPLE_CODE_PREFIX),
-            ),
-        ),
+def select_matched_refs(
+    model: type[Sample | PublishedSample], is_of_order: ColumnElement[bool]
+) -> ColumnElement[Any]:
+    has_sample_code = and_(
+        model.index == SAMPLE_INDEX, func.lower(Order.code + "-S").like(SAMPLE_CODE_PREFIX)
     )
-    .group_by(Sample.animal_ref)
-    .order_by(func.min(Sample.index))
-    .correlate(Order)
-    .scalar_subquery()
+    return func.array(
+        select(model.animal_ref)
+        .where(is_of_order, or_(contains_term(model.animal_ref), has_sample_code))
+        .group_by(model.animal_ref)
+        .order_by(func.min(model.index))
+        .correlate(Order)
+        .scalar_subquery()
+    )
+
+
+# The working rows of an order under amendment hold unpublished corrections.
+MATCHED_ANIMAL_REFS = case(
+    (IS_AMENDING, select_matched_refs(PublishedSample, IS_PUBLISHED_SAMPLE_OF_ORDER)),
+    else_=select_matched_refs(Sample, Sample.order_id == Order.id),
 ).label("matched_animal_refs")
 
 

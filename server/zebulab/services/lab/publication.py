@@ -18,6 +18,7 @@ from zebulab.services.order_notifications import notify_report_available
 from zebulab.services.order_transitions import change_order_status, lock_order
 from zebulab.services.queries import build_bulk_insert
 from zebulab.services.report_shares import insert_auto_shares, list_reader_ids
+from zebulab.services.search_index import index_order
 from zebulab.settings import Settings
 
 
@@ -46,7 +47,9 @@ async def publish_report(
         vet_user_ids=await list_reader_ids(session, report_id=report.id),
         includes_client=True,
     )
-    order.amendment_reason = None
+    if order.amendment_reason is not None:
+        order.amendment_reason = None
+        await index_order(session, order_id=order_id)
     await change_order_status(
         session,
         actor=actor,

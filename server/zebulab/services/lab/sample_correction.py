@@ -46,7 +46,9 @@ async def correct_sample(
         event_type=OrderEventType.SAMPLE_CORRECTED,
         reason=correction.reason,
     )
-    await index_order(session, order_id=order.id)
+    # Customers search this index, so an amendment updates it at publication.
+    if order.amendment_reason is None:
+        await index_order(session, order_id=order.id)
     if has_new_species:
         await session.refresh(sample)
         cells = await load_cells(session, samples=[sample])
