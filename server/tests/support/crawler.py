@@ -7,6 +7,7 @@ from sqlalchemy import Uuid, select
 from tests.support.responses import read_pdf_text
 from zebulab.models.accounts import User
 from zebulab.models.base import Base
+from zebulab.models.businesses import Business, Farm
 from zebulab.models.notifications import OutboxMessage
 from zebulab.models.samples import Sample
 
@@ -33,6 +34,10 @@ class Crawler:
         self.reader = reader
         self.document = reader.http.app.openapi()
         self.object_ids = list_object_ids(database)
+        self.filter_ids = {
+            name: [str(object_id) for (object_id,) in database.fetch_rows(select(model.id))]
+            for name, model in (("businessId", Business), ("farmId", Farm))
+        }
         self.texts = texts
 
     def list_candidates(self, schema):
@@ -47,27 +52,31 @@ class Crawler:
         defaults = {"string": self.texts, "integer": [1], "boolean": [True, False], "null": []}
         return schema.get("enum") or defaults[schema["type"]]
 
-    def generate_arguments(self, operation):
-        """Yield each combination of required arguments, alone and with each optional one."""
-        required, optional = [], [{}]
-        for parameter in operation.get("parameters", []):
-            name = parameter["name"]
-            if name not in PAGINATION_PARAMETERS:
-                choices = [{name: value} for value in self.list_candidates(parameter["schema"])]
-                if parameter.get("required"):
-                    required.append(choices)
-                else:
-                    optional.extend(choices)
-        for combination in product(*required, optional):
-            yield {name: value for choice in combination for name, value in choice.items()}
+    def list_choices(self, parameter):
+        name = parameter["name"]
+        values = self.filter_ids.get(name) or self.list_candidates(parameter["schema"])
+        return [{name: value} for value in values]
+
+    def send_request(self, path, choices):
+        arguments = {name: value for choice in choices for name, value in choice.items()}
+        query = {name: value for name, value in arguments.items() if f"{{{name}}}" not in path}
+        return self.reader.get(path.format(**arguments), **query)
 
     def generate_responses(self, path, operation):
-        for arguments in self.generate_arguments(operation):
-            query = {name: value for name, value in arguments.items() if f"{{{name}}}" not in path}
-            response = self.reader.get(path.format(**arguments), **query)
+        """Send each combination of required arguments, alone and with each optional one."""
+        required, optional = [], []
+        for parameter in operation.get("parameters", []):
+            if parameter.get("required"):
+                required.append(self.list_choices(parameter))
+            elif parameter["name"] not in PAGINATION_PARAMETERS:
+                optional.extend(self.list_choices(parameter))
+        for combination in product(*required):
+            response = self.send_request(path, combination)
             yield response
             if response.status_code == 403 and response.json()["code"] == "role_not_allowed":
                 return
+            if response.status_code != 404:
+                yield from (self.send_request(path, [*combination, item]) for item in optional)
 
     def fetch_bodies(self):
         """Return the set of response bodies, as text, of each GET path."""

@@ -2,12 +2,15 @@
 
 from uuid import uuid4
 
+from sqlalchemy import delete
+
 from tests.support.api_clients import CustomerApi, LabApi
 from tests.support.bodies import build_entry
 from tests.support.data import CATALOGUE
 from tests.support.responses import read_body
 from zebulab.database import create_session
 from zebulab.domain.enums import Role
+from zebulab.models.notifications import OutboxMessage
 from zebulab.services.accounts import create_user
 from zebulab.services.catalogue import save_analysis
 from zebulab.services.sessions import start_session
@@ -52,6 +55,10 @@ class Factory:
         """`vet.client`, `vet.farm` and `vet.link` describe the latest link."""
         vet.client, vet.farm = client, client.farm
         vet.link = read_body(client.invite_vet(vet.user["email"], auto_share=auto_share))
+        # Tests that read the mailbox expect only the e-mails that they cause.
+        self.database.execute(
+            delete(OutboxMessage).where(OutboxMessage.payload["subject"].astext.contains("invites"))
+        )
         if status != "invited":
             read_body(vet.accept_invitation(vet.link))
         if status == "revoked":
