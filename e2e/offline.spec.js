@@ -3,6 +3,7 @@ import {
   createOrder,
   createVet,
   expect,
+  holdRequests,
   linkVet,
   readCode,
   setOffline,
@@ -81,6 +82,22 @@ test('shows saved orders and disables New order after a cold start in airplane m
   await expect(
     page.getByText('A new order needs a connection.').last(),
   ).toBeVisible();
+});
+
+test('renders a saved screen before any request returns', async ({
+  openApp,
+}) => {
+  const client = await createClient();
+  const order = await createOrder(client);
+  const page = await openApp(client.email);
+  await openOrdersTab(page);
+  await pollStorage(page).toContain(order.code);
+
+  await holdRequests(page);
+  await restartApp(page, 'online');
+  await openOrdersTab(page);
+
+  await expect(getOrderCards(page)).toContainText(order.code);
 });
 
 test('opens a saved report and its PDF offline', async ({ openApp }) => {

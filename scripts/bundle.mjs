@@ -4,6 +4,8 @@ import { mkdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+// The flags of both native release builds: Gradle's defaults, and ios/.xcode.env.
+const RELEASE_FLAGS = ['-O', '-output-source-map'];
 const HERMESC_BY_OS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -35,7 +37,7 @@ for (const platform of ['android', 'ios']) {
   );
   execFileSync(
     hermescPath,
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    ['-emit-binary', '-w', ...RELEASE_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
   const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
