@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from zebulab.adapters.event_bus import EventBus
+from zebulab.adapters.render_pool import close_render_pool
 from zebulab.adapters.task_queue import TaskQueue, create_celery
 from zebulab.api.error_handlers import add_error_handlers
 from zebulab.api.live_events import webhooks
@@ -41,6 +42,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
     forwarding.cancel()
     await asyncio.wait([forwarding])
+    close_render_pool()
     await event_bus.close()
     await app.state.engine.dispose()
     await app.state.read_engine.dispose()

@@ -41,7 +41,7 @@ def decode_image(content: bytes, *, max_edge: int) -> Image.Image:
 
 
 def convert_image(content: bytes, *, max_edge: int) -> bytes:
-    """Return an upright JPEG without metadata. CPU-bound: call it with asyncio.to_thread."""
+    """Return an upright JPEG without metadata. CPU-bound: call it in the render pool."""
     try:
         image = decode_image(content, max_edge=max_edge)
     except Image.DecompressionBombError as error:

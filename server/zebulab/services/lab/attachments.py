@@ -1,6 +1,5 @@
 """Adds files to, and removes them from, the next revision of a report."""
 
-import asyncio
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, func, insert, select
@@ -12,6 +11,7 @@ from zebulab.adapters.images import (
     InvalidImageError,
     convert_image,
 )
+from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.domain.file_names import build_file_name
 from zebulab.errors import ConflictError, InvalidFieldsError
 from zebulab.models.files import StoredFile
@@ -39,7 +39,7 @@ async def prepare_file(upload: FileUpload) -> FileDownload:
         file_name = build_file_name(upload.file_name, extension="pdf")
         return FileDownload(file_name, PDF_MEDIA_TYPE, upload.content)
     try:
-        content = await asyncio.to_thread(convert_image, upload.content, max_edge=MAX_IMAGE_EDGE)
+        content = await run_in_render_pool(convert_image, upload.content, max_edge=MAX_IMAGE_EDGE)
     except ImageTooLargeError as error:
         message = "This image has too many pixels. Choose one of up to 25 megapixels."
         raise InvalidFieldsError({"file": message}) from error

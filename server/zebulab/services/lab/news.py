@@ -1,6 +1,5 @@
 """Writing and publishing news."""
 
-import asyncio
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, insert
@@ -12,6 +11,7 @@ from zebulab.adapters.images import (
     InvalidImageError,
     convert_image,
 )
+from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.clock import get_now
 from zebulab.errors import InvalidFieldsError
 from zebulab.models.files import StoredFile
@@ -114,7 +114,7 @@ async def replace_image(session: AsyncSession, item: NewsItem, image_id: UUID | 
 
 async def set_image(session: AsyncSession, *, item_id: UUID, content: bytes) -> None:
     try:
-        jpeg = await asyncio.to_thread(convert_image, content, max_edge=MAX_IMAGE_EDGE)
+        jpeg = await run_in_render_pool(convert_image, content, max_edge=MAX_IMAGE_EDGE)
     except ImageTooLargeError:
         message = "This image has too many pixels. Choose a smaller one."
         raise InvalidFieldsError({"file": message}) from None

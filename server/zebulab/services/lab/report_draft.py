@@ -1,6 +1,5 @@
 """The report that publishing would produce from the lab's working rows."""
 
-import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.pdf.report import build_report_pdf
+from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.clock import get_now
 from zebulab.domain.enums import ReportStatus, SampleStatus
 from zebulab.domain.findings import summarise_flags
@@ -83,7 +83,7 @@ async def build_draft_report(
 
 
 async def render_report_pdf(settings: Settings, report: ReportDetail) -> FileDownload:
-    content = await asyncio.to_thread(
+    content = await run_in_render_pool(
         build_report_pdf,
         report,
         lab_name=settings.lab_name,
