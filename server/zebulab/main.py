@@ -13,10 +13,11 @@ from zebulab.adapters.render_pool import close_render_pool
 from zebulab.adapters.task_queue import TaskQueue, create_celery
 from zebulab.api.error_handlers import add_error_handlers
 from zebulab.api.live_events import webhooks
-from zebulab.api.middleware import DefaultHeadersMiddleware
+from zebulab.api.middleware import RequestMiddleware
 from zebulab.api.routes import router
 from zebulab.api.socket_registry import SocketRegistry
 from zebulab.database import create_database_engine, create_read_engine
+from zebulab.logs import configure_logging
 from zebulab.services.dispatch import Dispatcher
 from zebulab.settings import Settings
 
@@ -26,8 +27,16 @@ GC_ALLOCATION_THRESHOLD = 20_000
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    settings = app.state.settings = app.state.settings or Settings()
-    pool_options = {"pool_size": settings.database_pool_size, "max_overflow": 0}
+    if app.state.settings is None:
+        # In this order, uvicorn still prints which setting is invalid.
+        app.state.settings = Settings()
+        configure_logging(app.state.settings.log_level)
+    settings = app.state.settings
+    pool_options = {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": settings.database_pool_timeout_seconds,
+    }
     app.state.engine = create_database_engine(settings, **pool_options)
     app.state.read_engine = create_read_engine(settings, **pool_options)
     event_bus = EventBus(settings)
@@ -49,7 +58,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
-    """Without `settings`, the environment is read when the application starts."""
+    """Without `settings`, the application reads the environment and configures logs at startup."""
     app = FastAPI(
         title="Zebu Lab",
         version="0.1.0",
@@ -60,7 +69,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         webhooks=webhooks,
     )
     app.state.settings = settings
-    app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(RequestMiddleware)
     add_error_handlers(app)
     app.include_router(router)
     return app

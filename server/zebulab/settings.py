@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, PositiveInt, PostgresDsn, RedisDsn, SecretStr
+from pydantic import Field, PositiveFloat, PositiveInt, PostgresDsn, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}$")]
@@ -17,12 +17,15 @@ class DatabaseSettings(BaseSettings):
     database_url: PostgresDsn
     # Connections in each of an API process's two pools, for reading and for writing.
     database_pool_size: PositiveInt = 10
+    # How long a request waits for a free connection before a 503. The app waits for 15 s.
+    database_pool_timeout_seconds: PositiveFloat = 10
 
 
 class Settings(DatabaseSettings):
     redis_url: RedisDsn
     secret_key: SecretStr = Field(min_length=32)
     session_lifetime_days: PositiveInt = 30
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     smtp_host: str
     smtp_port: int = 587

@@ -5,22 +5,21 @@ from collections.abc import Awaitable, Callable
 from typing import TypeVar
 from uuid import UUID
 
+from celery.signals import setup_logging
 from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.event_bus import EventBus
 from zebulab.adapters.task_queue import DELIVERY_TASK_NAME, TaskQueue, create_celery
 from zebulab.database import create_database_engine, create_session
+from zebulab.logs import configure_logging
 from zebulab.services.dispatch import Dispatcher
-from zebulab.services.outbox_delivery import (
-    delete_delivered_messages,
-    deliver_message,
-    list_due_message_ids,
-)
+from zebulab.services.outbox_delivery import deliver_message, list_due_message_ids
+from zebulab.services.purge import purge_expired_rows
 from zebulab.settings import Settings
 
 SWEEP_INTERVAL_SECONDS = 5
-PURGE_INTERVAL_SECONDS = 3600
+PURGE_INTERVAL_SECONDS = 900
 
 ResultT = TypeVar("ResultT")
 
@@ -40,8 +39,13 @@ app.conf.beat_schedule = {
         "schedule": SWEEP_INTERVAL_SECONDS,
         "options": {"expires": SWEEP_INTERVAL_SECONDS},
     },
-    "purge_outbox": {"task": "purge_outbox", "schedule": PURGE_INTERVAL_SECONDS},
+    "purge_database": {"task": "purge_database", "schedule": PURGE_INTERVAL_SECONDS},
 }
+
+
+@setup_logging.connect
+def configure_worker_logging(**_arguments: object) -> None:
+    configure_logging(settings.log_level)
 
 
 def run_in_transaction(service: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
@@ -71,6 +75,6 @@ def sweep_outbox() -> None:
     task_queue.request_deliveries(run_in_transaction(list_due_message_ids))
 
 
-@app.task(name="purge_outbox")
-def purge_outbox() -> None:
-    run_in_transaction(delete_delivered_messages)
+@app.task(name="purge_database")
+def purge_database() -> None:
+    run_in_transaction(purge_expired_rows)

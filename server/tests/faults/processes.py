@@ -1,4 +1,4 @@
-"""Real Redis, API and worker processes, on loopback ports of their own."""
+"""Real Redis, API and worker processes and an SMTP server, on loopback ports of their own."""
 
 import os
 import signal
@@ -7,10 +7,11 @@ import subprocess
 import sys
 from contextlib import suppress
 
+from aiosmtpd.controller import Controller
 from pydantic import SecretStr
 
 from tests.support.database import SERVER_DIRECTORY
-from tests.support.mailbox import LOOPBACK_ADDRESS, reserve_port
+from tests.support.mailbox import LOOPBACK_ADDRESS, Mailbox, reserve_port
 from tests.support.polling import wait_until
 
 
@@ -37,11 +38,17 @@ def build_environment(settings, **overrides):
 class Process:
     """Runs while its context is open, and can be stopped and started again within it."""
 
-    def __init__(self, command, *, port=None, environment=None, directory=SERVER_DIRECTORY):
+    stop_signal = signal.SIGKILL
+
+    def __init__(
+        self, command, *, port=None, environment=None, directory=SERVER_DIRECTORY, **options
+    ):
+        """`options` are passed to subprocess.Popen."""
         self.command = command
         self.port = port
         self.environment = environment
         self.directory = directory
+        self.options = options
         self.child = None
 
     def __enter__(self):
@@ -53,7 +60,7 @@ class Process:
 
     def start(self):
         self.child = subprocess.Popen(
-            self.command, cwd=self.directory, env=self.environment, process_group=0
+            self.command, cwd=self.directory, env=self.environment, process_group=0, **self.options
         )
         if self.port:
             try:
@@ -70,7 +77,7 @@ class Process:
         """Kill the process and its children, as a crash would."""
         if self.child:
             with suppress(ProcessLookupError):
-                os.killpg(self.child.pid, signal.SIGKILL)
+                os.killpg(self.child.pid, self.stop_signal)
             self.child.wait()
             self.child = None
 
@@ -82,19 +89,38 @@ class Process:
         self.child.send_signal(signal.SIGCONT)
 
 
+class SmtpServer:
+    """Keeps its port and its mailbox when it is stopped and started again."""
+
+    def __init__(self):
+        self.mailbox = Mailbox(find_free_port())
+        self.controller = None
+
+    def start(self):
+        self.controller = Controller(
+            self.mailbox, LOOPBACK_ADDRESS, self.mailbox.port, server_hostname="localhost"
+        )
+        self.controller.start()
+
+    def stop(self):
+        if self.controller:
+            self.controller.stop()
+            self.controller = None
+
+
 def create_redis_process(data_directory):
     port = find_free_port()
     command = ["redis-server", "--bind", LOOPBACK_ADDRESS, "--port", str(port), "--save", ""]
     return Process([*command, "--loglevel", "warning"], port=port, directory=data_directory)
 
 
-def create_api_process(environment):
+def create_api_process(environment, **options):
     port = find_free_port()
     command = [sys.executable, "-m", "uvicorn", "--factory", "zebulab.main:create_app"]
     address = ["--host", LOOPBACK_ADDRESS, "--port", str(port)]
-    return Process([*command, *address], port=port, environment=environment)
+    return Process([*command, *address], port=port, environment=environment, **options)
 
 
-def create_worker_process(environment):
+def create_worker_process(environment, **options):
     command = [sys.executable, "-m", "celery", "--app", "zebulab.worker", "worker", "--beat"]
-    return Process([*command, "--concurrency", "2"], environment=environment)
+    return Process([*command, "--concurrency", "2"], environment=environment, **options)

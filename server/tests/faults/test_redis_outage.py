@@ -1,28 +1,8 @@
 import pytest
-from sqlalchemy import select
 
+from tests.faults.database_state import wait_for_delivery
 from tests.support.notifications import list_notification_types
-from tests.support.polling import wait_until
 from tests.support.sockets import open_authenticated_socket
-from zebulab.clock import get_today
-from zebulab.models.notifications import OutboxMessage
-
-
-@pytest.fixture
-def today(settings):
-    return get_today(settings.lab_time_zone).isoformat()
-
-
-def wait_for_delivery(database):
-    undelivered = select(OutboxMessage.id).where(OutboxMessage.delivered_at.is_(None))
-    wait_until(lambda: not database.fetch_rows(undelivered), "every outbox message is delivered")
-
-
-@pytest.fixture
-def connected_worker(worker_process, database, orders, today):
-    """The worker has delivered `client` one notification of type samples_received."""
-    orders.create_in_progress(dispatchDate=today)
-    wait_for_delivery(database)
 
 
 @pytest.mark.usefixtures("connected_worker")
@@ -55,3 +35,9 @@ def test_socket_is_told_to_refetch_after_outage(redis_process, api_process, clie
         redis_process.start()
 
         assert socket.receive_event()["type"] == "ready"
+
+
+def test_api_stays_ready_without_redis(redis_process, anonymous):
+    redis_process.stop()
+
+    assert anonymous.get("/health/ready").status_code == 204

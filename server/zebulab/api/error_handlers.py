@@ -1,14 +1,18 @@
 """Turns exceptions into ErrorResponse bodies."""
 
+import logging
 from collections.abc import Mapping
 from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
-from zebulab.errors import AppError, InvalidFieldsError
+from zebulab.api.middleware import add_default_headers
+from zebulab.database import is_database_unavailable
+from zebulab.errors import AppError, InvalidFieldsError, UnavailableError
 from zebulab.schemas.common import ErrorResponse, FieldError
 
 # By Pydantic error type; formatted with the error's context.
@@ -22,6 +26,8 @@ FIELD_MESSAGES = {
     "greater_than_equal": "Enter {ge} or more.",
     "less_than_equal": "Enter {le} or less.",
 }
+
+logger = logging.getLogger(__name__)
 
 
 def describe_field_error(error: Mapping[str, Any]) -> str:
@@ -61,3 +67,22 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         body = ErrorResponse(code="invalid_request", reason="The lab could not read this request.")
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(_request: Request, error: SQLAlchemyError) -> JSONResponse:
+        if not is_database_unavailable(error):
+            raise error
+        logger.error("The database is unavailable", exc_info=error)
+        reason = "The lab is not available right now. Try again in a moment."
+        return build_error_response(UnavailableError("service_unavailable", reason))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Runs outside RequestMiddleware. Starlette then raises the error for uvicorn to log."""
+        reason = "Something went wrong at the lab. Please try again."
+        body = ErrorResponse(code="server_error", reason=reason)
+        response = JSONResponse(body.model_dump(), 500)
+        add_default_headers(response.headers)
+        # Uvicorn closes the connection after an unhandled exception.
+        response.headers["Connection"] = "close"
+        return response
