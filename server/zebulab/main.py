@@ -16,6 +16,7 @@ from zebulab.api.live_events import webhooks
 from zebulab.api.middleware import RequestMiddleware
 from zebulab.api.routes import router
 from zebulab.api.socket_registry import SocketRegistry
+from zebulab.connection_pool import FairPool
 from zebulab.database import create_database_engine, create_read_engine
 from zebulab.logs import configure_logging
 from zebulab.services.dispatch import Dispatcher
@@ -35,6 +36,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     pool_options = {
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
+        "poolclass": FairPool,
+        # The most recently used connection has the most prepared statements.
+        "pool_use_lifo": True,
         "pool_timeout": settings.database_pool_timeout_seconds,
     }
     app.state.engine = create_database_engine(settings, **pool_options)
