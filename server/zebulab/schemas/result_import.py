@@ -8,16 +8,20 @@ from zebulab.domain.result_import.model import ImportExclusion, ImportQuestion
 from zebulab.schemas.result_entry import ResultEntry
 
 
+Cell = Annotated[str, limit_length(0, 500), MultiLine]
+
+
+# Without fail_fast, a 1 MB body of invalid cells yields 500,000 errors, which take 800 MB.
 class ImportRow(CamelModel):
     line_number: int = Field(ge=1, le=1_000_000)
-    cells: list[Annotated[str, limit_length(0, 500), MultiLine]] = Field(max_length=400)
+    cells: list[Cell] = Field(max_length=400, fail_fast=True)
 
 
 class ImportTable(CamelModel):
-    rows: list[ImportRow] = Field(max_length=5000)
+    rows: list[ImportRow] = Field(max_length=5000, fail_fast=True)
     delimiter: Annotated[str, Field(max_length=1)] | None = None
     answers: dict[Annotated[str, Field(max_length=2000)], Annotated[str, Field(max_length=50)]] = (
-        Field(default={}, max_length=200, description="Option values by question ID.")
+        Field(default={}, max_length=200, fail_fast=True, description="Option values by question ID.")
     )
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
+from functools import cached_property
 
 from zebulab.domain.analytes import AnalyteDefinition
 from zebulab.domain.enums import Species
@@ -21,7 +22,7 @@ class TableRow:
     def get_cell(self, column_index: int) -> str:
         return self.cells[column_index] if column_index < len(self.cells) else ""
 
-    @property
+    @cached_property
     def width(self) -> int:
         """The cell count without trailing empty cells."""
         return max((index + 1 for index, cell in enumerate(self.cells) if cell), default=0)

@@ -15,6 +15,8 @@ from zebulab.domain.result_import.samples import SampleRow
 from zebulab.domain.result_import.table import Table
 
 MAX_SERIES_COUNT = 100
+# Includes the values that are then excluded, each of which the preview lists.
+MAX_VALUE_COUNT = 20_000
 SKIP_OPTION = ImportOption(value="skip", label="Do not import")
 
 
@@ -47,6 +49,8 @@ def build_series(
     all_series = list(series_by_key.values())
     if len(all_series) > MAX_SERIES_COUNT:
         raise UnmappableTableError(f"Import at most {MAX_SERIES_COUNT} analytes at a time.")
+    if sum(len(series.rows) for series in all_series) > MAX_VALUE_COUNT:
+        raise UnmappableTableError("This table has too many values. Import it in parts.")
 
     for series in all_series:
         match_candidates(series, table.get_heading(series.column_index), analyte_index)

@@ -8,6 +8,8 @@ from zebulab.domain.result_import import labels
 from zebulab.domain.result_import.model import ImportOption, TableRow, UnmappableTableError
 from zebulab.domain.result_values import match_number
 
+MAX_CELL_COUNT = 200_000
+
 
 @dataclass(frozen=True)
 class Table:
@@ -45,6 +47,12 @@ def split_table(
 ) -> Table:
     rows = [TableRow(row.line_number, [cell.strip() for cell in row.cells]) for row in rows]
     rows = [row for row in rows if row.width]
+    widest_row_width = max((row.width for row in rows), default=0)
+    if len(rows) * widest_row_width > MAX_CELL_COUNT:
+        raise UnmappableTableError(
+            f"This table is too large: {len(rows):,} rows and {widest_row_width} columns."
+            " Remove the rows and columns that hold no results of this order."
+        )
     data_rows = [row for row in rows if is_data_row(row)]
     if not data_rows:
         raise UnmappableTableError(
@@ -58,16 +66,18 @@ def split_table(
 
     header_index = rows.index(header)
     body = rows[header_index + 1 :]
+    headings = list_labels(header)
     for row in body:
-        is_repeated = [*map(labels.normalise_label, row.cells[: row.width])] == [
-            *map(labels.normalise_label, header.cells[: header.width])
-        ]
-        if not is_repeated and is_text_row(row) and has_sample_heading(row):
+        if is_text_row(row) and has_sample_heading(row) and list_labels(row) != headings:
             raise UnmappableTableError(
                 f"Line {row.line_number} starts a table with other columns."
                 " Import one table at a time."
             )
     return Table(rows[:header_index], header, body, len(header.cells), delimiter == ",")
+
+
+def list_labels(row: TableRow) -> list[str]:
+    return [labels.normalise_label(cell) for cell in row.cells[: row.width]]
 
 
 def is_data_row(row: TableRow) -> bool:

@@ -1,5 +1,6 @@
 """Previews a result table. `result_entry.save_results` saves the previewed entries."""
 
+import asyncio
 from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
@@ -41,7 +42,7 @@ async def preview_import(
     cells = await load_cells(session, samples=samples)
     rows = [TableRow(row.line_number, row.cells) for row in table.rows]
     target_order = build_target_order(order, samples, cells)
-    mapping = map_table(rows, table.delimiter, target_order, table.answers)
+    mapping = await asyncio.to_thread(map_table, rows, table.delimiter, target_order, table.answers)
     if len(mapping.values) > MAX_ENTRY_COUNT:
         return build_refused_preview(f"Import at most {MAX_ENTRY_COUNT:,} values at a time.")
 
