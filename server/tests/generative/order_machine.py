@@ -21,12 +21,17 @@ sample_indexes = st.sampled_from([0, -1])
 
 
 class OrderMachine(RuleBasedStateMachine):
-    """Rules act on the latest order. `accepted_actions` collects the actions that succeeded."""
+    """Rules act on the latest order.
 
-    def __init__(self, factory, accepted_actions):
+    The first order advances until `is_initial_state(model)` holds. `accepted_actions` collects
+    the names of the actions that succeeded.
+    """
+
+    def __init__(self, factory, is_initial_state, accepted_actions):
         super().__init__()
         factory.database.reset()
         self.factory = factory
+        self.is_initial_state = is_initial_state
         self.accepted_actions = accepted_actions
         self.owner = factory.create_client("Vidal Farms")
         self.lab = factory.create_user(Role.LAB, "Priya Nair")
@@ -35,6 +40,7 @@ class OrderMachine(RuleBasedStateMachine):
         self.users["lab"] = self.lab
         self.links = {}
         self.orders = []
+        self.order = self.model = None
         self.result_versions = {}
         self.values = (f"{number / 100:.2f}" for number in count(30))
 
@@ -44,12 +50,13 @@ class OrderMachine(RuleBasedStateMachine):
         if is_allowed:
             self.accepted_actions.add(action)
 
-    @initialize(creator=st.sampled_from(["owner", VETS[0]]), sample_count=sample_counts)
+    @initialize(creator=st.sampled_from([VETS[0], "owner"]), sample_count=sample_counts)
     def create_first_order(self, creator, sample_count):
-        self.model = None
         self.toggle_link(VETS[0], auto_share=False)
         self.toggle_link(VETS[1], auto_share=True)
         self.submit_order(creator, sample_count)
+        while not self.is_initial_state(self.model):
+            self.take_next_step()
 
     @rule(vet=vets, auto_share=st.booleans())
     def toggle_link(self, vet, auto_share):

@@ -92,6 +92,8 @@ def test_generated_request_gets_a_documented_response(schema, scenario, restore_
             # This also restores a session that sign-out or account deletion has ended.
             if row.method != "GET" and response.status_code not in (403, 404, 422):
                 restore_snapshot()
+            # Schemathesis needs the request content, which a multipart request only streams.
+            response.request.read()
             case.validate_response(response, checks=CHECKS)
 
     send_case()

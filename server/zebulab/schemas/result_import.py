@@ -7,7 +7,6 @@ from zebulab.domain.fields import CamelModel, MultiLine, limit_length
 from zebulab.domain.result_import.model import ImportExclusion, ImportQuestion
 from zebulab.schemas.result_entry import ResultEntry
 
-
 Cell = Annotated[str, limit_length(0, 500), MultiLine]
 
 
@@ -21,7 +20,9 @@ class ImportTable(CamelModel):
     rows: list[ImportRow] = Field(max_length=5000, fail_fast=True)
     delimiter: Annotated[str, Field(max_length=1)] | None = None
     answers: dict[Annotated[str, Field(max_length=2000)], Annotated[str, Field(max_length=50)]] = (
-        Field(default={}, max_length=200, fail_fast=True, description="Option values by question ID.")
+        Field(
+            default={}, max_length=200, fail_fast=True, description="Option values by question ID."
+        )
     )
 
 
