@@ -29,7 +29,14 @@ from zebulab.api import (
 )
 from zebulab.schemas.common import ErrorResponse
 
-router = APIRouter(responses={"default": {"model": ErrorResponse, "description": "Refusal"}})
+ERROR_RESPONSE = {
+    "model": ErrorResponse,
+    "description": "Refusal",
+    # FastAPI documents `model` under the route's media type, but a file route refuses in JSON too.
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+
+router = APIRouter(responses={"default": ERROR_RESPONSE})
 router.include_router(health.router)
 router.include_router(auth.router)
 router.include_router(profile.router)
