@@ -1,4 +1,4 @@
-"""GENERATIVE_DEPTH=10 runs ten times as many examples. The same depth repeats the same run."""
+"""GENERATIVE_DEPTH=10 runs ten times as many examples. Every run is seeded."""
 
 import os
 

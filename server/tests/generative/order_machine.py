@@ -2,6 +2,7 @@
 
 from itertools import count
 
+from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, initialize, precondition, rule
 
@@ -21,18 +22,13 @@ sample_indexes = st.sampled_from([0, -1])
 
 
 class OrderMachine(RuleBasedStateMachine):
-    """Rules act on the latest order.
+    """Rules act on the latest order. The first advances until `is_initial_state(model)` holds."""
 
-    The first order advances until `is_initial_state(model)` holds. `accepted_actions` collects
-    the names of the actions that succeeded.
-    """
-
-    def __init__(self, factory, is_initial_state, accepted_actions):
+    def __init__(self, factory, is_initial_state):
         super().__init__()
         factory.database.reset()
         self.factory = factory
         self.is_initial_state = is_initial_state
-        self.accepted_actions = accepted_actions
         self.owner = factory.create_client("Vidal Farms")
         self.lab = factory.create_user(Role.LAB, "Priya Nair")
         self.users = {name: factory.create_user(Role.VET, "Tom Okafor") for name in VETS}
@@ -47,8 +43,8 @@ class OrderMachine(RuleBasedStateMachine):
     def compare_outcome(self, action, response, is_allowed):
         expected_statuses = (200, 201, 204) if is_allowed else (403, 404, 409)
         assert response.status_code in expected_statuses, f"{action}: {response.text} {self.model}"
-        if is_allowed:
-            self.accepted_actions.add(action)
+        # pytest's --hypothesis-show-statistics lists these events.
+        event(action, "allowed" if is_allowed else "refused")
 
     @initialize(creator=st.sampled_from([VETS[0], "owner"]), sample_count=sample_counts)
     def create_first_order(self, creator, sample_count):

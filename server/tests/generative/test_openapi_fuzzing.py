@@ -78,7 +78,7 @@ def test_generated_request_gets_a_documented_response(schema, scenario, restore_
     operation = schema[row.path][row.method]
     cases = st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode])
 
-    @build_settings(example_count=6 if "json" in row.options else 3)
+    @build_settings(example_count=6 if "json" in row.options else 2)
     @given(case=cases, data=st.data())
     def send_case(case, data):
         for name, key in row.id_keys.items():

@@ -25,12 +25,14 @@ def connect_to_process(process, *, source_address=LOOPBACK_ADDRESS):
     )
 
 
-def reset_peak_memory(process):
-    Path(f"/proc/{process.child.pid}/clear_refs").write_text("5")
+def list_descendant_pids(pid):
+    paths = Path(f"/proc/{pid}/task").glob("*/children")
+    child_pids = [child_pid for path in paths for child_pid in path.read_text().split()]
+    return child_pids + [item for child in child_pids for item in list_descendant_pids(child)]
 
 
-def read_peak_megabytes(process):
-    status = Path(f"/proc/{process.child.pid}/status").read_text()
+def read_peak_megabytes(pid):
+    status = Path(f"/proc/{pid}/status").read_text()
     return int(re.search(r"VmHWM:\s+(\d+) kB", status)[1]) / 1024
 
 
