@@ -133,6 +133,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_businesses_owner_user_id")),
     )
+    op.create_index(op.f("ix_businesses_name_id"), "businesses", ["name", "id"], unique=False)
     op.create_table(
         "news_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -328,6 +329,20 @@ def upgrade() -> None:
         "orders",
         ["business_id", "status", "number"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_farm_id_status_number"),
+        "orders",
+        ["farm_id", "status", "number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_orders_status_number"), "orders", ["status", "number"], unique=False)
+    op.create_index(
+        op.f("ix_orders_created_by_updated_at"),
+        "orders",
+        ["created_by", "updated_at"],
+        unique=False,
+        postgresql_where=sa.text("reject_reason IS NOT NULL"),
     )
     op.create_index(op.f("ix_orders_farm_id_number"), "orders", ["farm_id", "number"], unique=False)
     op.create_index(
@@ -526,6 +541,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -586,6 +608,9 @@ def upgrade() -> None:
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("vet_user_id", sa.Uuid(), nullable=False),
         sa.Column("shared_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("farm_id", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["report_id"], ["reports.id"], name=op.f("fk_report_shares_report_id")
         ),
@@ -595,7 +620,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("report_id", "vet_user_id", name=op.f("pk_report_shares")),
     )
     op.create_index(
-        op.f("ix_report_shares_vet_user_id"), "report_shares", ["vet_user_id"], unique=False
+        op.f("ix_report_shares_vet_user_id_published_at_report_id"),
+        "report_shares",
+        ["vet_user_id", "published_at", "report_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_shares_vet_user_id_business_id_published_at_report_id"),
+        "report_shares",
+        ["vet_user_id", "business_id", "published_at", "report_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_shares_vet_user_id_farm_id_published_at_report_id"),
+        "report_shares",
+        ["vet_user_id", "farm_id", "published_at", "report_id"],
+        unique=False,
     )
     op.create_table(
         "results",
@@ -719,12 +759,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_published_samples_animal_id"), table_name="published_samples")
     op.drop_table("published_samples")
     op.drop_table("results")
-    op.drop_index(op.f("ix_report_shares_vet_user_id"), table_name="report_shares")
+    op.drop_index(
+        op.f("ix_report_shares_vet_user_id_published_at_report_id"), table_name="report_shares"
+    )
+    op.drop_index(
+        op.f("ix_report_shares_vet_user_id_business_id_published_at_report_id"),
+        table_name="report_shares",
+    )
+    op.drop_index(
+        op.f("ix_report_shares_vet_user_id_farm_id_published_at_report_id"),
+        table_name="report_shares",
+    )
     op.drop_table("report_shares")
     op.drop_table("report_revisions")
     op.drop_index(op.f("ix_report_attachments_report_id"), table_name="report_attachments")
     op.drop_table("report_attachments")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_samples_animal_id"), table_name="samples")
     op.drop_table("samples")
@@ -738,6 +789,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_farm_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_status_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_business_id_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_farm_id_status_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_status_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_created_by_updated_at"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_vet_links_vet_user_id_status_business_id"), table_name="vet_links")
     op.drop_index(op.f("ix_vet_links_email"), table_name="vet_links")
@@ -757,6 +811,7 @@ def downgrade() -> None:
     op.drop_table("passkey_challenges")
     op.drop_index(op.f("ix_news_items_published_at"), table_name="news_items")
     op.drop_table("news_items")
+    op.drop_index(op.f("ix_businesses_name_id"), table_name="businesses")
     op.drop_table("businesses")
     op.drop_table("analytes")
     op.drop_table("users")

@@ -9,6 +9,7 @@ from zebulab.models.base import Base, CreationTime, PrimaryKey, UserId
 
 class Business(Base):
     __tablename__ = "businesses"
+    __table_args__ = (Index(None, "name", "id"),)
 
     id: Mapped[PrimaryKey]
     owner_user_id: Mapped[UserId] = mapped_column(unique=True)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from zebulab.domain.enums import NotificationType
@@ -28,6 +28,7 @@ class Notification(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "order_id", "type", "revision_number"),
         Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("NOT read")),
     )
 
     id: Mapped[PrimaryKey]

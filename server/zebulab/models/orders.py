@@ -32,7 +32,10 @@ class Order(Base):
         Index(None, "business_id", "number"),
         Index(None, "business_id", "status", "number"),
         Index(None, "farm_id", "number"),
+        Index(None, "farm_id", "status", "number"),
+        Index(None, "status", "number"),
         Index(None, "status", "due_date", "number"),
+        Index(None, "created_by", "updated_at", postgresql_where=text("reject_reason IS NOT NULL")),
         Index(
             "ix_orders_open_amendments",
             "due_date",

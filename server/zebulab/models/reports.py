@@ -66,10 +66,19 @@ class PublishedSample(SampleColumns, Base):
 
 class ReportShare(Base):
     __tablename__ = "report_shares"
+    __table_args__ = (
+        Index(None, "vet_user_id", "published_at", "report_id"),
+        Index(None, "vet_user_id", "business_id", "published_at", "report_id"),
+        Index(None, "vet_user_id", "farm_id", "published_at", "report_id"),
+    )
 
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), primary_key=True)
-    vet_user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    vet_user_id: Mapped[UserId] = mapped_column(primary_key=True)
     shared_at: Mapped[CreationTime]
+    # Copied from the report, so that one index serves a veterinarian's list.
+    business_id: Mapped[UUID]
+    farm_id: Mapped[UUID]
+    published_at: Mapped[datetime | None]
 
 
 class ReportAttachment(Base):

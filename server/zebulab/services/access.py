@@ -38,6 +38,8 @@ OwnBusiness = aliased(Business, name="own_business")
 OwnLink = aliased(VetLink, name="own_link")
 OwnShare = aliased(ReportShare, name="own_share")
 
+IS_SHARED = exists().where(OwnShare.report_id == Report.id, OwnShare.vet_user_id == VIEWER_ID)
+
 
 @dataclass(frozen=True)
 class Actor:
@@ -70,13 +72,12 @@ def has_result_access(role: Role) -> ColumnElement[bool]:
     is_visible = is_business_visible(role, Report.business_id)
     if role != Role.VET:
         return is_visible
-    is_shared = exists().where(OwnShare.report_id == Report.id, OwnShare.vet_user_id == VIEWER_ID)
     # Publication turns auto-sharing into a share, which the client can then remove.
     is_auto_shared_draft = and_(
         Report.status == ReportStatus.DRAFT,
         Report.business_id.in_(select_linked_business_ids().where(OwnLink.auto_share)),
     )
-    return and_(is_visible, or_(is_shared, is_auto_shared_draft))
+    return and_(is_visible, or_(IS_SHARED, is_auto_shared_draft))
 
 
 def select_visible_orders(role: Role, *columns: Any) -> AnySelect:
@@ -86,11 +87,13 @@ def select_visible_orders(role: Role, *columns: Any) -> AnySelect:
 
 def select_visible_reports(role: Role, *columns: Any) -> AnySelect:
     """Select published reports that the viewer may read."""
-    return (
+    statement = (
         select(*columns)
         .select_from(Report)
-        .where(Report.published_at.is_not(None), has_result_access(role))
+        .where(Report.published_at.is_not(None), is_business_visible(role, Report.business_id))
     )
+    # Under the OR of has_result_access, the planner may hash all of the viewer's shares.
+    return statement.where(IS_SHARED) if role == Role.VET else statement
 
 
 def select_visible_links(role: Role, *columns: Any) -> AnySelect:

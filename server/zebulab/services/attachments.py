@@ -3,31 +3,50 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import SQLColumnExpression, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import Role
 from zebulab.models.files import StoredFile
-from zebulab.models.reports import Report, ReportAttachment
+from zebulab.models.reports import Report, ReportAttachment, ReportRevision
 from zebulab.schemas.attachments import Attachment
 from zebulab.schemas.files import FileDownload
 from zebulab.services.access import Actor, has_result_access
 from zebulab.services.queries import AnySelect, fetch_row, fetch_rows
 
-SELECT_ATTACHMENTS = (
-    select(
-        ReportAttachment.id,
-        ReportAttachment.file_name,
-        StoredFile.media_type,
-        ReportAttachment.byte_count,
-        ReportAttachment.revision_number,
+ATTACHMENT_COLUMNS = (
+    ReportAttachment.id,
+    ReportAttachment.file_name,
+    StoredFile.media_type,
+    ReportAttachment.byte_count,
+    ReportAttachment.revision_number,
+)
+
+
+def select_attachments(
+    report_id: SQLColumnExpression[UUID], revision_number: SQLColumnExpression[int]
+) -> AnySelect:
+    return (
+        select(*ATTACHMENT_COLUMNS)
+        .join_from(ReportAttachment, StoredFile, StoredFile.id == ReportAttachment.file_id)
+        .where(
+            ReportAttachment.report_id == report_id,
+            ReportAttachment.revision_number <= revision_number,
+        )
+        .order_by(ReportAttachment.created_at, ReportAttachment.id)
     )
-    .join(StoredFile, StoredFile.id == ReportAttachment.file_id)
-    .where(
-        ReportAttachment.report_id == bindparam("report_id"),
-        ReportAttachment.revision_number <= bindparam("revision_number"),
-    )
-    .order_by(ReportAttachment.created_at, ReportAttachment.id)
+
+
+SELECT_ATTACHMENTS = select_attachments(bindparam("report_id"), bindparam("revision_number"))
+ATTACHMENT_OBJECT = func.jsonb_build_object(
+    *(argument for column in ATTACHMENT_COLUMNS for argument in (column.key, column))
+)
+# The files of the enclosing statement's ReportRevision, as an array of JSON objects.
+REVISION_ATTACHMENTS = func.array(
+    select_attachments(ReportRevision.report_id, ReportRevision.number)
+    .with_only_columns(ATTACHMENT_OBJECT)
+    .correlate(ReportRevision)
+    .scalar_subquery()
 )
 
 

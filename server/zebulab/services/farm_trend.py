@@ -4,7 +4,18 @@ from functools import cache
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, func, literal, null, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Text,
+    bindparam,
+    func,
+    literal,
+    literal_column,
+    null,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import Flag, Role
@@ -60,10 +71,19 @@ def select_trend_reports(role: Role) -> AnySelect:
             has_result("notTestedReason", null()),
         )
         .having(func.bool_or(is_classified))
+        .correlate(ReportRevision)
         .lateral("counts")
     )
     ordered_analysis = func.jsonb_build_array(func.jsonb_build_object("code", ANALYSIS_CODE))
-    return (
+    # This subquery reads the index on (farm_id, number) in order, and LATERAL with LIMIT keeps
+    # that order. So the scan stops at the last report, even if the farm's size is underestimated.
+    farm_orders = (
+        select(Order.number)
+        .where(Order.farm_id == bindparam("farm_id"))
+        .order_by(Order.number.desc())
+        .subquery("farm_orders")
+    )
+    report = (
         select_visible_reports(
             role,
             Report.id.label("report_id"),
@@ -75,9 +95,15 @@ def select_trend_reports(role: Role) -> AnySelect:
         .join(Order, Order.id == Report.order_id)
         .join(ReportRevision, IS_LATEST_REVISION)
         .join(counts, true())
-        .where(Order.farm_id == bindparam("farm_id"), Order.analyses.contains(ordered_analysis))
-        # The index on (farm_id, number) yields this order, so the scan stops at the limit.
-        .order_by(Order.number.desc())
+        .where(Order.number == farm_orders.c.number, Order.analyses.contains(ordered_analysis))
+        .limit(literal_column("1"))
+        .correlate(farm_orders)
+        .lateral("report")
+    )
+    return (
+        select(report)
+        .join_from(farm_orders, report, true())
+        .order_by(farm_orders.c.number.desc())
         .limit(MAX_TREND_REPORT_COUNT + 1)
     )
 

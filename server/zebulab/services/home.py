@@ -2,7 +2,7 @@ from collections import Counter
 from datetime import timedelta
 from functools import cache
 
-from sqlalchemy import bindparam, func
+from sqlalchemy import Integer, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.clock import get_now
@@ -12,9 +12,9 @@ from zebulab.models.orders import Order
 from zebulab.schemas.businesses import FarmFilter
 from zebulab.schemas.home import HomeSummary, OrderCounts
 from zebulab.schemas.reports import ReportQuery
-from zebulab.services.access import VIEWER_ID, Actor, select_visible_orders
-from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
-from zebulab.services.order_list import select_filtered_orders
+from zebulab.services.access import VIEWER_ID, Actor
+from zebulab.services.farm_filter import apply_farm_filter, build_scope, get_filter_names
+from zebulab.services.order_list import select_order_summaries
 from zebulab.services.queries import AnySelect, Row, fetch_rows
 from zebulab.services.reports import list_reports
 
@@ -25,8 +25,20 @@ RECENT_REJECTION_AGE = timedelta(days=7)
 
 @cache
 def select_status_counts(role: Role, filter_names: tuple[str, ...]) -> AnySelect:
-    statement = select_visible_orders(role, Order.status, func.count().label("order_count"))
-    return apply_farm_filter(statement, Order, filter_names).group_by(Order.status)
+    """Count each business or farm on its own, which reads nothing but an index."""
+    scope = build_scope(role, Order, filter_names)
+    counts = (
+        select(Order.status, func.count().label("order_count"))
+        .where(scope.is_owned)
+        .group_by(Order.status)
+        .correlate_except(Order)
+        .lateral("counts")
+    )
+    return (
+        select(counts.c.status, func.sum(counts.c.order_count).cast(Integer).label("order_count"))
+        .join_from(scope.owners, counts, true())
+        .group_by(counts.c.status)
+    )
 
 
 async def count_orders(
@@ -50,7 +62,8 @@ async def count_orders(
 @cache
 def select_recent_rejections(filter_names: tuple[str, ...]) -> AnySelect:
     return (
-        select_filtered_orders(Role.VET, filter_names, OrderStatus.REJECTED)
+        apply_farm_filter(select_order_summaries(Role.VET), Order, filter_names)
+        .where(Order.reject_reason.is_not(None))
         .where(Order.created_by == VIEWER_ID, Order.updated_at > bindparam("earliest_time"))
         .order_by(Order.updated_at.desc())
         .limit(RECENT_REJECTION_COUNT)

@@ -2,7 +2,8 @@
 
 from functools import cache
 
-from sqlalchemy import and_, bindparam, case, func, select
+from sqlalchemy import and_, bindparam, case, func, select, true
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderStatus, Role
@@ -15,8 +16,8 @@ from zebulab.models.samples import Sample
 from zebulab.schemas.common import Page
 from zebulab.schemas.orders import OrderQuery, OrderSummary
 from zebulab.services.access import Actor, select_visible_orders
-from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
-from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.farm_filter import build_scope, get_filter_names
+from zebulab.services.pagination import Keyset, fetch_page, select_merged_page_keys
 from zebulab.services.queries import AnySelect
 
 NEWEST_FIRST = Keyset(Order.number, is_descending=True)
@@ -80,18 +81,31 @@ def select_one_order(role: Role) -> AnySelect:
     return select_order_summaries(role).where(Order.id == bindparam("order_id"))
 
 
-@cache
-def select_filtered_orders(
-    role: Role, filter_names: tuple[str, ...], status: OrderStatus | None
-) -> AnySelect:
-    statement = apply_farm_filter(select_order_summaries(role), Order, filter_names)
-    return apply_status_filter(statement, status)
+def list_matching_statuses(status: OrderStatus) -> list[OrderStatus]:
+    return list(PENDING_STATUSES) if status == OrderStatus.PENDING else [status]
 
 
 def apply_status_filter(statement: AnySelect, status: OrderStatus | None) -> AnySelect:
-    if status == OrderStatus.PENDING:
-        return statement.where(Order.status.in_(PENDING_STATUSES))
-    return statement.where(Order.status == status) if status else statement
+    if status is None:
+        return statement
+    return statement.where(Order.status.in_(list_matching_statuses(status)))
+
+
+@cache
+def select_order_page(
+    role: Role, filter_names: tuple[str, ...], status: OrderStatus | None, has_cursor: bool
+) -> AnySelect:
+    scope = build_scope(role, Order, filter_names)
+    partitions = select().select_from(scope.owners)
+    rows = select().where(scope.is_owned).correlate_except(Order)
+    if status is not None:
+        # An index returns rows in order for one status, but not for a list of them.
+        statuses = func.unnest(array(list_matching_statuses(status), type_=Order.status.type))
+        current_status = statuses.table_valued("status").render_derived()
+        partitions = partitions.join(current_status, true())
+        rows = rows.where(Order.status == current_status.c.status)
+    numbers = select_merged_page_keys(partitions, rows, NEWEST_FIRST, has_cursor)
+    return select_order_summaries(role).where(Order.number.in_(numbers))
 
 
 async def list_orders(
@@ -99,7 +113,7 @@ async def list_orders(
 ) -> Page[OrderSummary]:
     return await fetch_page(
         session,
-        select_filtered_orders(actor.role, get_filter_names(query), query.status),
+        select_order_page(actor.role, get_filter_names(query), query.status, bool(query.cursor)),
         {**dict(query), "viewer_id": actor.id},
         keyset=NEWEST_FIRST,
         query=query,

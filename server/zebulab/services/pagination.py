@@ -5,7 +5,7 @@ from functools import lru_cache
 from typing import Annotated, Any, TypeVar
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, Integer, bindparam, tuple_
+from sqlalchemy import ColumnElement, Integer, bindparam, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -15,6 +15,8 @@ from zebulab.schemas.common import Page, PageQuery
 from zebulab.services.queries import AnySelect, Parameters, fetch_rows
 
 ItemT = TypeVar("ItemT", bound=BaseModel)
+# As a literal, the limit lets PostgreSQL cost a generic plan correctly, and so reuse it.
+ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
 
 # A cursor is user input, so its values are limited to what the database accepts.
 CURSOR_VALUE_TYPES: dict[type, Any] = {
@@ -47,8 +49,8 @@ class Keyset:
         return self.cursor_adapter.dump_json(tuple(row[key] for key in self.keys)).decode()
 
 
-@lru_cache(maxsize=256)
-def build_page_statement(statement: AnySelect, keyset: Keyset, has_cursor: bool) -> AnySelect:
+def limit_to_page(statement: AnySelect, keyset: Keyset, has_cursor: bool) -> AnySelect:
+    """Add the sort key's columns, and keep the first "row_limit" rows after the cursor."""
     keyed_columns = list(zip(keyset.keys, keyset.columns, strict=True))
     if has_cursor:
         sort_key = tuple_(*keyset.columns)
@@ -59,8 +61,32 @@ def build_page_statement(statement: AnySelect, keyset: Keyset, has_cursor: bool)
     return (
         statement.add_columns(*(column.label(key) for key, column in keyed_columns))
         .order_by(*(item.desc() if keyset.is_descending else item for item in keyset.columns))
-        .limit(bindparam("row_limit", type_=Integer))
+        .limit(ROW_LIMIT)
     )
+
+
+build_page_statement = lru_cache(maxsize=256)(limit_to_page)
+
+
+def select_merged_page_keys(
+    partitions: AnySelect, rows: AnySelect, keyset: Keyset, has_cursor: bool
+) -> AnySelect:
+    """Merge one page of `rows` per row of `partitions`, and select its last sort column.
+
+    `rows` is correlated with `partitions` and selects no column. Each of its pages is one short
+    index scan, so the cost does not depend on the size of a partition or on row estimates.
+    """
+    pages = limit_to_page(rows, keyset, has_cursor).lateral("pages")
+    sort_key = [pages.c[key] for key in keyset.keys]
+    merged_page = (
+        partitions.add_columns(sort_key[-1])
+        .join(pages, true())
+        .order_by(*(item.desc() if keyset.is_descending else item for item in sort_key))
+        .limit(ROW_LIMIT)
+        .correlate(None)
+    )
+    # The planner expects 10 rows from an array, so it looks each one up by its key.
+    return select(func.unnest(func.array(merged_page.scalar_subquery())))
 
 
 async def fetch_page(

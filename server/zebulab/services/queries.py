@@ -1,6 +1,7 @@
 """Helpers that execute column queries and bulk inserts."""
 
-from collections.abc import Mapping
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
 from functools import cache
 from typing import Any
 
@@ -40,6 +41,19 @@ async def fetch_row(
     if not rows:
         raise build_not_found_error(object_name)
     return rows[0]
+
+
+@asynccontextmanager
+async def disable_prepared_statements(session: AsyncSession) -> AsyncIterator[None]:
+    """Within the block, PostgreSQL plans each statement for its parameter values."""
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = pooled_connection.driver_connection
+    assert connection is not None
+    prepare_threshold, connection.prepare_threshold = connection.prepare_threshold, None
+    try:
+        yield
+    finally:
+        connection.prepare_threshold = prepare_threshold
 
 
 def build_not_found_error(object_name: str) -> NotFoundError:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Boolean, and_, bindparam, delete, exists, or_, select
+from sqlalchemy import Boolean, and_, bindparam, delete, exists, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -75,9 +75,15 @@ async def list_shares(
     )
 
 
-async def list_reader_ids(session: AsyncSession, *, report_id: UUID) -> list[UUID]:
-    statement = select(ReportShare.vet_user_id).where(ReportShare.report_id == report_id)
-    return list(await session.scalars(statement))
+async def publish_shares(session: AsyncSession, *, report: Report) -> list[UUID]:
+    """Copy `report.published_at` to its shares, and return their veterinarians' IDs."""
+    vet_user_ids = await session.scalars(
+        update(ReportShare)
+        .where(ReportShare.report_id == report.id)
+        .values(published_at=report.published_at)
+        .returning(ReportShare.vet_user_id)
+    )
+    return list(vet_user_ids)
 
 
 async def lock_active_link(session: AsyncSession, *, business_id: UUID, vet_user_id: UUID) -> bool:
@@ -89,9 +95,16 @@ async def lock_active_link(session: AsyncSession, *, business_id: UUID, vet_user
 async def insert_shares(
     session: AsyncSession, *, report_id: UUID, vet_user_ids: list[UUID]
 ) -> None:
-    """The caller must hold a lock on each veterinarian's active link."""
+    """The caller must hold the order's lock, and a lock on each veterinarian's active link."""
     if vet_user_ids:
-        rows = [{"report_id": report_id, "vet_user_id": user_id} for user_id in vet_user_ids]
+        report = await session.get_one(Report, report_id)
+        values = {
+            "report_id": report.id,
+            "business_id": report.business_id,
+            "farm_id": report.farm_id,
+            "published_at": report.published_at,
+        }
+        rows = [{**values, "vet_user_id": user_id} for user_id in vet_user_ids]
         await session.execute(insert(ReportShare).values(rows).on_conflict_do_nothing())
 
 

@@ -12,20 +12,21 @@ from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, Farm
 from zebulab.models.files import StoredFile
 from zebulab.models.orders import Order
-from zebulab.models.reports import Report, ReportRevision
+from zebulab.models.reports import Report, ReportRevision, ReportShare
 from zebulab.schemas.common import Page
 from zebulab.schemas.files import FileDownload
 from zebulab.schemas.reports import ReportDetail, ReportQuery, ReportSummary
-from zebulab.services.access import Actor, select_visible_reports
-from zebulab.services.attachments import list_attachments
-from zebulab.services.farm_filter import apply_farm_filter, get_filter_names
-from zebulab.services.pagination import Keyset, fetch_page
+from zebulab.services.access import VIEWER_ID, Actor, select_visible_reports
+from zebulab.services.attachments import REVISION_ATTACHMENTS
+from zebulab.services.farm_filter import UNLIMITED_SCOPE, build_scope, get_filter_names
+from zebulab.services.pagination import Keyset, fetch_page, select_merged_page_keys
 from zebulab.services.queries import AnySelect, fetch_row
 from zebulab.services.report_changes import attach_changes
 from zebulab.services.revisions import IS_REQUESTED_REVISION
 from zebulab.services.samples import SELECT_SAMPLES_WITH_RESULTS, fetch_sample_rows
 
 LATEST_FIRST = Keyset(Report.published_at, Report.id, is_descending=True)
+LATEST_SHARED_FIRST = Keyset(ReportShare.published_at, ReportShare.report_id, is_descending=True)
 IS_LATEST_REVISION = and_(
     ReportRevision.report_id == Report.id, ReportRevision.number == Report.revision_number
 )
@@ -63,9 +64,7 @@ def add_customer_columns(statement: AnySelect) -> AnySelect:
 
 
 @cache
-def select_report_summaries(
-    role: Role, filter_names: tuple[str, ...] = (), *, is_latest: bool = True
-) -> AnySelect:
+def select_report_summaries(role: Role, *, is_latest: bool = True) -> AnySelect:
     """Without `is_latest`, the parameter "revision_number" selects the revision."""
     statement = select_visible_reports(
         role,
@@ -73,7 +72,26 @@ def select_report_summaries(
         ReportRevision.number.label("revision_number"),
         ReportRevision.published_at,
     ).join(ReportRevision, IS_LATEST_REVISION if is_latest else IS_REQUESTED_REVISION)
-    return apply_farm_filter(add_order_columns(statement), Report, filter_names)
+    return add_order_columns(statement)
+
+
+@cache
+def select_report_page(role: Role, filter_names: tuple[str, ...], has_cursor: bool) -> AnySelect:
+    """The page's IDs come from an index alone. Access is checked on the rows that they select."""
+    model: type[Report | ReportShare]
+    if role == Role.VET:
+        model, keyset = ReportShare, LATEST_SHARED_FIRST
+        rows = select().where(ReportShare.vet_user_id == VIEWER_ID)
+        scope = build_scope(role, model, filter_names) if filter_names else UNLIMITED_SCOPE
+    else:
+        model, keyset = Report, LATEST_FIRST
+        rows = select()
+        scope = build_scope(role, model, filter_names)
+    rows = rows.where(scope.is_owned, model.published_at.is_not(None)).correlate_except(model)
+    report_ids = select_merged_page_keys(
+        select().select_from(scope.owners), rows, keyset, has_cursor
+    )
+    return select_report_summaries(role).where(Report.id.in_(report_ids))
 
 
 @cache
@@ -87,6 +105,7 @@ def select_report_detail(role: Role, *, is_latest: bool) -> AnySelect:
             (ReportRevision.number < Report.revision_number).label("is_superseded"),
             ReportRevision.comments,
             ReportRevision.herd_summaries,
+            REVISION_ATTACHMENTS.label("attachments"),
             User.display_name.label("published_by_name"),
         )
         .join(User, User.id == ReportRevision.published_by)
@@ -110,7 +129,7 @@ async def list_reports(
 ) -> Page[ReportSummary]:
     return await fetch_page(
         session,
-        select_report_summaries(actor.role, get_filter_names(query)),
+        select_report_page(actor.role, get_filter_names(query), bool(query.cursor)),
         {**dict(query), "viewer_id": actor.id},
         keyset=LATEST_FIRST,
         query=query,
@@ -131,10 +150,7 @@ async def get_report(
         {"revision_id": report["revision_id"]},
         order_code=report["order_code"],
     )
-    attachments = await list_attachments(
-        session, report_id=report["id"], revision_number=report["revision_number"]
-    )
-    detail = ReportDetail(**report, samples=samples, attachments=attachments)
+    detail = ReportDetail(**report, samples=samples)
     await attach_changes(session, detail)
     return detail
 

@@ -7,7 +7,7 @@ from functools import cache
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderStatus, Role
@@ -19,7 +19,7 @@ from zebulab.schemas.search import OrderMatch, OrderSearchQuery, ReportMatch, Se
 from zebulab.services.access import Actor, select_visible_reports
 from zebulab.services.order_list import apply_status_filter, select_order_summaries
 from zebulab.services.pagination import Keyset, fetch_page
-from zebulab.services.queries import AnySelect, Parameters, fetch_rows
+from zebulab.services.queries import AnySelect, Parameters, disable_prepared_statements, fetch_rows
 from zebulab.services.reports import select_report_summaries
 from zebulab.services.search_matching import (
     MATCHED_ANIMAL_REFS,
@@ -58,9 +58,10 @@ def select_report_entries(scope_names: tuple[str, ...], role: Role) -> AnySelect
 
 @cache
 def select_matched_rows(summaries: AnySelect) -> AnySelect:
+    order_ids = select(func.unnest(bindparam("order_ids", type_=ARRAY(Uuid))))
     return (
         summaries.add_columns(MATCHED_ANIMAL_REFS)
-        .where(Order.id == any_(bindparam("order_ids")))
+        .where(Order.id.in_(order_ids))
         .order_by(Order.number.desc())
     )
 
@@ -73,9 +74,12 @@ async def fetch_matches(
     query: SearchQuery,
 ) -> dict[str, object]:
     """Return the fields of a Page."""
-    page = await fetch_page(
-        session, entries, parameters, keyset=NEWEST_FIRST, query=query, item_type=MatchedEntry
-    )
+    # A rare term needs the trigram index and a common one a newest-first scan, so the generic
+    # plan of a prepared statement is wrong for one of them.
+    async with disable_prepared_statements(session):
+        page = await fetch_page(
+            session, entries, parameters, keyset=NEWEST_FIRST, query=query, item_type=MatchedEntry
+        )
     order_ids = [entry.order_id for entry in page.items]
     rows = await fetch_rows(
         session, select_matched_rows(summaries), {**parameters, "order_ids": order_ids}

@@ -14,7 +14,7 @@ from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, VetLink
 from zebulab.models.notifications import Notification
 from zebulab.models.orders import Order
-from zebulab.models.reports import Report, ReportShare
+from zebulab.models.reports import ReportShare
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.schemas.live_events import LiveEvent, LiveEventType
 from zebulab.schemas.notifications import EmailPayload
@@ -156,8 +156,7 @@ async def end_link(session: AsyncSession, *, actor: Actor, link: VetLink) -> Non
     await session.execute(
         delete(ReportShare).where(
             ReportShare.vet_user_id == link.vet_user_id,
-            ReportShare.report_id == Report.id,
-            Report.business_id == link.business_id,
+            ReportShare.business_id == link.business_id,
         )
     )
     await session.execute(

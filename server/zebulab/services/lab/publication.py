@@ -17,7 +17,7 @@ from zebulab.services.lab.report_draft import build_draft_report, render_report_
 from zebulab.services.order_notifications import notify_report_available
 from zebulab.services.order_transitions import change_order_status, lock_order
 from zebulab.services.queries import build_bulk_insert
-from zebulab.services.report_shares import insert_auto_shares, list_reader_ids
+from zebulab.services.report_shares import insert_auto_shares, publish_shares
 from zebulab.services.search_index import index_order
 from zebulab.settings import Settings
 
@@ -44,7 +44,7 @@ async def publish_report(
     await notify_report_available(
         session,
         report=report_row,
-        vet_user_ids=await list_reader_ids(session, report_id=report.id),
+        vet_user_ids=await publish_shares(session, report=report_row),
         includes_client=True,
     )
     if order.amendment_reason is not None:
