@@ -111,8 +111,11 @@ def today(settings):
 
 
 @pytest.fixture
-def environment(settings, database):
-    return build_environment(settings)
+def environment(settings, database, tmp_path_factory):
+    # Without a bytecode cache, each start of a process compiles every library again.
+    cache_directory = tmp_path_factory.getbasetemp() / "bytecode"
+    cache_variables = {"PYTHONPYCACHEPREFIX": str(cache_directory), "PYTHONDONTWRITEBYTECODE": ""}
+    return build_environment(settings) | cache_variables
 
 
 @pytest.fixture
