@@ -32,6 +32,7 @@ function buildServerEnvironment({
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
     SECRET_KEY: '5d1c0b7e9a4f48c2b36e7f08d92a41c7e0b85f63a1d4479c',
+    LOG_LEVEL: 'WARNING',
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(smtpPort),
     SMTP_SECURITY: 'none',
