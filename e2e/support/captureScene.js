@@ -1,9 +1,12 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/environment';
+import { listAccessibilityViolations } from './accessibility';
 import { emulatePhone, PHONE, SMALL_PHONE } from './phone';
 
 // Longer than the app's transitions, which run in JavaScript and emit no event.
 const TRANSITION_DURATION_MS = 350;
+const CAPTURE_TIMEOUT_MS = 20_000;
 
 const buildSlug = text =>
   text
@@ -32,6 +35,7 @@ async function writeContactSheet(browser, images, sheetPath) {
 /**
  * Captures the current state of `page` in both themes on both phones, into
  * screenshots/<area>/<scene>/, and side by side into screenshots/<area>/<scene>.png.
+ * An accessibility violation in either theme is a soft failure.
  * `name` replaces the test's title; `height` lengthens the larger phone.
  */
 export async function captureScene({
@@ -41,6 +45,7 @@ export async function captureScene({
   name = testInfo.title,
   height = PHONE.height,
 }) {
+  testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
   const area = path.basename(testInfo.file, '.scenes.js');
   const sceneDirectory = path.join(
     ROOT_DIRECTORY,
@@ -59,6 +64,10 @@ export async function captureScene({
         path: path.join(sceneDirectory, `${label}.png`),
       });
       images.push({ label, buffer });
+      if (phone.width === PHONE.width) {
+        const violations = await listAccessibilityViolations(page);
+        expect.soft(violations, `"${name}", ${label}`).toEqual([]);
+      }
     }
   }
   await emulatePhone(page, PHONE);
