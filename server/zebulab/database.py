@@ -72,7 +72,11 @@ def create_read_engine(settings: DatabaseSettings, **pool_options: Any) -> Async
         settings,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
-        connect_args={"options": "-c default_transaction_read_only=on"},
+        connect_args={
+            "options": "-c default_transaction_read_only=on",
+            # PostgreSQL plans a prepared statement five more times before it reuses a plan.
+            "prepare_threshold": 0,
+        },
         **pool_options,
     )
 

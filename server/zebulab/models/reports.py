@@ -48,7 +48,7 @@ class ReportRevision(Base):
     headline: Mapped[JsonObject]
     # Serialised domain.herd_summaries.HerdSummary objects.
     herd_summaries: Mapped[JsonList]
-    pdf_key: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"))
+    pdf_key: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"), index=True)
     published_by: Mapped[UserId]
     published_at: Mapped[datetime]
 
@@ -88,7 +88,7 @@ class ReportAttachment(Base):
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), index=True)
     # The first revision that includes the file.
     revision_number: Mapped[int]
-    file_id: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"))
+    file_id: Mapped[UUID] = mapped_column(ForeignKey("stored_files.id"), index=True)
     file_name: Mapped[str]
     byte_count: Mapped[int]
     created_by: Mapped[UserId]
