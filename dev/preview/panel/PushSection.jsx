@@ -8,18 +8,26 @@ import { tokenStore } from '../services/tokenStore';
 
 const MESSAGE_TYPES = [
   {
-    type: 'approval_needed', label: 'Approval needed',
+    type: 'approval_needed',
+    label: 'Approval needed',
     title: 'An order needs your approval',
     resource: 'orders',
   },
-  { type: 'samples_received', label: 'Samples received', title: 'Samples received', resource: 'orders' },
   {
-    type: 'report_available_client', label: 'Report for client',
+    type: 'samples_received',
+    label: 'Samples received',
+    title: 'Samples received',
+    resource: 'orders',
+  },
+  {
+    type: 'report_available_client',
+    label: 'Report for client',
     title: 'Report available',
     resource: 'reports',
   },
   {
-    type: 'report_available_vet', label: 'Report for vet',
+    type: 'report_available_vet',
+    label: 'Report for vet',
     title: 'Report available',
     resource: 'reports',
   },
