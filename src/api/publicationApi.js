@@ -1,6 +1,9 @@
 import { baseApi } from './baseApi';
 import { vLabOrder, vReportDetail } from './generated/schemas';
 
+// The server renders the PDF before it responds.
+const PUBLICATION_TIMEOUT_MS = 60 * 1000;
+
 export const publicationApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getReportPreview: build.query({
@@ -43,6 +46,7 @@ export const publicationApi = baseApi.injectEndpoints({
       query: orderId => ({
         url: `/lab/orders/${orderId}/publish`,
         method: 'POST',
+        timeout: PUBLICATION_TIMEOUT_MS,
       }),
       responseSchema: vLabOrder,
       invalidatesTags: ['Order', 'Report'],
