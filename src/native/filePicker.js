@@ -1,4 +1,9 @@
-import { errorCodes, isKnownType, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isKnownType,
+  keepLocalCopy,
+  pick,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
 /** iOS filters by uniform type identifier, and has none for some MIME aliases. */
@@ -11,23 +16,49 @@ function getNativeTypes(mimeTypes) {
     .filter(Boolean);
 }
 
-function buildPickedFile(document) {
-  const name = document.name ?? 'file';
-  const mimeType = document.type ?? 'application/octet-stream';
+/**
+ * Copies the file to the cache directory. An upload needs its length, which an
+ * Android cloud provider's stream lacks, and iOS soon deletes its temporary copy.
+ */
+async function createLocalUri({ uri, size }) {
+  // keepLocalCopy fails on an empty file on Android.
+  if (size === 0) {
+    return uri;
+  }
+  const [copy] = await keepLocalCopy({
+    // The directory is unique, and a provider's file name may contain a slash.
+    files: [{ uri, fileName: 'picked-file' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
+
+async function readText(uri) {
+  const response = await fetch(uri);
+  // For invalid UTF-8, Android inserts U+FFFD and iOS resolves to null.
+  return (await response.text()) ?? '\ufffd';
+}
+
+async function buildPickedFile(pickedFile) {
+  const uri = await createLocalUri(pickedFile);
+  const name = pickedFile.name ?? 'file';
+  const mimeType = pickedFile.type ?? 'application/octet-stream';
   return {
     name,
     mimeType,
-    byteCount: document.size,
-    formValue: { uri: document.uri, name, type: mimeType },
-    // React Native's fetch reads both file: and content: URIs.
-    readText: async () => (await fetch(document.uri)).text(),
+    byteCount: pickedFile.size,
+    formValue: { uri, name, type: mimeType },
+    readText: () => readText(uri),
   };
 }
 
 async function pickFile({ mimeTypes }) {
   try {
-    const [document] = await pick({ type: getNativeTypes(mimeTypes) });
-    return buildPickedFile(document);
+    const [pickedFile] = await pick({ type: getNativeTypes(mimeTypes) });
+    return await buildPickedFile(pickedFile);
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
