@@ -1,84 +1,68 @@
+// Runs as iOS with jest.config.js, and as Android with jest.android.config.js.
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
-import BootSplash from 'react-native-bootsplash';
 import { App } from '../../src/App';
-import { FakeBlobUtil } from './FakeBlobUtil';
+import { installNativeModules } from './nativeModules';
 
-jest.mock('react-native-passkey', () => ({
-  Passkey: { isSupported: () => false },
-}));
-jest.mock('@react-native-async-storage/async-storage', () => {
-  const storage = {
-    getItem: async () => null,
-    setItem: async () => {},
-    removeItem: async () => {},
-    getAllKeys: async () => [],
-  };
-  return {
-    __esModule: true,
-    default: storage,
-    createAsyncStorage: () => storage,
-  };
-});
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+// Jest loads this native view's compiled spec, which codegen cannot parse. Metro loads its source.
+jest.mock(
+  'react-native-camera-kit/dist/specs/CameraNativeComponent',
+  () => 'CKCamera',
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
-jest.mock('react-native-camera-kit', () => ({}));
-jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
-jest.mock('react-native-notify-kit', () => ({
-  onBackgroundEvent: jest.fn(),
-  onForegroundEvent: jest.fn(),
-  getInitialNotification: async () => null,
-  cancelDisplayedNotifications: jest.fn(),
-}));
-jest.mock('react-native-permissions', () => ({}));
-jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-share', () => ({}));
 
-NativeModules.ReactNativeBlobUtil = new FakeBlobUtil();
+installNativeModules();
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 const [registeredName, getRootComponent] = registerComponent.mock.lastCall;
 
 async function launchApp() {
   const Root = getRootComponent();
-  BootSplash.hide.mockClear();
+  const { hide } = NativeModules.RNBootSplash;
+  hide.mockClear();
   render(<Root apiUrl="https://lab.test" appVersion="1.2.0" />);
-  await waitFor(() => expect(BootSplash.hide).toHaveBeenCalled());
+  await waitFor(() => expect(hide).toHaveBeenCalled());
   return screen.UNSAFE_getByType(App).props.services;
 }
 
-afterEach(() => jest.restoreAllMocks());
+describe(`index.js on ${Platform.OS}`, () => {
+  it('registers the component name that the native projects start', () => {
+    expect(registeredName).toBe('ZebuLab');
+  });
 
-it('registers the component name that the native projects start', () => {
-  expect(registeredName).toBe('ZebuLab');
-});
+  it('shows the sign-in screen on the first launch', async () => {
+    await launchApp();
 
-it('shows the sign-in screen on the first launch', async () => {
-  await launchApp();
+    expect(screen.getByLabelText(/e-mail/i)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText(/e-mail/i)).toBeOnTheScreen();
-});
+  it('passes the build settings to the app', async () => {
+    const { config } = await launchApp();
 
-it('passes the build settings to the app', async () => {
-  const { config } = await launchApp();
+    expect(config).toEqual({ apiUrl: 'https://lab.test', appVersion: '1.2.0' });
+  });
 
-  expect(config).toEqual({ apiUrl: 'https://lab.test', appVersion: '1.2.0' });
-});
+  it("selects the platform's date picker", async () => {
+    const expectedNames = {
+      ios: 'DatePickerSheet',
+      android: 'DatePickerDialog',
+    };
 
-it.each([
-  ['ios', 'DatePickerSheet'],
-  ['android', 'DatePickerDialog'],
-])('on %s, selects %s', async (platform, expectedName) => {
-  jest.replaceProperty(Platform, 'OS', platform);
+    const { DatePicker } = await launchApp();
 
-  const { DatePicker } = await launchApp();
+    expect(DatePicker.name).toBe(expectedNames[Platform.OS]);
+  });
 
-  expect(DatePicker.name).toBe(expectedName);
+  it("checks the platform's camera permission", async () => {
+    const expectedNames = {
+      ios: 'ios.permission.CAMERA',
+      android: 'android.permission.CAMERA',
+    };
+    const { cameraPermission } = await launchApp();
+
+    await cameraPermission.getStatus();
+
+    expect(NativeModules.RNPermissions.check).toHaveBeenLastCalledWith(
+      expectedNames[Platform.OS],
+    );
+  });
 });
