@@ -7,6 +7,7 @@ import {
   holdRequests,
   setOffline,
   test,
+  TEST_LOGINS,
 } from '../support';
 import {
   buildWrongCode,
@@ -16,6 +17,9 @@ import {
 } from '../support/signUp';
 
 const LONG_NAME = 'Llanfairpwllgwyngyll Pedigree Livestock and Equine Partners';
+
+const LONG_DISPLAY_NAME =
+  'Maria Guadalupe Fernández de la Concepción y Villaverde-Ruiz';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -27,10 +31,15 @@ async function openProfile(openApp, clientOptions) {
 
 test('sign-in', async ({ page, capture }) => {
   await page.goto('/');
+  await pressButton(page, 'Send code');
+  await expect(page.getByText('Enter your e-mail address.')).toBeVisible();
+  await capture(page, { name: 'sign-in error' });
+
   await page.getByLabel('E-mail address').fill('marta@example.com');
   await capture(page);
 
-  const code = await requestCode(page, createEmail());
+  const longEmail = `llanfairpwllgwyngyll.pedigree.herd.${createEmail()}`;
+  const code = await requestCode(page, longEmail);
   await enterCode(page, '482');
   await capture(page, { name: 'code' });
 
@@ -42,6 +51,11 @@ test('sign-in', async ({ page, capture }) => {
 
 test('registration', async ({ page, capture }) => {
   await enterCode(page, await requestCode(page, createEmail()));
+  await pressButton(page, 'Create account');
+  await expect(page.getByText('Enter your name.')).toBeVisible();
+  await capture(page, { name: 'registration errors' });
+
+  await page.getByLabel('Your name').fill(LONG_DISPLAY_NAME);
   await page.getByRole('radio', { name: /^Client/ }).click();
   await capture(page);
 
@@ -57,15 +71,22 @@ test('profile', async ({ openApp, capture }) => {
   const page = await openProfile(openApp);
   await capture(page);
 
-  await pressButton(page, 'Sign out');
+  await pressButton(page, /^Sign out$/);
   await capture(page, { name: 'sign out' });
 });
+
+for (const role of ['vet', 'lab']) {
+  test(`profile ${role}`, async ({ openApp, capture }) => {
+    const page = await openApp(TEST_LOGINS[role]);
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    await capture(page);
+  });
+}
 
 test('profile with long names', async ({ openApp, capture }) => {
   await capture(
     await openProfile(openApp, {
-      displayName:
-        'Maria Guadalupe Fernández de la Concepción y Villaverde-Ruiz',
+      displayName: LONG_DISPLAY_NAME,
       businessName: LONG_NAME,
     }),
   );
@@ -73,6 +94,7 @@ test('profile with long names', async ({ openApp, capture }) => {
 
 test('business', async ({ openApp, capture }) => {
   const page = await openProfile(openApp, {
+    businessName: 'Abergwyngregyn and District Rare Breeds Cooperative Society',
     farm: {
       name: LONG_NAME,
       regCode: '12/345/6789',

@@ -33,4 +33,6 @@ test('account-settings', async ({ openApp, capture }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Delete account');
   await capture(page, { name: 'delete-account' });
+  await pressButton(page, 'Delete my account');
+  await capture(page, { name: 'delete-account-confirmation' });
 });

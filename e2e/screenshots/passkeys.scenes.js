@@ -1,4 +1,10 @@
-import { createClient, expect, test } from '../support';
+import {
+  blockRequests,
+  createClient,
+  expect,
+  setOffline,
+  test,
+} from '../support';
 import { pressButton } from '../support/labScreens';
 import { openPasskeyOffer, openPasskeys } from '../support/passkeys';
 
@@ -20,4 +26,16 @@ test('offer', async ({ page, capture }) => {
   await pressButton(page, 'Add a passkey');
   await expect(page.getByText('Not used yet')).toBeVisible();
   await capture(page, { name: 'list' });
+
+  await setOffline(page, true);
+  await capture(page, { name: 'offline' });
+});
+
+test('unreachable', async ({ openApp, capture }) => {
+  const page = await openApp((await createClient()).email, {
+    beforeLoad: newPage => blockRequests(newPage, '/me/passkeys'),
+  });
+  await openPasskeys(page);
+  await expect(page.getByText('Could not reach the lab')).toBeVisible();
+  await capture(page);
 });
