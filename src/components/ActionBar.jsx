@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useActionBar } from '../context/ActionBarContext';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 
@@ -14,10 +15,14 @@ import { AppText } from './AppText';
 export function ActionBar({ note, children }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const { setHeight } = useActionBar();
   const buttons = Children.toArray(children);
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View
+        onLayout={({ nativeEvent }) =>
+          setHeight(nativeEvent.layout.height - insets.bottom)
+        }
         style={[
           tw`flex-row flex-wrap items-center gap-3 border-t border-border bg-card px-4 pt-3`,
           { paddingBottom: insets.bottom + 12 },

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { ToastHost } from '../context/ToastContext';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
@@ -76,6 +77,7 @@ export function BottomSheet({
               role="heading"
               variant="title"
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={tw`flex-1`}
             >
               {title}

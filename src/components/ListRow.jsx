@@ -35,24 +35,24 @@ export function ListRow({
 }) {
   const { tw } = useTheme();
   const Container = onPress ? Touchable : View;
+  const leadingContent =
+    leading ?? (icon && <IconTile icon={icon} tone={iconTone} />);
+  // The text is not dimmed: the subtitle says why the row is disabled.
+  const disabledStyle = isDisabled && tw`opacity-50`;
   return (
     <Container
       {...(onPress && { onPress, disabled: isDisabled })}
-      style={[
-        tw.style(
-          'min-h-12 flex-row items-center gap-3 py-3',
-          isDisabled && 'opacity-50',
-        ),
-        style,
-      ]}
+      style={[tw`min-h-12 flex-row items-center gap-3 py-3`, style]}
       {...containerProps}
     >
-      {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+      {Boolean(leadingContent) && (
+        <View style={disabledStyle}>{leadingContent}</View>
+      )}
       <View
         style={tw`flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5`}
       >
         <View style={tw`shrink grow basis-28`}>
-          <AppText weight="semibold" tone={tone}>
+          <AppText weight="semibold" tone={isDisabled ? 'muted' : tone}>
             {title}
           </AppText>
           {typeof subtitle === 'string'
@@ -64,7 +64,7 @@ export function ListRow({
             : subtitle}
         </View>
         {Boolean(trailing) && (
-          <View style={tw`max-w-full`}>
+          <View style={[tw`max-w-full`, disabledStyle]}>
             {typeof trailing === 'string' ? (
               <AppText tone="muted">{trailing}</AppText>
             ) : (

@@ -5,6 +5,7 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -49,6 +50,7 @@ export function ScreenHeader({
           variant="heading"
           weight="semibold"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={tw`max-w-3/5 shrink text-center`}
         >
           {title}

@@ -1,9 +1,10 @@
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { useKeyboardBottomOffset } from '../hooks/useKeyboardBottomOffset';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
-// Keeps the focused field and its error above an ActionBar that sits on the keyboard.
+// The `bottomOffset` of a list that renders its own KeyboardAwareScrollView.
 export const KEYBOARD_BOTTOM_OFFSET = 120;
 
 /**
@@ -19,9 +20,10 @@ export function ScrollScreen({
 }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useKeyboardBottomOffset();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      bottomOffset={bottomOffset}
       keyboardShouldPersistTaps="handled"
       style={[tw`flex-1 bg-background`, style]}
       contentContainerStyle={[

@@ -31,6 +31,7 @@ export function SearchField({
         onChangeText={onChangeText}
         placeholder={placeholder}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         style={tw`min-h-12 min-w-0 flex-1 p-2`}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 
 /**
@@ -26,7 +27,7 @@ export function TabHeader({ title, right, children }) {
             <AppText
               role="heading"
               variant="display"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </AppText>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { renderInErrorBoundary } from '../components/ErrorBoundary';
 import { useAuth } from '../context/AuthContext';
 import { NotificationAlerts } from '../screens/Notifications/NotificationAlerts';
 import { PasskeyOffer } from '../screens/Passkeys/PasskeyOffer';
@@ -16,6 +17,7 @@ export function RoleTabs() {
     <>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderInErrorBoundary}
         tabBar={props => <TabBar tabs={tabs} {...props} />}
       >
         {tabs.map(({ name, component, options }) => (

@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
+import { renderInErrorBoundary } from '../components/ErrorBoundary';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
@@ -70,7 +71,10 @@ export function RootNavigator() {
       onReady={() => splashScreen.hide()}
     >
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderInErrorBoundary}
+      >
         {routes.map(({ name, component, options }) => (
           <Stack.Screen
             key={name}

@@ -50,3 +50,5 @@ export const TEXT_VARIANTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
+// A header does not scroll, so its title must leave room for the content.
+export const MAX_HEADER_FONT_SCALE = 1.3;

@@ -25,7 +25,9 @@ export function BusinessFields({ form }) {
         name="name"
         label="Business name"
         hint="Printed on your reports. Pet owners can use their own name."
+        autoComplete="organization"
         autoCapitalize="words"
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('taxId')}
@@ -34,6 +36,7 @@ export function BusinessFields({ form }) {
         control={form.control}
         name="taxId"
         label="Tax ID (optional)"
+        autoComplete="off"
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"

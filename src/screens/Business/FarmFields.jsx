@@ -37,7 +37,9 @@ export function FarmFields({ form, namePrefix = '' }) {
         control={control}
         name={`${namePrefix}name`}
         label="Farm or site name"
+        autoComplete="off"
         autoCapitalize="words"
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus(`${namePrefix}regCode`)}
@@ -47,6 +49,7 @@ export function FarmFields({ form, namePrefix = '' }) {
         name={`${namePrefix}regCode`}
         label="Registration code (optional)"
         hint="The official holding or herd number."
+        autoComplete="off"
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"

@@ -71,6 +71,7 @@ export function RegistrationScreen({ navigation, route }) {
             label="Your name"
             autoComplete="name"
             autoCapitalize="words"
+            autoCorrect={false}
             enterKeyHint="done"
           />
           <RoleSelector control={form.control} name="role" />

@@ -38,6 +38,7 @@ export function EditNameScreen() {
         label="Your name"
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
         enterKeyHint="done"
       />
       <AppText variant="caption" tone="muted">

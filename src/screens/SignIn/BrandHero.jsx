@@ -48,7 +48,7 @@ export function BrandHero() {
       >
         Zebu Lab
       </AppText>
-      <AppText tone="white" style={tw`mt-1 text-center opacity-90`}>
+      <AppText tone="white" style={tw`mt-1 text-center`}>
         From sample to result, in your pocket
       </AppText>
     </View>
