@@ -11,7 +11,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
-import { OFFLINE_NOTE } from './DecisionSheets';
+import { DECISION_OFFLINE_NOTE } from './DecisionSheets';
 
 /** @param {{order: object, onOpen: () => void, onDecide: (action: 'approve'|'reject') => void}} props */
 export function ApprovalCard({ order, onOpen, onDecide }) {
@@ -66,7 +66,7 @@ export function ApprovalCard({ order, onOpen, onDecide }) {
       </View>
       {isOffline && (
         <AppText variant="caption" tone="muted">
-          {OFFLINE_NOTE}
+          {DECISION_OFFLINE_NOTE}
         </AppText>
       )}
     </Card>

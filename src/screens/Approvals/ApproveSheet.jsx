@@ -17,7 +17,7 @@ export function ApproveSheet({ order, onApprove, ...sheetProps }) {
     >
       <SwitchRow
         title={`Share results with ${order.createdByName}`}
-        subtitle="Includes provisional results. Auto-share, if it is on for this veterinarian, applies either way."
+        subtitle="Includes provisional results. If auto-share is on for them, they get the results anyway."
         value={shareResults}
         onValueChange={setShareResults}
       />

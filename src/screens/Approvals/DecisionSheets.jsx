@@ -7,7 +7,8 @@ import { useToast } from '../../context/ToastContext';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { ApproveSheet } from './ApproveSheet';
 
-export const OFFLINE_NOTE = 'Approving or rejecting needs a connection.';
+export const DECISION_OFFLINE_NOTE =
+  'Approving or rejecting needs a connection.';
 const REJECTION_REASONS = ['Already tested', 'Wrong farm', 'Call me'];
 
 /**

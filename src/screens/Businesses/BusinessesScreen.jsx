@@ -26,7 +26,9 @@ export function BusinessesScreen() {
         ))}
         {activeLinks.length > 0 && <SectionHeader title="Linked businesses" />}
         {activeLinks
-          .sort((a, b) => a.businessName.localeCompare(b.businessName))
+          .sort((first, second) =>
+            first.businessName.localeCompare(second.businessName),
+          )
           .map(link => (
             <LinkedBusinessCard
               key={link.id}

@@ -42,7 +42,7 @@ export function InvitationCard({ link }) {
       />
       <AppText variant="caption" tone="muted">
         {isOffline
-          ? 'Answering needs a connection.'
+          ? 'Accepting or declining needs a connection.'
           : 'Accept to follow their orders and place new ones for their approval.'}
       </AppText>
       <View style={tw`mt-3 flex-row flex-wrap gap-3`}>

@@ -27,7 +27,9 @@ export function LinkedBusinessCard({ link, farms }) {
         title={link.businessName}
         subtitle={joinDetails(
           link.ownerName,
-          link.autoShare ? 'Shares all new reports' : 'Shares report by report',
+          link.autoShare
+            ? 'Shares all new reports'
+            : 'Chooses which reports to share',
         )}
         accessibilityHint="Switches Home to this business"
         onPress={() => openScope(null)}

@@ -18,7 +18,7 @@ export function GroupBar({ onSelect }) {
   const groups = useDraftField('groups');
   const samples = useDraftField('samples');
   const activeGroupId = useDraftField('activeGroupId');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (groups.length === 1) {
     return null;
   }
@@ -28,7 +28,7 @@ export function GroupBar({ onSelect }) {
   const activeSampleCount = countSamples(activeGroupId);
 
   function removeGroup() {
-    setIsConfirming(false);
+    setIsSheetVisible(false);
     dispatch(activeGroupRemoved());
   }
 
@@ -51,17 +51,17 @@ export function GroupBar({ onSelect }) {
         tone="muted"
         size={48}
         onPress={
-          activeSampleCount > 0 ? () => setIsConfirming(true) : removeGroup
+          activeSampleCount > 0 ? () => setIsSheetVisible(true) : removeGroup
         }
       />
       <ConfirmSheet
         isDestructive
-        isVisible={isConfirming}
+        isVisible={isSheetVisible}
         title="Remove this group?"
         message={`Its ${formatCount(activeSampleCount, 'sample')} will be removed, and later tubes will be renumbered.`}
         confirmLabel="Remove group"
         onConfirm={removeGroup}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </View>
   );

@@ -63,7 +63,7 @@ export function ReviewStep({ farms, analyses, dispatchOptions, submission }) {
             tone="violet"
             icon={UserCheck}
             title="Goes to your client for approval"
-            message="The lab can receive the samples once they approve the order."
+            message="The lab can receive the samples once your client approves the order."
           />
         )}
         <ReviewCard title="Farm or site" {...getEditProps(STEP.farm)}>

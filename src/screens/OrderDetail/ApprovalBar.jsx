@@ -3,14 +3,17 @@ import { useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { DecisionSheets, OFFLINE_NOTE } from '../Approvals/DecisionSheets';
+import {
+  DecisionSheets,
+  DECISION_OFFLINE_NOTE,
+} from '../Approvals/DecisionSheets';
 
 export function ApprovalBar({ order }) {
   const isOffline = useIsOffline();
   const [action, setAction] = useState(null);
   return (
     <>
-      <ActionBar note={isOffline && OFFLINE_NOTE}>
+      <ActionBar note={isOffline && DECISION_OFFLINE_NOTE}>
         <Button
           label="Reject"
           variant="secondary"

@@ -1,43 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
-import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
 import { usePrintLabels } from '../../hooks/usePrintLabels';
+import { HiddenResultsNotice } from './HiddenResultsNotice';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import { SampleCard } from './SampleCard';
 import { isOrderStopped } from './sampleStatus';
 
-function describeHiddenResults({ status, businessName }) {
-  switch (status) {
-    case 'in_progress':
-      return {
-        message: `${businessName} has not shared this order’s results with you.`,
-      };
-    case 'delivered':
-      return {
-        title: 'Delivered, not shared',
-        message: `${businessName} has not shared the report with you. You will be notified if they do.`,
-      };
-    default:
-      return null;
-  }
-}
-
 function ListHeader({ order }) {
   const { tw } = useTheme();
   const printLabels = usePrintLabels();
-  const hiddenResultsNotice =
-    !order.hasResultAccess && describeHiddenResults(order);
   return (
     <View style={tw`gap-3`}>
       <OrderSummaryCard order={order} />
-      {hiddenResultsNotice && (
-        <Notice tone="muted" icon={Lock} {...hiddenResultsNotice} />
-      )}
+      {!order.hasResultAccess && <HiddenResultsNotice order={order} />}
       <SectionHeader
         title="Samples"
         action={

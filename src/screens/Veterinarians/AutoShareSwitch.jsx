@@ -5,7 +5,7 @@ export function AutoShareSwitch(switchProps) {
   return (
     <SwitchRow
       title="Auto-share reports"
-      subtitle="Covers every new report, and provisional results too."
+      subtitle="They get every new report, and provisional results too."
       {...switchProps}
     />
   );

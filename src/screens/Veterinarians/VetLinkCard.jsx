@@ -25,9 +25,8 @@ function buildRevocationTexts({ status, vetName, email }) {
   return status === 'active'
     ? {
         label: 'Unlink',
-        title: `Unlink ${vetName}?`,
-        message:
-          'They lose access to your orders and to every report you have shared, and can no longer order for you. Their orders that you have not approved are cancelled. Inviting them again restores none of this.',
+        title: 'Unlink this veterinarian?',
+        message: `${vetName} will no longer see your orders or shared reports, or order for you. Their orders that you have not approved are cancelled. Inviting them again restores none of this.`,
         confirmLabel: 'Unlink veterinarian',
         successMessage: 'Veterinarian unlinked',
       }

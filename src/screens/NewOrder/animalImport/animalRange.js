@@ -9,12 +9,12 @@ const numberSchema = v.pipe(
   v.regex(RegExp(`^\\d{1,${MAX_DIGIT_COUNT}}$`), 'Enter a whole number.'),
 );
 
-export function countRange({ first, last }) {
+function countRange({ first, last }) {
   return Number(last) - Number(first) + 1;
 }
 
 /** The ID at `index` in the range. Its number has at least as many digits as `first`. */
-export function formatRangeRef({ name, first }, index) {
+function formatRangeRef({ name, first }, index) {
   const number = String(Number(first) + index).padStart(first.length, '0');
   // The separator keeps "House 3" + 11 distinct from "House 31" + 1 when spaces are ignored.
   const separator = name === '' || /[-/#.:_]$/.test(name) ? '' : '-';
