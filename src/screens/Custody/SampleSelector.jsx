@@ -5,7 +5,6 @@ import { ListRow } from '../../components/ListRow';
 import { SpeciesTile } from '../../components/SpeciesTile';
 import { useTheme } from '../../context/ThemeContext';
 import { formatSampleType } from '../../utils/labels';
-import { joinDetails } from '../../utils/text';
 
 /** Names the sample. It is pressable when the order has others. */
 export function SampleSelector({ sample, sampleCount, onPress }) {
@@ -22,11 +21,14 @@ export function SampleSelector({ sample, sampleCount, onPress }) {
               {sample.code}
             </AppText>
             <AppText variant="caption" tone="muted">
-              {joinDetails(
-                formatSampleType(sample.sampleType),
-                hasOthers && `Sample ${sample.index} of ${sampleCount}`,
-              )}
+              {formatSampleType(sample.sampleType)}
             </AppText>
+            {hasOthers && (
+              <AppText
+                variant="caption"
+                tone="muted"
+              >{`Sample ${sample.index} of ${sampleCount}`}</AppText>
+            )}
           </View>
         }
         {...(hasOthers && {

@@ -45,7 +45,7 @@ export function SampleCard({ sample, order }) {
         style={tw`gap-0.5 pr-6`}
       >
         <View style={tw`flex-row flex-wrap items-start gap-x-2`}>
-          <AppText weight="semibold" style={tw`shrink grow basis-32 pt-px`}>
+          <AppText weight="semibold" style={tw`shrink grow basis-24 pt-px`}>
             {sample.animalRef}
           </AppText>
           {badge && <Badge {...badge} />}

@@ -5,7 +5,7 @@ export function AutoShareSwitch(switchProps) {
   return (
     <SwitchRow
       title="Auto-share reports"
-      subtitle="They get every new report, and provisional results too."
+      subtitle="When on, they get every new report, and provisional results too."
       {...switchProps}
     />
   );
