@@ -106,6 +106,8 @@ for (const { name, role = 'client', getPathPrefix, openScreen } of SCREENS) {
 
     releaseRequests();
     await expect(getSkeleton(page)).toBeHidden();
+    // The preview fetches each font on first use, which fails offline.
+    await page.evaluate(() => document.fonts.ready);
     await setOffline(page, true);
     await capture(page, { name: `${name} offline` });
   });
@@ -117,7 +119,7 @@ test('new client', async ({ openApp, capture }) => {
   await expect(page.getByText('No orders yet')).toHaveCount(2);
   await capture(page, { name: 'orders empty' });
 
-  await blockRequests(page, '/orders');
+  await blockRequests(page, '/search/orders');
   await fillSearch(page, 'orders', 'Daisy');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture(page, { name: 'search error' });
