@@ -39,10 +39,6 @@ class ConflictError(AppError):
     status_code = 409
 
 
-class PayloadTooLargeError(AppError):
-    status_code = 413
-
-
 class InvalidFieldsError(AppError):
     """`fields` maps a dotted camelCase path, such as "samples.3.animalRef", to its message."""
 

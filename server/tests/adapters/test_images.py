@@ -62,6 +62,32 @@ def test_other_content_is_refused(content):
         convert_image(content, max_edge=100)
 
 
-def test_image_with_too_many_pixels_is_refused():
+@pytest.mark.parametrize(
+    ("size", "image_format", "options"),
+    [
+        ((4200, 4200), "PNG", {}),
+        ((4200, 4200), "JPEG", {"progressive": True}),
+        ((3100, 3100), "WEBP", {"method": 0}),
+    ],
+    ids=["png", "progressive_jpeg", "webp"],
+)
+def test_image_with_too_many_pixels_is_refused(size, image_format, options):
+    content = encode_image(Image.new("L", size), image_format, **options)
+
     with pytest.raises(ImageTooLargeError):
-        convert_image(encode_image(Image.new("1", (6000, 6000)), "PNG"), max_edge=100)
+        convert_image(content, max_edge=100)
+
+
+@pytest.mark.parametrize(
+    ("size", "is_progressive", "expected_size"),
+    [
+        ((4608, 3456), True, (3000, 2250)),
+        ((5712, 4284), False, (2856, 2142)),
+        ((8064, 6048), False, (3000, 2250)),
+    ],
+    ids=["16_megapixels", "24_megapixels", "48_megapixels"],
+)
+def test_phone_photo_is_accepted(size, is_progressive, expected_size):
+    content = encode_image(Image.new("L", size), "JPEG", progressive=is_progressive)
+
+    assert Image.open(BytesIO(convert_image(content, max_edge=3000))).size == expected_size

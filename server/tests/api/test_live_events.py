@@ -1,21 +1,15 @@
 """Requests go to one API instance and sockets to a second, so every event crosses Redis."""
 
 from contextlib import ExitStack
-from threading import Thread
 
 import pytest
-import uvicorn
-from redis import Redis
 
 from tests.support.api_clients import ApiClient
-from tests.support.mailbox import LOOPBACK_ADDRESS
-from tests.support.notifications import unlink_vet
-from tests.support.polling import wait_until
+from tests.support.api_server import run_api_server
 from tests.support.responses import get_values, read_body
 from tests.support.sockets import open_authenticated_socket, open_socket
 from zebulab.api import live_events
 from zebulab.domain.enums import Role
-from zebulab.main import create_app
 from zebulab.models.accounts import User
 from zebulab.schemas.live_events import LiveEventType
 from zebulab.services.sessions import start_session
@@ -23,21 +17,9 @@ from zebulab.services.side_effects import queue_public_event
 
 
 @pytest.fixture(scope="module")
-def port(settings, shared_http):
-    config = uvicorn.Config(create_app(settings), host=LOOPBACK_ADDRESS, port=0, log_config=None)
-    server = uvicorn.Server(config)
-    listener = config.bind_socket()
-    thread = Thread(target=server.run, args=([listener],), daemon=True)
-    thread.start()
-    channel = shared_http.app.state.dispatcher.event_bus.channel
-    with Redis.from_url(str(settings.redis_url)) as redis:
-        wait_until(
-            lambda: server.started and redis.pubsub_numsub(channel)[0][1] == 2,
-            "both API instances subscribe",
-        )
-    yield listener.getsockname()[1]
-    server.should_exit = True
-    thread.join()
+def port(shared_http):
+    with run_api_server(shared_http) as port:
+        yield port
 
 
 @pytest.fixture
@@ -150,7 +132,7 @@ def test_unlinked_vet_receives_only_the_link_change(
 ):
     socket = connect_user(vet)
 
-    unlink_vet(client)
+    read_body(client.revoke_link(vet.link))
     orders.create_delivered()
 
     assert get_values(drain_events(socket), "type") == ["links_changed"]

@@ -1,13 +1,12 @@
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.notifications import (
-    create_approved_order,
-    list_notification_types,
-    set_share,
-    unlink_vet,
-)
+from tests.support.notifications import list_notification_types
 from tests.support.responses import read_body
+
+
+def create_approved_order(client, vet):
+    return read_body(client.approve_order(vet.create_order()))
 
 
 def test_vet_order_notifies_only_the_client(client, other_client, vet, outbox):
@@ -34,16 +33,38 @@ def test_receipt_notifies_the_ordering_vet_and_no_other(client, vet, lab, factor
     assert list_notification_types(other_vet) == []
 
 
-def test_receipt_after_unlink_is_not_shown_after_a_new_link(client, vet, lab, outbox):
+def test_receipt_after_unlink_is_not_shown_after_a_new_link(client, vet, lab, factory, outbox):
     order = create_approved_order(client, vet)
-    unlink_vet(client)
+    read_body(client.revoke_link(vet.link))
 
     read_body(lab.receive_samples(order))
+    factory.link_vet(client, vet)
     outbox.deliver_all()
-    link = read_body(client.post("/vet-links", {"email": vet.user["email"]}))
-    read_body(vet.post(f"/vet-links/{link['id']}/accept"))
 
     assert list_notification_types(vet) == []
+
+
+def test_undelivered_notification_is_not_created_after_a_new_link(
+    client, vet, lab, factory, outbox
+):
+    read_body(lab.receive_samples(create_approved_order(client, vet)))
+
+    read_body(client.revoke_link(vet.link))
+    factory.link_vet(client, vet)
+    outbox.deliver_all()
+
+    assert list_notification_types(vet) == []
+
+
+def test_unlinking_keeps_undelivered_notifications_of_other_businesses(
+    client, other_client, vet, lab, factory, outbox
+):
+    read_body(lab.receive_samples(create_approved_order(client, vet)))
+
+    factory.link_vet(other_client, vet, status="revoked")
+    outbox.deliver_all()
+
+    assert list_notification_types(vet) == ["samples_received"]
 
 
 def test_simultaneous_first_receipts_notify_each_person_once(client, vet, lab, outbox):
@@ -85,7 +106,7 @@ def test_sharing_again_after_unsharing_notifies_once(client, vet, orders, outbox
     order = orders.create_delivered()
 
     for is_shared in (True, False, True):
-        set_share(client, order, vet, is_shared=is_shared)
+        read_body(client.set_share(order["reportId"], vet, is_shared=is_shared))
         outbox.deliver_all()
 
     assert list_notification_types(vet) == ["report_available_vet"]
@@ -95,8 +116,8 @@ def test_sharing_again_after_unsharing_notifies_once(client, vet, orders, outbox
 def test_share_withdrawn_before_delivery_sends_no_email(client, vet, orders, outbox, mailbox):
     order = orders.create_delivered()
 
-    set_share(client, order, vet, is_shared=True)
-    set_share(client, order, vet, is_shared=False)
+    read_body(client.set_share(order["reportId"], vet, is_shared=True))
+    read_body(client.set_share(order["reportId"], vet, is_shared=False))
     outbox.deliver_all()
 
     assert [mail["To"] for mail in mailbox.messages] == [client.user["email"]]
@@ -104,10 +125,10 @@ def test_share_withdrawn_before_delivery_sends_no_email(client, vet, orders, out
 
 def test_unsharing_hides_the_report_notification(client, vet, orders, outbox):
     order = orders.create_delivered()
-    set_share(client, order, vet, is_shared=True)
+    read_body(client.set_share(order["reportId"], vet, is_shared=True))
     outbox.deliver_all()
 
-    set_share(client, order, vet, is_shared=False)
+    read_body(client.set_share(order["reportId"], vet, is_shared=False))
 
     assert list_notification_types(vet) == []
     assert vet.get_json("/notifications/unread-count") == {"count": 0}
@@ -118,7 +139,7 @@ def test_unlinking_hides_the_notifications_of_the_business(client, vet, lab, out
     outbox.deliver_all()
     [notification] = vet.list_items("/notifications")
 
-    unlink_vet(client)
+    read_body(client.revoke_link(vet.link))
 
     assert list_notification_types(vet) == []
     assert vet.get(f"/notifications/{notification['id']}").status_code == 404

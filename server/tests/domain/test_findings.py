@@ -34,3 +34,9 @@ def test_summarise_flags_with_untested_sample_is_never_normal(flags_by_sample, e
 
     assert finding.label == expected_label
     assert finding.severity != "normal"
+
+
+def test_summarise_flags_does_not_count_a_sample_without_values():
+    finding = summarise_flags([["positive"], ["negative"], []], has_untested=True)
+
+    assert finding.label == "1 of 2 positive"

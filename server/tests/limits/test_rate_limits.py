@@ -54,6 +54,15 @@ def test_clients_behind_the_proxy_have_separate_limits(proxied_process):
     assert set(statuses) == {204}
 
 
+def test_addresses_of_one_ipv6_network_share_a_limit(proxied_process):
+    statuses = [
+        request_code_through_proxy(proxied_process, index, f"2001:db8::{index}")
+        for index in REQUEST_INDEXES
+    ]
+
+    assert statuses == LIMITED_STATUSES
+
+
 def test_client_behind_the_proxy_cannot_prepend_another_address(proxied_process):
     statuses = [
         request_code_through_proxy(proxied_process, index, f"192.0.2.{index}, 198.51.100.7")

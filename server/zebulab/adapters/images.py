@@ -7,8 +7,10 @@ from PIL import Image, ImageOps
 JPEG_MEDIA_TYPE = "image/jpeg"
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_SOURCE_PIXELS = 64_000_000
-# At 4 bytes per pixel, a decoded image takes at most 100 MB.
-MAX_DECODED_PIXELS = 25_000_000
+# At 4 bytes per pixel, a decoded image takes at most 68 MB.
+MAX_DECODED_PIXELS = 17_000_000
+# The WebP decoder holds four copies of the image.
+MAX_WEBP_PIXELS = 9_000_000
 JPEG_QUALITY = 88
 
 
@@ -25,18 +27,34 @@ def check_pixel_count(image: Image.Image, max_pixels: int) -> None:
         raise ImageTooLargeError(f"image size {image.size} exceeds max_pixels={max_pixels}")
 
 
+def get_max_source_pixels(image: Image.Image) -> int:
+    if image.format == "WEBP":
+        return MAX_WEBP_PIXELS
+    # A progressive JPEG buffers its coefficients at full size, whatever the decoding scale.
+    return MAX_DECODED_PIXELS if image.info.get("progressive") else MAX_SOURCE_PIXELS
+
+
+def reduce_decoding_scale(image: Image.Image, max_edge: int) -> None:
+    """Decode a JPEG at 1/2, 1/4 or 1/8 of its size. Other formats are unaffected."""
+    min_divisor = 2 if image.width * image.height > MAX_DECODED_PIXELS else 1
+    divisor = max(max(image.size) // max_edge, min_divisor)
+    image.draft(None, (max(image.width // divisor, 1), max(image.height // divisor, 1)))
+
+
 def decode_image(content: bytes, *, max_edge: int) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    check_pixel_count(image, MAX_SOURCE_PIXELS)
-    # Selects a reduced decoding scale for a JPEG, and does nothing for other formats.
-    image.draft(None, (max_edge, max_edge))
+    check_pixel_count(image, get_max_source_pixels(image))
+    reduce_decoding_scale(image, max_edge)
     check_pixel_count(image, MAX_DECODED_PIXELS)
-    ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "I;16":
         # Pillow's conversion clips 16-bit grey levels at 255 instead of scaling them.
         image = image.point(lambda level: level / 257)
-    image = image.convert("RGBA")
+    # Each conversion copies the pixels, so an RGB or RGBA image is resized first.
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    if image.mode != mode:
+        image = image.convert(mode)
     image.thumbnail((max_edge, max_edge))
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 
@@ -50,7 +68,7 @@ def convert_image(content: bytes, *, max_edge: int) -> bytes:
         raise InvalidImageError(f"content cannot be decoded: {error}") from error
 
     canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
+    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

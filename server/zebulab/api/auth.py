@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
+from zebulab.api.attempts import commit_attempt
 from zebulab.api.dependencies import ActorDep, IpAddressDep, SessionDep, SettingsDep
-from zebulab.errors import AppError
 from zebulab.schemas.accounts import (
     CodeRequest,
     CodeVerification,
@@ -30,16 +30,10 @@ async def request_code(
 async def verify_code(
     body: CodeVerification, session: SessionDep, settings: SettingsDep, ip_address: IpAddressDep
 ) -> CodeVerificationResult:
-    try:
-        result = await sign_in.verify_code(
+    async with commit_attempt(session):
+        return await sign_in.verify_code(
             session, settings=settings, email=body.email, code=body.code, ip_address=ip_address
         )
-    except AppError:
-        # A failed attempt must count.
-        await session.commit()
-        raise
-    await session.commit()
-    return result
 
 
 @router.post("/register", status_code=201)

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.database import create_session
 from zebulab.domain.enums import Role
+from zebulab.domain.ip_addresses import normalise_ip_address
 from zebulab.errors import ForbiddenError, UnauthenticatedError
 from zebulab.schemas.common import PageQuery
 from zebulab.services.sessions import SignedInActor, authenticate_token
@@ -34,7 +35,7 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 async def get_ip_address(request: Request) -> str:
     """Uvicorn applies X-Forwarded-For from the proxies named in FORWARDED_ALLOW_IPS."""
-    return request.client.host if request.client else "unknown"
+    return normalise_ip_address(request.client.host) if request.client else "unknown"
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]

@@ -1,13 +1,10 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from zebulab.api.attempts import commit_attempt
 from zebulab.api.dependencies import ActorDep, IpAddressDep, PageQueryDep, SessionDep, SettingsDep
-from zebulab.errors import AppError
 from zebulab.schemas.accounts import SignedInSession
 from zebulab.schemas.common import Page
 from zebulab.schemas.passkeys import (
@@ -20,17 +17,6 @@ from zebulab.schemas.passkeys import (
 from zebulab.services.passkeys import authentication, registration, relying_party
 
 router = APIRouter(tags=["passkeys"])
-
-
-@asynccontextmanager
-async def commit_attempt(session: AsyncSession) -> AsyncIterator[None]:
-    """Commit after a refusal too, so that a failed attempt consumes its challenge."""
-    try:
-        yield
-    except AppError:
-        await session.commit()
-        raise
-    await session.commit()
 
 
 @router.get("/auth/passkey")

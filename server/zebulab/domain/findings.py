@@ -18,7 +18,8 @@ def summarise_flags(
     flags_by_sample: Sequence[Sequence[Flag | None]], *, has_untested: bool
 ) -> Finding:
     """Summarise the tested samples. `has_untested` covers whole samples and single analytes."""
-    sample_count = len(flags_by_sample)
+    # A final sample whose analytes are all marked not tested has no flags.
+    sample_count = sum(map(bool, flags_by_sample))
     flags = [flag for sample_flags in flags_by_sample for flag in sample_flags]
 
     def count_samples(*matching_flags: Flag) -> int:

@@ -10,8 +10,7 @@ from zebulab.domain.cutoffs import FLAGS_BY_SEVERITY
 from zebulab.domain.enums import Flag, ResultType, SampleStatus
 from zebulab.domain.fields import CamelModel
 from zebulab.domain.histograms import HerdResult, Histogram, build_histogram
-
-FINISHED_STATUSES = (SampleStatus.FINAL, SampleStatus.NOT_TESTED)
+from zebulab.domain.order_status import FINISHED_SAMPLE_STATUSES
 
 
 class OutcomeCount(CamelModel):
@@ -60,7 +59,7 @@ def count_outcomes(
     statuses: Sequence[SampleStatus], results: Sequence[HerdResult]
 ) -> list[OutcomeCount]:
     flags = Counter(result.flag for result in results if result.value is not None)
-    finished_count = sum(status in FINISHED_STATUSES for status in statuses)
+    finished_count = sum(status in FINISHED_SAMPLE_STATUSES for status in statuses)
     counts = [
         *(OutcomeCount(outcome=flag or "no_flag", count=flags[flag]) for flag in FLAGS_BY_SEVERITY),
         OutcomeCount(outcome="not_tested", count=finished_count - flags.total()),

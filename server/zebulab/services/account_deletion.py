@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.domain.enums import OrderEventType, OrderStatus, Role, VetLinkStatus
+from zebulab.domain.enums import OrderStatus, Role, VetLinkStatus
 from zebulab.domain.order_status import PENDING_STATUSES
 from zebulab.errors import ConflictError
 from zebulab.models.accounts import OneTimeCode, Passkey, PasskeyChallenge, RateLimitCounter, User
@@ -15,7 +15,7 @@ from zebulab.models.orders import Order
 from zebulab.services.access import Actor, is_business_visible, select_visible_orders
 from zebulab.services.accounts import lock_active_user
 from zebulab.services.lab.staff import lock_staff, require_other_active_member
-from zebulab.services.order_transitions import change_order_status
+from zebulab.services.order_transitions import mark_order_cancelled
 from zebulab.services.sessions import revoke_sessions
 from zebulab.services.vet_links import end_link
 
@@ -64,13 +64,8 @@ async def close_orders(session: AsyncSession, *, actor: Actor) -> None:
         parameters,
     )
     for order in pending_orders.all():
-        await change_order_status(
-            session,
-            actor=actor,
-            order=order,
-            status=OrderStatus.CANCELLED,
-            event_type=OrderEventType.CANCELLED,
-            reason="The client deleted their account.",
+        await mark_order_cancelled(
+            session, actor=actor, order=order, reason="The client deleted their account."
         )
     # This runs last, so that it sees a receipt, or its undoing, that committed in the meantime.
     open_statuses = (*PENDING_STATUSES, OrderStatus.IN_PROGRESS)

@@ -18,7 +18,7 @@ from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.schemas.history import AnimalHistory, AnimalReport
 from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor, select_visible_reports
-from zebulab.services.lab.report_draft import build_headline
+from zebulab.services.headlines import build_headline
 from zebulab.services.queries import AnySelect, Row, build_not_found_error, fetch_rows
 from zebulab.services.reports import IS_LATEST_REVISION
 

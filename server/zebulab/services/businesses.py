@@ -87,6 +87,11 @@ async def get_own_business(session: AsyncSession, *, actor: Actor) -> Business:
     return business
 
 
+async def get_owner_id(session: AsyncSession, business_id: UUID) -> UUID:
+    result = await session.execute(select(Business.owner_user_id).where(Business.id == business_id))
+    return result.scalar_one()
+
+
 async def list_farms(session: AsyncSession, *, actor: Actor, query: PageQuery) -> Page[FarmSummary]:
     return await fetch_page(
         session,

@@ -1,27 +1,21 @@
 """The inbox."""
 
-from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, or_, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.domain.enums import NotificationType, Role
-from zebulab.models.accounts import User
+from zebulab.domain.enums import Role
 from zebulab.models.businesses import Farm
 from zebulab.models.notifications import Notification
 from zebulab.models.orders import Order
 from zebulab.models.reports import Report
 from zebulab.schemas.common import Page, PageQuery
-from zebulab.schemas.live_events import LiveEvent, LiveEventType
-from zebulab.schemas.notifications import NotificationPayload, NotificationSummary, UnreadCount
+from zebulab.schemas.notifications import NotificationSummary, UnreadCount
 from zebulab.services.access import VIEWER_ID, Actor, select_visible_orders, select_visible_reports
-from zebulab.services.outbox import enqueue_user_email
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, fetch_row, fetch_rows
-from zebulab.services.side_effects import queue_user_event
 
 NEWEST_FIRST = Keyset(Notification.created_at, Notification.id, is_descending=True)
 # The bell shows "99+" beyond this, so counting further is wasted.
@@ -101,34 +95,3 @@ async def mark_all_read(session: AsyncSession, *, actor: Actor) -> None:
         .where(Notification.user_id == actor.id, ~Notification.read)
         .values(read=True)
     )
-
-
-async def create_notification(
-    session: AsyncSession, *, payload: NotificationPayload, created_at: datetime
-) -> None:
-    """Idempotent. It is dropped when the user lost access while it waited in the outbox."""
-    user = await session.get_one(User, payload.user_id)
-    notification_id = await session.scalar(
-        insert(Notification)
-        .values(**dict(payload), created_at=created_at)
-        .on_conflict_do_nothing()
-        .returning(Notification.id)
-    )
-    if notification_id is None:
-        return
-    parameters = {"viewer_id": user.id, "notification_id": notification_id}
-    rows = await fetch_rows(session, select_one_notification(user.role), parameters)
-    if not rows or not user.active:
-        await session.execute(delete(Notification).where(Notification.id == notification_id))
-        return
-
-    notification = NotificationSummary(**rows[0])
-    event = LiveEvent(type=LiveEventType.NOTIFICATION_CREATED, notification_id=notification_id)
-    queue_user_event(session, event, user.id)
-    if notification.type != NotificationType.SAMPLES_RECEIVED:
-        await enqueue_user_email(
-            session,
-            user_id=user.id,
-            subject=f"{notification.title}: {notification.order_code}",
-            paragraphs=[notification.body, "Open the Zebu Lab app to see it."],
-        )

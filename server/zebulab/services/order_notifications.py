@@ -3,20 +3,16 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import NotificationType
-from zebulab.models.businesses import Business
 from zebulab.models.orders import Order
 from zebulab.models.reports import Report
 from zebulab.schemas.notifications import NotificationPayload
+from zebulab.services.access import SELECT_ORDER_AUDIENCE
+from zebulab.services.businesses import get_owner_id
 from zebulab.services.outbox import enqueue_messages
-
-
-async def get_owner_id(session: AsyncSession, business_id: UUID) -> UUID:
-    result = await session.execute(select(Business.owner_user_id).where(Business.id == business_id))
-    return result.scalar_one()
+from zebulab.services.queries import fetch_rows
 
 
 async def notify_approval_needed(
@@ -31,8 +27,11 @@ async def notify_approval_needed(
 
 
 async def notify_samples_received(session: AsyncSession, *, order: Order) -> None:
-    """Delivery drops a repeat after an undone receipt, and a creator who is no longer linked."""
-    user_ids = {await get_owner_id(session, order.business_id), order.created_by}
+    """Includes the creator only while linked. Delivery drops a repeat after an undone receipt."""
+    [audience] = await fetch_rows(session, SELECT_ORDER_AUDIENCE, {"order_ids": [order.id]})
+    user_ids = [audience["owner_user_id"]]
+    if order.created_by in (audience["vet_user_ids"] or []):
+        user_ids.append(order.created_by)
     payloads = [
         NotificationPayload(
             user_id=user_id, type=NotificationType.SAMPLES_RECEIVED, order_id=order.id

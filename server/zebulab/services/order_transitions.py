@@ -85,16 +85,24 @@ async def change_order_status(
     )
 
 
-async def cancel_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> None:
-    order = await lock_order(session, actor=actor, order_id=order_id)
-    if not is_allowed_to_cancel(actor.role, is_creator=order.created_by == actor.id):
-        raise ForbiddenError("order_not_yours", "You can cancel only the orders that you placed.")
-    if refusal := get_cancel_refusal(order.status):
-        raise ConflictError("order_not_cancellable", refusal)
+async def mark_order_cancelled(
+    session: AsyncSession, *, actor: Actor, order: Order, reason: str | None = None
+) -> None:
+    """The caller holds the order's lock, and has checked that it can be cancelled."""
     await change_order_status(
         session,
         actor=actor,
         order=order,
         status=OrderStatus.CANCELLED,
         event_type=OrderEventType.CANCELLED,
+        reason=reason,
     )
+
+
+async def cancel_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> None:
+    order = await lock_order(session, actor=actor, order_id=order_id)
+    if not is_allowed_to_cancel(actor.role, is_creator=order.created_by == actor.id):
+        raise ForbiddenError("order_not_yours", "You can cancel only the orders that you placed.")
+    if refusal := get_cancel_refusal(order.status):
+        raise ConflictError("order_not_cancellable", refusal)
+    await mark_order_cancelled(session, actor=actor, order=order)

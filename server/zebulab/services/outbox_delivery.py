@@ -11,7 +11,7 @@ from zebulab.adapters.mail import MailError, send_mail
 from zebulab.clock import get_now
 from zebulab.models.notifications import OutboxMessage
 from zebulab.schemas.notifications import EmailPayload, NotificationPayload
-from zebulab.services.notifications import create_notification
+from zebulab.services.notification_changes import create_notification
 from zebulab.services.outbox import NOTIFICATION_TOPIC
 from zebulab.settings import Settings
 

@@ -8,11 +8,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from zebulab.domain.enums import OrderEventType, OrderStatus, Role, VetLinkStatus
+from zebulab.domain.enums import OrderStatus, Role, VetLinkStatus
 from zebulab.errors import ConflictError
 from zebulab.models.accounts import User
 from zebulab.models.businesses import Business, VetLink
-from zebulab.models.notifications import Notification
 from zebulab.models.orders import Order
 from zebulab.models.reports import ReportShare
 from zebulab.schemas.common import Page, PageQuery
@@ -21,9 +20,9 @@ from zebulab.schemas.notifications import EmailPayload
 from zebulab.schemas.vet_links import VetInvitation, VetLinkSummary
 from zebulab.services.access import Actor, select_visible_links
 from zebulab.services.accounts import lock_active_user
-from zebulab.services.businesses import get_own_business
-from zebulab.services.order_notifications import get_owner_id
-from zebulab.services.order_transitions import change_order_status
+from zebulab.services.businesses import get_own_business, get_owner_id
+from zebulab.services.notification_changes import delete_business_notifications
+from zebulab.services.order_transitions import mark_order_cancelled
 from zebulab.services.outbox import enqueue_messages
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, build_not_found_error, fetch_row
@@ -83,7 +82,7 @@ async def lock_link(session: AsyncSession, *, actor: Actor, link_id: UUID) -> Ve
     return link
 
 
-async def announce_link_change(session: AsyncSession, link: VetLink) -> None:
+async def queue_link_event(session: AsyncSession, link: VetLink) -> None:
     vet_user_id = await session.scalar(
         select(User.id).where(User.email == link.email, User.role == Role.VET)
     )
@@ -113,7 +112,7 @@ async def invite_vet(session: AsyncSession, *, actor: Actor, invitation: VetInvi
         ],
     )
     await enqueue_messages(session, [email])
-    await announce_link_change(session, link)
+    await queue_link_event(session, link)
     return link.id
 
 
@@ -121,7 +120,7 @@ async def accept_invitation(session: AsyncSession, *, actor: Actor, link_id: UUI
     link = await lock_link(session, actor=actor, link_id=link_id)
     link.status = VetLinkStatus.ACTIVE
     link.vet_user_id = actor.id
-    await announce_link_change(session, link)
+    await queue_link_event(session, link)
 
 
 async def decline_invitation(session: AsyncSession, *, actor: Actor, link_id: UUID) -> None:
@@ -136,7 +135,7 @@ async def set_auto_share(
 ) -> None:
     link = await lock_link(session, actor=actor, link_id=link_id)
     link.auto_share = auto_share
-    await announce_link_change(session, link)
+    await queue_link_event(session, link)
 
 
 async def revoke_link(session: AsyncSession, *, actor: Actor, link_id: UUID) -> None:
@@ -149,7 +148,7 @@ async def end_link(session: AsyncSession, *, actor: Actor, link: VetLink) -> Non
     """End the locked `link` and all that it granted, so that a new link restores nothing."""
     link.status = VetLinkStatus.REVOKED
     link.auto_share = False
-    await announce_link_change(session, link)
+    await queue_link_event(session, link)
     if link.vet_user_id is None:
         return
 
@@ -159,12 +158,8 @@ async def end_link(session: AsyncSession, *, actor: Actor, link: VetLink) -> Non
             ReportShare.business_id == link.business_id,
         )
     )
-    await session.execute(
-        delete(Notification).where(
-            Notification.user_id == link.vet_user_id,
-            Notification.order_id == Order.id,
-            Order.business_id == link.business_id,
-        )
+    await delete_business_notifications(
+        session, user_id=link.vet_user_id, business_id=link.business_id
     )
     unapproved_orders = await session.scalars(
         select(Order)
@@ -177,11 +172,9 @@ async def end_link(session: AsyncSession, *, actor: Actor, link: VetLink) -> Non
         .with_for_update(key_share=True)
     )
     for order in unapproved_orders:
-        await change_order_status(
+        await mark_order_cancelled(
             session,
             actor=actor,
             order=order,
-            status=OrderStatus.CANCELLED,
-            event_type=OrderEventType.CANCELLED,
             reason="The veterinarian who placed it is no longer linked.",
         )

@@ -46,7 +46,7 @@ def find_columns(
     if not value_columns:
         if not analyte_columns and len(other_columns) > 1:
             analyte_columns = [
-                index for index in other_columns if names_analytes(table, index, analyte_index)
+                index for index in other_columns if is_analyte_column(table, index, analyte_index)
             ]
         candidates = [index for index in other_columns if index not in analyte_columns]
         value_columns = find_value_column(mapping, table, candidates)
@@ -61,7 +61,7 @@ def find_columns(
     return ColumnLayout(value_columns, analyte_columns, unit_columns, unused_columns, unit_row)
 
 
-def names_analytes(table: Table, column_index: int, analyte_index: labels.AnalyteIndex) -> bool:
+def is_analyte_column(table: Table, column_index: int, analyte_index: labels.AnalyteIndex) -> bool:
     """Return whether most cells are analyte labels. One "NA" among values is not sodium."""
     cells = table.list_cells(column_index)
     return 2 * sum(bool(analyte_index.match_label(cell)[0]) for cell in cells) > len(cells)

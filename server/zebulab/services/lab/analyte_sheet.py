@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.order_status import get_edit_refusal, get_result_entry_refusal
-from zebulab.models.orders import Order
 from zebulab.schemas.bulk_results import (
     AnalyteKey,
     AnalyteSheet,
@@ -19,15 +18,8 @@ from zebulab.services.lab.sample_sheet import (
     build_sample_summary,
     get_analysis_name,
 )
-from zebulab.services.lab.worksheet import Cell, load_order_cells
+from zebulab.services.lab.worksheet import Cell, load_order, load_order_cells
 from zebulab.services.queries import build_not_found_error
-
-
-async def load_order(session: AsyncSession, *, order_id: UUID) -> Order:
-    order = await session.get(Order, order_id)
-    if order is None:
-        raise build_not_found_error("order")
-    return order
 
 
 def filter_analyte_cells(cells: Sequence[Cell], key: AnalyteKey) -> list[Cell]:

@@ -7,18 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.images import (
     JPEG_MEDIA_TYPE,
-    ImageTooLargeError,
-    InvalidImageError,
-    convert_image,
 )
-from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.domain.file_names import build_file_name
-from zebulab.errors import ConflictError, InvalidFieldsError
+from zebulab.errors import ConflictError
 from zebulab.models.files import StoredFile
 from zebulab.models.reports import Report, ReportAttachment
 from zebulab.schemas.attachments import Attachment
 from zebulab.schemas.files import PDF_MEDIA_TYPE, FileDownload, FileUpload
 from zebulab.services.access import Actor
+from zebulab.services.lab.images import convert_uploaded_image
 from zebulab.services.lab.locking import lock_editable_order
 from zebulab.services.queries import fetch_row
 
@@ -27,6 +24,7 @@ MAX_ATTACHMENT_COUNT = 10
 MAX_IMAGE_EDGE = 3000
 # PDF readers accept the header anywhere within this many leading bytes.
 PDF_HEADER_SEARCH_BYTES = 1024
+UNREADABLE_FILE_MESSAGE = "This file could not be read. Choose a PDF, or a JPEG, PNG or WebP image."
 
 
 def is_pdf(content: bytes) -> bool:
@@ -38,14 +36,9 @@ async def prepare_file(upload: FileUpload) -> FileDownload:
     if is_pdf(upload.content):
         file_name = build_file_name(upload.file_name, extension="pdf")
         return FileDownload(file_name, PDF_MEDIA_TYPE, upload.content)
-    try:
-        content = await run_in_render_pool(convert_image, upload.content, max_edge=MAX_IMAGE_EDGE)
-    except ImageTooLargeError as error:
-        message = "This image has too many pixels. Choose one of up to 25 megapixels."
-        raise InvalidFieldsError({"file": message}) from error
-    except InvalidImageError as error:
-        message = "This file could not be read. Choose a PDF, or a JPEG, PNG or WebP image."
-        raise InvalidFieldsError({"file": message}) from error
+    content = await convert_uploaded_image(
+        upload.content, max_edge=MAX_IMAGE_EDGE, unreadable_message=UNREADABLE_FILE_MESSAGE
+    )
     file_name = build_file_name(upload.file_name, extension="jpg")
     return FileDownload(file_name, JPEG_MEDIA_TYPE, content)
 

@@ -15,10 +15,14 @@ from zebulab.services.order_transitions import lock_order
 from zebulab.services.queries import build_not_found_error
 
 
-async def lock_editable_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> Order:
-    order = await lock_order(session, actor=actor, order_id=order_id)
+def require_editable_order(order: Order) -> None:
     if refusal := get_edit_refusal(order.work_status):
         raise ConflictError("order_not_editable", refusal)
+
+
+async def lock_editable_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> Order:
+    order = await lock_order(session, actor=actor, order_id=order_id)
+    require_editable_order(order)
     return order
 
 

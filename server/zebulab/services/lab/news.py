@@ -7,11 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.adapters.images import (
     JPEG_MEDIA_TYPE,
-    ImageTooLargeError,
-    InvalidImageError,
-    convert_image,
 )
-from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.clock import get_now
 from zebulab.errors import InvalidFieldsError
 from zebulab.models.files import StoredFile
@@ -19,6 +15,7 @@ from zebulab.models.news import NewsItem
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.schemas.live_events import LiveEventType
 from zebulab.schemas.news import NewsDetail, NewsItemRequest, NewsSummary
+from zebulab.services.lab.images import convert_uploaded_image
 from zebulab.services.news import ALL_SUMMARIES, sign_image_url
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import build_not_found_error, fetch_row
@@ -26,6 +23,7 @@ from zebulab.services.side_effects import queue_public_event
 from zebulab.settings import Settings
 
 MAX_IMAGE_EDGE = 1440
+UNREADABLE_FILE_MESSAGE = "This file could not be read as an image. Choose a JPEG, PNG or WebP."
 LATEST_CREATED_FIRST = Keyset(NewsItem.created_at, NewsItem.id, is_descending=True)
 
 
@@ -113,14 +111,9 @@ async def replace_image(session: AsyncSession, item: NewsItem, image_id: UUID | 
 
 
 async def set_image(session: AsyncSession, *, item_id: UUID, content: bytes) -> None:
-    try:
-        jpeg = await run_in_render_pool(convert_image, content, max_edge=MAX_IMAGE_EDGE)
-    except ImageTooLargeError:
-        message = "This image has too many pixels. Choose a smaller one."
-        raise InvalidFieldsError({"file": message}) from None
-    except InvalidImageError:
-        message = "This file could not be read as an image. Choose a JPEG, PNG or WebP."
-        raise InvalidFieldsError({"file": message}) from None
+    jpeg = await convert_uploaded_image(
+        content, max_edge=MAX_IMAGE_EDGE, unreadable_message=UNREADABLE_FILE_MESSAGE
+    )
     item = await lock_item(session, item_id)
     image_id = uuid4()
     await session.execute(

@@ -7,13 +7,12 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import OrderEventType, OrderStatus, SampleStatus
-from zebulab.domain.order_status import get_edit_refusal
 from zebulab.domain.working_days import add_working_days
 from zebulab.errors import ConflictError
 from zebulab.models.orders import Order
 from zebulab.models.samples import Result, Sample
 from zebulab.services.access import Actor
-from zebulab.services.lab.locking import load_samples
+from zebulab.services.lab.locking import load_samples, require_editable_order
 from zebulab.services.lab.sample_changes import change_samples
 from zebulab.services.order_transitions import lock_order
 from zebulab.settings import Settings
@@ -55,8 +54,7 @@ async def undo_receipt(
 
 
 async def validate_undo(session: AsyncSession, *, order: Order, samples: Sequence[Sample]) -> None:
-    if refusal := get_edit_refusal(order.work_status):
-        raise ConflictError("order_not_editable", refusal)
+    require_editable_order(order)
     sample_ids_with_results = set(
         await session.scalars(
             select(Result.sample_id).where(Result.sample_id.in_([item.id for item in samples]))

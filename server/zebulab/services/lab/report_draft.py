@@ -1,6 +1,5 @@
 """The report that publishing would produce from the lab's working rows."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
@@ -9,15 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zebulab.adapters.pdf.report import build_report_pdf
 from zebulab.adapters.render_pool import run_in_render_pool
 from zebulab.clock import get_now
-from zebulab.domain.enums import ReportStatus, SampleStatus
-from zebulab.domain.findings import summarise_flags
+from zebulab.domain.enums import ReportStatus
 from zebulab.models.orders import Order
 from zebulab.models.reports import Report
 from zebulab.schemas.files import PDF_MEDIA_TYPE, FileDownload
-from zebulab.schemas.reports import ReportDetail, ReportHeadline
+from zebulab.schemas.reports import ReportDetail
 from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor
 from zebulab.services.attachments import list_attachments
+from zebulab.services.headlines import build_headline
 from zebulab.services.lab.herd_summaries import compute_herd_summaries
 from zebulab.services.lab.locking import lock_editable_order
 from zebulab.services.queries import fetch_row
@@ -35,24 +34,6 @@ SELECT_DRAFT = add_customer_columns(
         ).select_from(Report)
     )
 ).where(Report.order_id == bindparam("order_id"))
-
-
-def build_headline(samples: Sequence[SampleDetail]) -> ReportHeadline:
-    final_samples = [sample for sample in samples if sample.status == SampleStatus.FINAL]
-    flags_by_sample = [
-        [result.flag for result in sample.results if result.value is not None]
-        for sample in final_samples
-    ]
-    has_untested = len(final_samples) < len(samples) or any(
-        result.value is None for sample in final_samples for result in sample.results
-    )
-    animal_refs = {sample.animal_ref for sample in samples}
-    return ReportHeadline(
-        species=samples[0].species,
-        animal_ref=animal_refs.pop() if len(animal_refs) == 1 else None,
-        sample_count=len(samples),
-        finding=summarise_flags(flags_by_sample, has_untested=has_untested),
-    )
 
 
 async def build_draft_report(

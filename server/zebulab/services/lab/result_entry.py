@@ -69,6 +69,8 @@ def build_changes(
             cleared_keys.append(cell.key)
             continue
         try:
+            if entry.value is not None:
+                validate_unchanged_unit(cell)
             rows.append(build_result_row(actor, cell, entry.value, entry.not_tested_reason))
         except InvalidResultValueError as error:
             errors[f"entries.{index}.value"] = str(error)
@@ -83,6 +85,15 @@ def validate_version(cell: Cell, version: UUID | None) -> None:
             "result_changed",
             f"{cell.analyte.name} of S{cell.sample.index} was changed in the meantime."
             " Check the saved value before you enter yours again.",
+        )
+
+
+def validate_unchanged_unit(cell: Cell) -> None:
+    """The form shows a saved result's unit, but a new value is stored in the analyte's unit."""
+    if cell.result and cell.result["unit"] != cell.analyte.unit:
+        raise InvalidResultValueError(
+            f"The unit of {cell.analyte.name} was changed in the catalogue."
+            f" Clear the saved result of S{cell.sample.index}, then enter it in the new unit."
         )
 
 

@@ -5,7 +5,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.order_status import get_edit_refusal, get_result_entry_refusal
@@ -21,24 +20,17 @@ from zebulab.models.orders import Order
 from zebulab.models.samples import Sample
 from zebulab.schemas.result_entry import MAX_ENTRY_COUNT, ResultEntry
 from zebulab.schemas.result_import import ImportPreview, ImportTable, ImportValue
-from zebulab.services.lab.worksheet import Cell, load_cells
-from zebulab.services.queries import build_not_found_error
+from zebulab.services.lab.worksheet import Cell, load_cells, load_order, load_order_samples
 
 
 async def preview_import(
     session: AsyncSession, *, order_id: UUID, table: ImportTable
 ) -> ImportPreview:
-    order = await session.get(Order, order_id)
-    if order is None:
-        raise build_not_found_error("order")
+    order = await load_order(session, order_id=order_id)
     if refusal := get_edit_refusal(order.work_status):
         return build_refused_preview(refusal)
 
-    samples = list(
-        await session.scalars(
-            select(Sample).where(Sample.order_id == order_id).order_by(Sample.index)
-        )
-    )
+    samples = await load_order_samples(session, order_id=order_id)
     cells = await load_cells(session, samples=samples)
     rows = [TableRow(row.line_number, row.cells) for row in table.rows]
     target_order = build_target_order(order, samples, cells)
@@ -46,7 +38,9 @@ async def preview_import(
     if len(mapping.values) > MAX_ENTRY_COUNT:
         return build_refused_preview(f"Import at most {MAX_ENTRY_COUNT:,} values at a time.")
 
-    cells_by_key = {(c.sample.index, c.analysis_code, c.analyte.code): c for c in cells}
+    cells_by_key = {
+        (cell.sample.index, cell.analysis_code, cell.analyte.code): cell for cell in cells
+    }
     values = []
     for value in mapping.values:
         key = value.sample.index, value.analyte.analysis_code, value.analyte.definition.code

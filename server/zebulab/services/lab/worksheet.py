@@ -8,9 +8,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.analytes import AnalyteDefinition
+from zebulab.models.orders import Order
 from zebulab.models.samples import Result, Sample
 from zebulab.services.catalogue import AnalytesByAnalysis, load_analytes
-from zebulab.services.queries import Row, fetch_rows
+from zebulab.services.queries import Row, build_not_found_error, fetch_rows
 
 # (sample_id, analysis_code, analyte_code)
 ResultKey = tuple[UUID, str, str]
@@ -47,6 +48,13 @@ async def load_cells(session: AsyncSession, *, samples: Sequence[Sample]) -> lis
     )
     results = {(row["sample_id"], row["analysis_code"], row["analyte_code"]): row for row in rows}
     return [cell for sample in samples for cell in iterate_cells(sample, analytes, results)]
+
+
+async def load_order(session: AsyncSession, *, order_id: UUID) -> Order:
+    order = await session.get(Order, order_id)
+    if order is None:
+        raise build_not_found_error("order")
+    return order
 
 
 async def load_order_samples(session: AsyncSession, *, order_id: UUID) -> list[Sample]:
