@@ -235,7 +235,7 @@ def test_concurrent_renders_keep_their_own_text():
 
 def test_herd_summary_precedes_the_samples():
     samples = build_samples(2)
-    results = [HerdResult(**dict(item.results[0]), species="dog", bands=[]) for item in samples]
+    results = [HerdResult(**dict(item.results[0]), species="dog") for item in samples]
     summary = build_herd_summary("KIDNEY", ["final", "final"], results)
 
     text = extract_text(build_report(samples=samples, herd_summaries=[summary]))
