@@ -5,16 +5,16 @@ import {
   chooseFile,
   getAttachmentRow,
   openPublishScreen,
-  openReport,
   renderFiles,
 } from './support/attachments';
 import { pressButton } from './support/labScreens';
+import { openReport } from './support/reportScreens';
 
 async function openPublishedAttachment(openApp, file) {
   const { client, order, labPage } = await openPublishScreen(openApp);
   await attachFile(labPage, file);
   await publishReport(order);
-  const page = await openReport(openApp, client, order);
+  const page = await openReport(openApp, client.email, order.code);
   await getAttachmentRow(page, file).click();
   return page;
 }

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createClient, createOrder, expect, test } from './support';
-import { openReport } from './support/attachments';
+import { openReport } from './support/reportScreens';
 
 test('exports a report’s results as CSV', async ({ openApp }) => {
   const client = await createClient();
   const order = await createOrder(client, { status: 'delivered' });
-  const page = await openReport(openApp, client, order);
+  const page = await openReport(openApp, client.email, order.code);
   await page.getByRole('button', { name: 'More actions' }).click();
 
   const [download] = await Promise.all([

@@ -7,7 +7,8 @@ import {
   test,
 } from './support';
 import { createLinkedAccounts } from './support/approvalScreens';
-import { openReportRow, publishCreatinine } from './support/history';
+import { publishCreatinine } from './support/history';
+import { openReport } from './support/reportScreens';
 
 test('opens an animal’s history from its previous value, and orders again', async ({
   openApp,
@@ -15,7 +16,7 @@ test('opens an animal’s history from its previous value, and orders again', as
   const client = await createClient();
   await publishCreatinine(client, '1.1');
   const order = await publishCreatinine(client, '2.4');
-  const page = await openReportRow(openApp, client.email, order.code);
+  const page = await openReport(openApp, client.email, order.code);
 
   await page.getByRole('button', { name: /Creatinine.*Was 1\.1 on/ }).click();
 
@@ -36,7 +37,7 @@ test('removes an un-shared report from the open history', async ({
   const order = await publishCreatinine(client, '2.4');
   await setShare(client, earlierOrder, vet);
   await setShare(client, order, vet);
-  const page = await openReportRow(openApp, vet.email, order.code);
+  const page = await openReport(openApp, vet.email, order.code);
   await page.getByRole('button', { name: /Creatinine/ }).click();
   await expect(page.getByRole('img', { name: /2 values/ })).toBeVisible();
 
@@ -55,7 +56,7 @@ test('opens the farm trend from a herd report', async ({ openApp }) => {
     });
   await publishHerd(2, '0');
   const order = await publishHerd(3, '150');
-  const page = await openReportRow(openApp, client.email, order.code);
+  const page = await openReport(openApp, client.email, order.code);
 
   await page.getByRole('button', { name: /Farm trend/ }).click();
 

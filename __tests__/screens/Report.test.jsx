@@ -175,7 +175,7 @@ describe('Report', () => {
     );
     expect(screen.getByText('2 high')).toBeOnTheScreen();
     expect(screen.queryByText('Sodium')).toBeNull();
-    await pressControl('Show all 5 analytes');
+    await pressControl('Show all 5 tests');
     expect(screen.getByText('Sodium')).toBeOnTheScreen();
   });
 

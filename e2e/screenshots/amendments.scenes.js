@@ -6,60 +6,47 @@ import {
   startAmendment,
 } from '../support/amendments';
 import { pressButton } from '../support/labScreens';
+import { openReport } from '../support/reportScreens';
+import { captureOffline, interceptRequests } from '../support/requestStates';
 
 test.slow();
 
-async function openPublishScreen(openApp) {
-  const { client, order, page } = await openDeliveredOrder(openApp);
-  await startAmendment(page);
-  await replaceFirstValue(page, order, '0.12');
-  await pressButton(page, 'Review and publish');
-  await expect(page.getByText('What changed')).toBeVisible();
-  return { client, order, page };
-}
+test('amendment', async ({ openApp, capture }) => {
+  const { client, order, page: labPage } = await openDeliveredOrder(openApp);
+  await startAmendment(labPage);
+  await capture(labPage, { name: 'open amendment' });
 
-async function openAmendedReport(openApp) {
-  const { client, order, page } = await openPublishScreen(openApp);
-  await publishAmendment(page);
-  const clientPage = await openApp(client.email);
-  await clientPage.getByRole('tab', { name: 'Reports' }).click();
-  await clientPage.getByRole('button', { name: order.code }).click();
-  await expect(clientPage.getByText('What changed')).toBeVisible();
-  return clientPage;
-}
-
-test('open amendment', async ({ openApp, capture }) => {
-  const { page } = await openDeliveredOrder(openApp);
-  await startAmendment(page);
-  await capture(page);
-});
-
-test('worklist', async ({ openApp, capture }) => {
-  const { page: orderPage } = await openDeliveredOrder(openApp);
-  await startAmendment(orderPage);
-  const page = await openApp(TEST_LOGINS.lab);
-  await page.getByRole('button', { name: /^Amending, \d+/ }).click();
+  const worklistPage = await openApp(TEST_LOGINS.lab);
+  await worklistPage.getByRole('button', { name: /^Amending, \d+/ }).click();
   await expect(
-    page.getByRole('button', { name: /Amending ZL-/ }).first(),
+    worklistPage.getByRole('button', { name: /Amending ZL-/ }).first(),
   ).toBeVisible();
-  await capture(page);
-});
+  await capture(worklistPage, { name: 'worklist' });
+  await worklistPage.close();
 
-test('publish', async ({ openApp, capture }) => {
-  const { page } = await openPublishScreen(openApp);
-  await capture(page);
-});
+  await replaceFirstValue(labPage, order, '0.12');
+  await pressButton(labPage, 'Review and publish');
+  await expect(labPage.getByText('What changed')).toBeVisible();
+  await capture(labPage, { name: 'publish' });
+  await publishAmendment(labPage);
+  await labPage.close();
 
-test('changes', async ({ openApp, capture }) => {
-  const page = await openAmendedReport(openApp);
+  const page = await openReport(openApp, client.email, order.code);
+  await capture(page, { name: 'amended report' });
+
+  const revisionsPath = `/reports/${order.reportId}/revisions`;
+  const captureChangesStates = await interceptRequests(
+    page,
+    `${revisionsPath}/2`,
+  );
   await pressButton(page, 'See 1 change');
+  await captureChangesStates(capture, 'changes');
   await expect(page.getByText(/since revision 1/)).toBeVisible();
-  await capture(page);
-});
+  await capture(page, { name: 'changes' });
 
-test('superseded revision', async ({ openApp, capture }) => {
-  const page = await openAmendedReport(openApp);
+  await pressButton(page, 'Back');
   await pressButton(page, 'Open revision 1');
   await expect(page.getByText('Superseded', { exact: true })).toBeVisible();
-  await capture(page);
+  await capture(page, { name: 'superseded revision' });
+  await captureOffline(page, capture, 'superseded revision');
 });

@@ -3,23 +3,31 @@ import {
   attachFile,
   getAttachmentRow,
   openPublishScreen,
-  openReport,
   renderFiles,
 } from '../support/attachments';
+import { openReport } from '../support/reportScreens';
+import { interceptRequests } from '../support/requestStates';
+
+const LONG_FILE_NAME =
+  'Histology of the left forelimb mass, from an outside lab.pdf';
+
+test.slow();
 
 test('publish', async ({ openApp, browser, capture }) => {
   const { pdf, image } = await renderFiles(browser);
   const { client, order, labPage } = await openPublishScreen(openApp);
-  await attachFile(labPage, pdf);
+  await attachFile(labPage, { ...pdf, name: LONG_FILE_NAME });
   await attachFile(labPage, image);
   await capture(labPage);
 
   await publishReport(order);
-  const page = await openReport(openApp, client, order);
+  const page = await openReport(openApp, client.email, order.code);
   await expect(getAttachmentRow(page, image)).toBeVisible();
   await capture(page, { name: 'report' });
 
+  const captureRequestStates = await interceptRequests(page, '/attachments/');
   await getAttachmentRow(page, image).click();
+  await captureRequestStates(capture, 'image');
   await expect(page.getByText('Pinch or double-tap to zoom.')).toBeVisible();
   await capture(page, { name: 'image' });
 });

@@ -2,12 +2,12 @@ import {
   buildSamples,
   createClient,
   createOrder,
-  expect,
   finaliseSamples,
   publishReport,
   test,
 } from '../support';
 import { publishHerdReport } from '../support/herdReport';
+import { openReport, waitForPdf } from '../support/reportScreens';
 
 const CELL_COUNT = {
   analysisCode: 'SCC',
@@ -34,17 +34,9 @@ const HERDS = {
   },
 };
 
-async function openLatestReport(openApp, client) {
-  const page = await openApp(client.email);
-  await page.getByRole('tab', { name: 'Reports' }).click();
-  await page.getByRole('button', { name: /ZL-/ }).click();
-  await expect(page.getByRole('button', { name: 'View PDF' })).toBeVisible();
-  return page;
-}
-
 async function capturePdf(page, capture, name) {
   await page.getByRole('button', { name: 'View PDF' }).click();
-  await expect(page.getByText(/^Page 1 of \d$/)).toBeVisible();
+  await waitForPdf(page);
   await capture(page, { name });
 }
 
@@ -52,7 +44,7 @@ for (const [title, herd] of Object.entries(HERDS)) {
   test(title, async ({ openApp, capture }) => {
     const client = await createClient();
     await publishHerdReport(client, herd);
-    await capture(await openLatestReport(openApp, client));
+    await capture(await openReport(openApp, client.email, /ZL-/));
   });
 }
 
@@ -65,7 +57,7 @@ test('fifty values', async ({ openApp, capture }) => {
     ],
     comments: 'Retest the two inconclusive animals in 8 to 12 weeks.',
   });
-  const page = await openLatestReport(openApp, client);
+  const page = await openReport(openApp, client.email, /ZL-/);
   await capture(page);
   await capturePdf(page, capture, 'pdf');
 });
@@ -79,7 +71,7 @@ test('panel', async ({ openApp, capture }) => {
   await finaliseSamples(order, order.samples.slice(0, 3), { GLU: '66' });
   await finaliseSamples(order, order.samples.slice(3), { GLU: '31' });
   await publishReport(order);
-  const page = await openLatestReport(openApp, client);
+  const page = await openReport(openApp, client.email, /ZL-/);
   await page.getByRole('button', { name: /^Glucose 1 low/ }).click();
   await capture(page);
   await capturePdf(page, capture, 'panel pdf');

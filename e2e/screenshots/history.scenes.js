@@ -5,7 +5,14 @@ import {
 } from '../../dev/testing/historyFixtures';
 import { buildResult } from '../../dev/testing/reportFixtures';
 import { expect, TEST_LOGINS, test } from '../support';
-import { openReportRow } from '../support/history';
+import { openReport } from '../support/reportScreens';
+import {
+  captureOffline,
+  interceptRequests,
+  replaceResponse,
+} from '../support/requestStates';
+
+test.slow();
 
 const HIGH = { flag: 'high' };
 const ONE_SIDED = { refLow: null, refHigh: 14, referenceText: '≤ 14' };
@@ -65,48 +72,54 @@ const HISTORIES = {
 
 const getChart = page => page.getByRole('img', { name: /^Chart of/ }).first();
 
-/** Replaces the body of each later response of `urlPattern`. */
-function replaceResponse(page, urlPattern, json) {
-  return page.route(urlPattern, async route =>
-    route.fulfill({ response: await route.fetch(), json }),
-  );
-}
+const getCreatinineRow = page =>
+  page.getByRole('button', { name: /Creatinine.*Was/ });
 
 test('animal', async ({ openApp, capture }) => {
-  test.slow();
-  const page = await openReportRow(openApp, TEST_LOGINS.client, /Bruno/);
-  const resultRow = page.getByRole('button', { name: /Creatinine.*Was/ });
-  await expect(resultRow).toBeVisible();
-  await capture(page, { name: 'previous values' });
-  await resultRow.click();
-  await expect(getChart(page)).toBeVisible();
-  await capture(page);
+  const page = await openReport(openApp, TEST_LOGINS.client, /Bruno/);
+  await expect(getCreatinineRow(page)).toBeVisible();
+  await capture(page, { name: 'bruno report' });
 
+  const captureRequestStates = await interceptRequests(page, '/animals/');
+  await getCreatinineRow(page).click();
+  await captureRequestStates(capture, 'animal');
+  await expect(getChart(page)).toBeVisible();
+  await capture(page, { name: 'bruno history' });
+  await captureOffline(page, capture, 'animal');
+});
+
+test('animal charts', async ({ openApp, capture }) => {
+  const page = await openReport(openApp, TEST_LOGINS.client, /Bruno/);
   for (const [name, results] of Object.entries(HISTORIES)) {
-    await page.getByRole('button', { name: 'Back' }).click();
     await replaceResponse(
       page,
       /\/animals\/.+\/history$/,
       buildHistory(results),
     );
-    await resultRow.click();
+    await getCreatinineRow(page).click();
     await expect(page.getByText('Kidney profile')).toBeVisible();
     await capture(page, { name });
+    await page.getByRole('button', { name: 'Back' }).click();
   }
 });
 
 test('farm trend', async ({ openApp, capture }) => {
-  const page = await openReportRow(
+  const page = await openReport(
     openApp,
     TEST_LOGINS.client,
     /4 of 60 positive/,
   );
   const trendLink = page.getByRole('button', { name: /Farm trend/ });
   await expect(page.getByText(/Was \d/).first()).toBeVisible();
+  await capture(page, { name: 'herd report' });
   await capture(page, { name: 'herd previous values', height: 1200 });
+
+  const captureRequestStates = await interceptRequests(page, '/farms/');
   await trendLink.click();
+  await captureRequestStates(capture, 'farm trend');
   await expect(page.getByRole('img', { name: /in 4 reports/ })).toBeVisible();
   await capture(page);
+  await captureOffline(page, capture, 'farm trend');
 
   await page.getByRole('button', { name: 'Back' }).click();
   const counts = Array.from({ length: 50 }, (_, index) => index % 7);
@@ -114,4 +127,10 @@ test('farm trend', async ({ openApp, capture }) => {
   await trendLink.click();
   await expect(page.getByRole('img', { name: /in 50 reports/ })).toBeVisible();
   await capture(page, { name: 'fifty reports' });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await replaceResponse(page, /\/trend\?/, buildTrend([]));
+  await trendLink.click();
+  await expect(page.getByText('No reports to compare')).toBeVisible();
+  await capture(page, { name: 'farm trend empty' });
 });

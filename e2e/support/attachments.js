@@ -50,10 +50,3 @@ export async function attachFile(page, file) {
   await chooseFile(page, file);
   await expect(getAttachmentRow(page, file)).toBeVisible();
 }
-
-export async function openReport(openApp, client, order) {
-  const page = await openApp(client.email);
-  await page.getByRole('tab', { name: 'Reports' }).click();
-  await page.getByRole('button', { name: order.code }).click();
-  return page;
-}

@@ -12,11 +12,3 @@ export function publishCreatinine(client, value) {
     values: { CREA: value },
   });
 }
-
-/** Opens the latest report whose row matches `name`. */
-export async function openReportRow(openApp, email, name) {
-  const page = await openApp(email);
-  await page.getByRole('tab', { name: 'Reports' }).click();
-  await page.getByRole('button', { name }).first().click();
-  return page;
-}

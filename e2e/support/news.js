@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from './index';
 
-export async function openNewsAdmin(openApp) {
-  const page = await openApp(TEST_LOGINS.lab);
+export async function openNewsAdmin(openApp, options) {
+  const page = await openApp(TEST_LOGINS.lab, options);
   await page.getByRole('tab', { name: 'Manage' }).click();
   await page.getByRole('button', { name: /^News/ }).click();
   return page;

@@ -1,73 +1,31 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
-import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
-import { useFileQuery } from '../../hooks/useFileDownload';
+import { FileView } from '../Document/FileView';
+import { useFileActions } from '../Document/useFileActions';
 import { ZoomableImage } from './ZoomableImage';
 
-function ImageViewer({ file, label, onReload }) {
+const IMAGE_FILE_TYPE = { mimeType: 'image/jpeg', label: 'image' };
+
+function ImageViewer({ file, label, onError }) {
   const { tw } = useTheme();
-  const { fileStorage } = useServices();
-  const { showToast } = useToast();
+  const { shareFile } = useFileActions(IMAGE_FILE_TYPE);
   const [size, setSize] = useState(null);
-  const [status, setStatus] = useState('ready');
 
   useEffect(() => {
-    if (status === 'ready') {
-      Image.getSize(
-        file.uri,
-        (width, height) => setSize({ width, height }),
-        () => setStatus('failed'),
-      );
-    }
-  }, [file.uri, status]);
-
-  async function reloadImage() {
-    setStatus('reloading');
-    await fileStorage.deletePath(file.path);
-    setStatus((await onReload()).error ? 'failed' : 'ready');
-  }
-
-  async function shareImage() {
-    try {
-      await fileStorage.shareFile({ path: file.path, mimeType: 'image/jpeg' });
-    } catch {
-      showToast({
-        tone: 'error',
-        message: 'Could not share the image. Please try again.',
-      });
-    }
-  }
-
-  if (status !== 'ready') {
-    return (
-      <ScrollScreen role="alert">
-        <EmptyState
-          icon={ImageOff}
-          title="Could not open the image"
-          message="The file may be damaged. Retry to download it again."
-          action={{
-            label: 'Retry',
-            icon: RotateCw,
-            isLoading: status === 'reloading',
-            onPress: reloadImage,
-          }}
-        />
-      </ScrollScreen>
+    Image.getSize(
+      file.uri,
+      (width, height) => setSize({ width, height }),
+      onError,
     );
-  }
+  }, [file.uri, onError]);
+
   return (
     <>
       <View style={tw`flex-1`}>
@@ -76,12 +34,12 @@ function ImageViewer({ file, label, onReload }) {
             uri={file.uri}
             size={size}
             label={label}
-            onError={() => setStatus('failed')}
+            onError={onError}
           />
         )}
       </View>
       <ActionBar note="Pinch or double-tap to zoom.">
-        <Button label="Share" icon={Share} onPress={shareImage} />
+        <Button label="Share" icon={Share} onPress={() => shareFile(file)} />
       </ActionBar>
     </>
   );
@@ -91,7 +49,6 @@ function ImageViewer({ file, label, onReload }) {
 export function AttachmentImageScreen({ route }) {
   const { tw } = useTheme();
   const { title, ...fileRequest } = route.params;
-  const query = useFileQuery(fileRequest);
   const skeleton = (
     <View accessible role="progressbar" aria-label="Loading">
       <Skeleton style={tw`h-80`} />
@@ -100,11 +57,11 @@ export function AttachmentImageScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryView query={query} skeleton={skeleton}>
-        {file => (
-          <ImageViewer file={file} label={title} onReload={query.refetch} />
+      <FileView request={fileRequest} label="image" skeleton={skeleton}>
+        {(file, onError) => (
+          <ImageViewer file={file} label={title} onError={onError} />
         )}
-      </QueryView>
+      </FileView>
     </Screen>
   );
 }

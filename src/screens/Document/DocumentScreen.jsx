@@ -1,10 +1,9 @@
 import { Card } from '../../components/Card';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
-import { useFileQuery } from '../../hooks/useFileDownload';
+import { FileView } from './FileView';
 import { PdfDocument } from './PdfDocument';
 
 function PageSkeleton() {
@@ -27,13 +26,12 @@ function PageSkeleton() {
 /** Shows any PDF of the API. `route.params` is a `FileRequest` with a `title`. */
 export function DocumentScreen({ route }) {
   const { title, ...fileRequest } = route.params;
-  const query = useFileQuery(fileRequest);
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryView query={query} skeleton={<PageSkeleton />}>
-        {file => <PdfDocument file={file} onReload={query.refetch} />}
-      </QueryView>
+      <FileView request={fileRequest} label="PDF" skeleton={<PageSkeleton />}>
+        {(file, onError) => <PdfDocument file={file} onError={onError} />}
+      </FileView>
     </Screen>
   );
 }

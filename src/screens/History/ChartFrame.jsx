@@ -25,7 +25,7 @@ export function ChartFrame({ label, height, onLayout, children }) {
   );
 }
 
-/** Draws the result of `placeLabels`. */
+/** Draws the result of `positionLabels`. */
 export function ChartLabels({ labels, isEmphasized = false }) {
   const { colors } = useTheme();
   return labels.map(({ text, x, y }) => (

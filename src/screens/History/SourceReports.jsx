@@ -15,10 +15,10 @@ import { formatCount } from '../../utils/text';
 export function SourceReports({ reports, isTruncated }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
+  const { user } = useAuth();
   const notes = [
     'Dates are when the lab received the samples.',
-    useAuth().user.role === 'vet' &&
-      'Only reports shared with you are included.',
+    user.role === 'vet' && 'Only reports shared with you are included.',
     isTruncated &&
       `Showing the latest ${formatCount(reports.length, 'report')}.`,
   ];

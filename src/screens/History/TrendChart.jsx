@@ -4,7 +4,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { ChartFrame, ChartLabels, useChartWidth } from './ChartFrame';
-import { placeDateLabels, placeLabels } from './chartLabels';
+import { positionDateLabels, positionLabels } from './chartLabels';
 import { formatPositiveCount, formatPositiveShare } from './trendText';
 
 const HEIGHT = 196;
@@ -79,11 +79,11 @@ export function TrendChart({ reports }) {
           fill={positiveCount > 0 ? colors.alert : colors.primary}
         />
       ))}
-      <ChartLabels labels={placeLabels(shareLabels, width)} isEmphasized />
+      <ChartLabels labels={positionLabels(shareLabels, width)} isEmphasized />
       <ChartLabels
-        labels={placeDateLabels(bars, { y: PLOT.bottom + 18, width })}
+        labels={positionDateLabels(bars, { y: PLOT.bottom + 18, width })}
       />
-      <ChartLabels labels={placeLabels(countLabels, width)} />
+      <ChartLabels labels={positionLabels(countLabels, width)} />
     </ChartFrame>
   );
 }

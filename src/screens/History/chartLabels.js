@@ -7,23 +7,23 @@ const CHARACTER_WIDTH = 7.2;
 const LABEL_GAP = 6;
 
 /** Centres each `{ text, x, y }` inside `width`, and drops one that overlaps an earlier one. */
-export function placeLabels(labels, width) {
-  const placedLabels = [];
+export function positionLabels(labels, width) {
+  const positionedLabels = [];
   for (const label of labels) {
     const halfWidth = (label.text.length * CHARACTER_WIDTH) / 2;
     const x = Math.min(Math.max(label.x, halfWidth), width - halfWidth);
-    const overlaps = other =>
+    const isOverlapping = other =>
       Math.abs(other.x - x) < other.halfWidth + halfWidth + LABEL_GAP &&
       Math.abs(other.y - label.y) < LABEL_HEIGHT;
-    if (!placedLabels.some(overlaps)) {
-      placedLabels.push({ ...label, x, halfWidth });
+    if (!positionedLabels.some(isOverlapping)) {
+      positionedLabels.push({ ...label, x, halfWidth });
     }
   }
-  return placedLabels;
+  return positionedLabels;
 }
 
 /** Labels a time axis from `{ time, x }`, oldest first. The two ends have priority. */
-export function placeDateLabels(positions, { y, width }) {
+export function positionDateLabels(positions, { y, width }) {
   const dates = positions.map(({ time }) => parseDate(time));
   const pattern = isSameYear(dates[0], dates[dates.length - 1])
     ? 'd MMM'
@@ -33,5 +33,5 @@ export function placeDateLabels(positions, { y, width }) {
     x,
     y,
   }));
-  return placeLabels([labels.pop(), ...labels], width);
+  return positionLabels([labels.pop(), ...labels], width);
 }

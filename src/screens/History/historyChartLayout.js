@@ -1,5 +1,5 @@
 import { scaleLinear, scaleSymlog } from 'd3-scale';
-import { placeDateLabels, placeLabels } from './chartLabels';
+import { positionDateLabels, positionLabels } from './chartLabels';
 
 export const CHART_HEIGHT = 204;
 const PLOT_BOTTOM = 180;
@@ -67,7 +67,7 @@ function buildSegments(markers) {
 }
 
 /** A dense chart labels only its extremes, where no line crosses the text. */
-function placeValueLabels(markers, width) {
+function positionValueLabels(markers, width) {
   const buildLabel = ({ value, x, y }, offsetY = -12) => ({
     text: value,
     x,
@@ -80,7 +80,7 @@ function placeValueLabels(markers, width) {
     markers.length > MAX_LABELLED_MARKER_COUNT
       ? [buildLabel(highest), buildLabel(others.pop(), 18)]
       : [highest, ...[...markers].reverse()].map(marker => buildLabel(marker));
-  return placeLabels(labels, width);
+  return positionLabels(labels, width);
 }
 
 /** Lays out numeric points of one unit, as `groupByUnit` returns them. */
@@ -100,8 +100,8 @@ export function computeHistoryLayout(points, width) {
     markers,
     segments: buildSegments(markers),
     zones: zoneRuns.flat(),
-    valueLabels: placeValueLabels(markers, width),
-    dateLabels: placeDateLabels(markers, { y: CHART_HEIGHT - 5, width }),
+    valueLabels: positionValueLabels(markers, width),
+    dateLabels: positionDateLabels(markers, { y: CHART_HEIGHT - 5, width }),
     isLogarithmic,
     hasChangedReference: zoneRuns.length > 1,
   };

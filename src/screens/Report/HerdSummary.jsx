@@ -59,7 +59,7 @@ function Panel({ analytes }) {
           style={tw`min-h-11 justify-center border-t border-border`}
         >
           <AppText weight="semibold" tone="primary">
-            {isExpanded ? 'Show fewer' : `Show all ${analytes.length} analytes`}
+            {isExpanded ? 'Show fewer' : `Show all ${analytes.length} tests`}
           </AppText>
         </Touchable>
       )}

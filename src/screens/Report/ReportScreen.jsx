@@ -1,5 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { ActivityIndicator } from 'react-native';
+import { isAccessDenied } from '../../api/errors';
 import { buildReportPdfRequest, useGetReportQuery } from '../../api/reportsApi';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
@@ -7,19 +8,18 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
-import { isAccessDenied } from '../../api/errors';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { usePdfActions } from '../Document/usePdfActions';
+import { PDF_FILE_TYPE, useFileActions } from '../Document/useFileActions';
 import { ReportMenu } from './ReportMenu';
 import { ReportViewer } from './ReportViewer';
 import { ShareSheet } from './ShareSheet';
 
 function SharePdfButton({ report }) {
   const { tw, colors } = useTheme();
-  const { sharePdf } = usePdfActions();
+  const { shareFile } = useFileActions(PDF_FILE_TYPE);
   const [downloadPdf, { isLoading }] = useMutationRunner(useFileDownload(), {
-    onSuccess: sharePdf,
+    onSuccess: shareFile,
   });
   return isLoading ? (
     <ActivityIndicator

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import { blockRequests, holdRequests, setOffline } from './network';
+
+/**
+ * Intercepts the requests under `pathPrefix`. Call the returned function once a
+ * screen has sent one: it captures the loading and error states, then retries.
+ */
+export async function interceptRequests(page, pathPrefix) {
+  const restoreApi = await blockRequests(page, pathPrefix);
+  const releaseRequests = await holdRequests(page, pathPrefix);
+  return async function captureRequestStates(capture, name) {
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture(page, { name: `${name} loading` });
+    releaseRequests();
+    await expect(page.getByText(/^Check your connection/).last()).toBeVisible();
+    await capture(page, { name: `${name} error` });
+    await restoreApi();
+    await page.getByRole('button', { name: 'Retry' }).last().click();
+  };
+}
+
+export async function captureOffline(page, capture, name) {
+  const banner = page.getByRole('alert').filter({ hasText: /^Offline/ });
+  await setOffline(page, true);
+  await expect(banner.first()).toBeVisible();
+  await capture(page, { name: `${name} offline` });
+  await setOffline(page, false);
+  await expect(banner).toHaveCount(0);
+}
+
+/** Replaces the body of each later response of `urlPattern`. */
+export function replaceResponse(page, urlPattern, json) {
+  return page.route(urlPattern, async route =>
+    route.fulfill({ response: await route.fetch(), json }),
+  );
+}
