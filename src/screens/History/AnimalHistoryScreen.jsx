@@ -18,6 +18,9 @@ import { AnalyteCard } from './AnalyteCard';
 import { buildAnalyteSeries } from './analyteSeries';
 import { SourceReports } from './SourceReports';
 
+// A longer animal reference would wrap the button over several lines.
+const MAX_BUTTON_REF_LENGTH = 16;
+
 function HistoryContent({ history, initialKey, refetch }) {
   const isLab = useAuth().user.role === 'lab';
   const orderAgain = useOrderAgain();
@@ -77,7 +80,11 @@ function HistoryContent({ history, initialKey, refetch }) {
       {!isLab && (
         <ActionBar>
           <Button
-            label={`Order again for ${history.animalRef}`}
+            label={
+              history.animalRef.length > MAX_BUTTON_REF_LENGTH
+                ? 'Order again for this animal'
+                : `Order again for ${history.animalRef}`
+            }
             icon={Repeat}
             onPress={repeatOrder}
           />
