@@ -46,7 +46,7 @@ export function OpenAmendmentNotice({ order }) {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Discard this amendment?"
-        message="Samples, comments and attachments go back to the published report. If you changed a published result, change it back first."
+        message="Samples, comments and attachments go back to the published report, and values entered for a sample published as not tested are deleted. If you changed a published result, change it back first."
         confirmLabel="Discard"
         isDestructive
         isLoading={isLoading}
