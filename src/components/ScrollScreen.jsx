@@ -4,9 +4,6 @@ import { useTheme } from '../context/ThemeContext';
 import { useKeyboardBottomOffset } from '../hooks/useKeyboardBottomOffset';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
-// The `bottomOffset` of a list that renders its own KeyboardAwareScrollView.
-export const KEYBOARD_BOTTOM_OFFSET = 120;
-
 /**
  * The scrolling body of a Screen, with gutter 16 and gap 12. Other props go to ScrollView.
  * @param {{onRefresh?: () => void, isRefreshing?: boolean}} props `onRefresh` enables pull to refresh.

@@ -1,22 +1,22 @@
 import { memo } from 'react';
 import { FlatList } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { KEYBOARD_BOTTOM_OFFSET } from '../../components/ScrollScreen';
 import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
+import { useKeyboardBottomOffset } from '../../hooks/useKeyboardBottomOffset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { AnalyteListRow } from './AnalyteListRow';
 import { findNextInputIndex } from './analyteRows';
 import { useRowFocus } from './useRowFocus';
 
-function renderScrollView(scrollProps) {
+function ListScrollView(scrollProps) {
+  const bottomOffset = useKeyboardBottomOffset();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
-      {...scrollProps}
-    />
+    <KeyboardAwareScrollView bottomOffset={bottomOffset} {...scrollProps} />
   );
 }
+
+const renderScrollView = scrollProps => <ListScrollView {...scrollProps} />;
 
 // Not FlashList: it recycles views, which would hand the focused input to another sample.
 export const AnalyteList = memo(function AnalyteList({

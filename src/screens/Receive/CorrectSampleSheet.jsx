@@ -74,6 +74,7 @@ function CorrectionForm({ sample, orderId, isVisible, onClose }) {
         control={control}
         name="animalRef"
         label="Animal ID"
+        autoCapitalize="none"
         autoCorrect={false}
       />
       <SpeciesSelector
