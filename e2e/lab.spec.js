@@ -10,6 +10,7 @@ import {
   test,
   TEST_LOGINS,
 } from './support';
+import { getCustodySteps } from './support/custody';
 import {
   getResultInput,
   getResultRow,
@@ -222,4 +223,32 @@ test('opens a worklist stage from its tile on Home', async ({ openApp }) => {
     page.getByRole('button', { name: 'Expected', exact: true }),
   ).toHaveAttribute('aria-pressed', 'true');
   await expect(page.getByText(/Dispatch/).first()).toBeVisible();
+});
+
+test.describe('order menu', () => {
+  async function openOrderMenu(openApp) {
+    const { order } = await createReceivedOrder(buildSamples(1));
+    const page = await openApp(TEST_LOGINS.lab);
+    await openLabOrder(page, order);
+    await pressButton(page, 'More actions');
+    return { page, order };
+  }
+
+  test('opens the chain of custody', async ({ openApp }) => {
+    const { page } = await openOrderMenu(openApp);
+
+    await pressButton(page, 'Chain of custody');
+
+    await expect(getCustodySteps(page).last()).toContainText(/received/i);
+  });
+
+  test('opens the labels', async ({ openApp }) => {
+    const { page, order } = await openOrderMenu(openApp);
+
+    await pressButton(page, 'Print labels');
+
+    await expect(page.getByRole('img', { name: 'PDF page 1' })).toContainText(
+      order.code,
+    );
+  });
 });

@@ -35,4 +35,12 @@ test('analyses', async ({ openApp, capture }) => {
   await pressButton(page, 'Show by analysis');
   await expect(page.getByText(/samples? in \d+ order/).first()).toBeVisible();
   await capture(page);
+
+  await page
+    .getByRole('button', { name: /samples? in \d+ order/ })
+    .first()
+    .click();
+  await expect(page.getByText('Orders waiting')).toBeVisible();
+  await expect(page.getByRole('button', { name: /ZL-/ }).first()).toBeVisible();
+  await capture(page, { name: 'analysis-orders' });
 });

@@ -5,6 +5,7 @@ import {
   openCatalogue,
   saveOverlappingBands,
 } from '../support/catalogueScreens';
+import { respondWithEmptyList } from '../support/labStates';
 import { pressButton } from '../support/labScreens';
 
 test('list', async ({ openApp, capture }) => {
@@ -13,6 +14,10 @@ test('list', async ({ openApp, capture }) => {
   await openCatalogue(page);
   await expect(page.getByText('BVD antibodies (ELISA)')).toBeVisible();
   await capture(page);
+
+  await page.getByRole('searchbox').fill('zebra');
+  await expect(page.getByText('No analysis matches')).toBeVisible();
+  await capture(page, { name: 'no match' });
 
   await openAnalysis(page, 'PRRS-AB');
   await expect(getGroup(page, 'S/P ratio')).toBeVisible();
@@ -24,13 +29,12 @@ test('list', async ({ openApp, capture }) => {
 });
 
 test('new lab', async ({ openApp, capture }) => {
-  const page = await openApp(TEST_LOGINS.lab);
-  await page.route(/\/catalogue\?/, async route =>
-    route.fulfill({
-      response: await route.fetch(),
-      json: { items: [], nextCursor: null },
-    }),
-  );
+  const page = await openApp(TEST_LOGINS.lab, {
+    beforeLoad: newPage => respondWithEmptyList(newPage, '/catalogue'),
+  });
+  await expect(page.getByText('Start with your catalogue')).toBeVisible();
+  await capture(page, { name: 'new lab home' });
+
   await openCatalogue(page);
   await expect(page.getByText('No analyses yet')).toBeVisible();
   await capture(page);

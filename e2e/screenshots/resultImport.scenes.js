@@ -25,5 +25,6 @@ test('source', async ({ openApp, capture }) => {
     '5;F1;1,25',
   ]);
   await expect(page.getByText('Replaces 0.87')).toBeVisible();
+  await expect(page.getByText('2 values saved')).toBeHidden();
   await capture(page, { name: 'preview' });
 });

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { FormField } from '../../components/FormField';
 import { useTheme } from '../../context/ThemeContext';
-import { BandList, OptionList, RangeList } from './analyteLists';
+import { BandList, OptionList, RangeList } from './analyteFieldArrays';
 import { BoundFields, ChoiceField, CodeField, SwitchField } from './fields';
 
 export const RESULT_TYPE_OPTIONS = [

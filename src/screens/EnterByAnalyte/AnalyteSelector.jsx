@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
-import { ListRow } from '../../components/ListRow';
 import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
 import { joinDetails } from '../../utils/text';
 

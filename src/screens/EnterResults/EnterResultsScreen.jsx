@@ -1,6 +1,5 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useEffect } from 'react';
 import { combineQueries } from '../../api/combineQueries';
 import { useGetLabOrderQuery } from '../../api/labOrdersApi';
 import {
@@ -12,11 +11,12 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { findNextOpenSample, OPEN_STATUSES } from '../LabOrder/labSamples';
+import { findNextOpenSample } from '../LabOrder/labSamples';
 import { SampleSheetView } from './SampleSheetView';
 import { SampleSwitcher } from './SampleSwitcher';
 import { useFinaliseSample } from './useFinaliseSample';
 import { useResultDrafts } from './useResultDrafts';
+import { useSheetStatusSync } from './useSheetStatusSync';
 
 /** Route params: `{ orderId, sampleId }`. */
 export function EnterResultsScreen({ navigation, route }) {
@@ -43,24 +43,11 @@ export function EnterResultsScreen({ navigation, route }) {
       }
     },
   });
-
-  // Live events refresh the order only. The sheet follows its sample's status,
-  // but not while it stays editable: a colleague's value would land in the
-  // focused field, and the next keystroke would append to it.
-  const { currentData: currentSheet, refetch: refetchSheet } = sheetQuery;
-  const liveStatus = samples[currentIndex]?.status;
-  const isRefetchDue =
-    Boolean(currentSheet && liveStatus) &&
-    currentSheet.sample.status !== liveStatus &&
-    ![currentSheet.sample.status, liveStatus].every(status =>
-      OPEN_STATUSES.includes(status),
-    ) &&
-    drafts.size === 0;
-  useEffect(() => {
-    if (isRefetchDue) {
-      refetchSheet();
-    }
-  }, [isRefetchDue, refetchSheet]);
+  useSheetStatusSync({
+    sheetQuery,
+    liveStatus: samples[currentIndex]?.status,
+    hasDrafts: drafts.size > 0,
+  });
 
   function openSample(id) {
     dispatchAfterSave(CommonActions.setParams({ sampleId: id }));

@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ImportReview } from './ImportReview';
 import { ImportSource } from './ImportSource';
 
+/** Route params: `{ orderId }`. */
 export function ImportResultsScreen({ route }) {
   const [table, setTable] = useState(null);
   return (

@@ -8,6 +8,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
 import { useToast } from '../../context/ToastContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { formatCount } from '../../utils/text';
 import { PreviewList } from './PreviewList';
@@ -15,6 +16,7 @@ import { describeSave } from './previewItems';
 
 export function ImportReview({ orderId, table, onRestart }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const { showToast } = useToast();
   const [answers, setAnswers] = useState({});
   const previewQuery = useGetResultImportPreviewQuery({
@@ -59,7 +61,13 @@ export function ImportReview({ orderId, table, onRestart }) {
       <QueryView query={previewQuery}>
         {data => <PreviewList preview={data} onAnswer={handleAnswer} />}
       </QueryView>
-      <ActionBar note={preview && describeSave(preview)}>
+      <ActionBar
+        note={
+          isOffline
+            ? 'Connect to save results'
+            : preview && describeSave(preview)
+        }
+      >
         <Button
           label="Start over"
           variant="secondary"
@@ -73,7 +81,9 @@ export function ImportReview({ orderId, table, onRestart }) {
               : 'Save'
           }
           isLoading={isSaving}
-          isDisabled={values.length === 0 || previewQuery.isFetching}
+          isDisabled={
+            isOffline || values.length === 0 || previewQuery.isFetching
+          }
           onPress={handleSave}
         />
       </ActionBar>

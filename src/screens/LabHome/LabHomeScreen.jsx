@@ -1,6 +1,5 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { View } from 'react-native';
+import { useListAnalysesQuery } from '../../api/catalogueApi';
 import { combineQueries } from '../../api/combineQueries';
 import {
   useGetWorkCountsQuery,
@@ -8,7 +7,6 @@ import {
 } from '../../api/worklistApi';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CountTile } from '../../components/CountTile';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -16,23 +14,24 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
-import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { formatGreeting } from '../Home/greeting';
 import { LabSearchButton } from '../Search/LabSearchButton';
 import { WorklistCard } from '../Worklist/WorklistCard';
 import { WORK_STAGES } from '../Worklist/workStages';
+import { LabSetupPrompt } from './LabSetupPrompt';
+import { WorkCountTiles } from './WorkCountTiles';
 
 const DUE_ORDER_COUNT = 3;
 
 export function LabHomeScreen({ navigation }) {
-  const { tw } = useTheme();
   const { user } = useAuth();
   const query = combineQueries(
     useGetWorkCountsQuery(),
     useListWorklistInfiniteQuery({ stage: 'testing' }),
   );
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const isCatalogueEmpty = useListAnalysesQuery().data?.items.length === 0;
 
   function openWorklist(stage) {
     navigation.navigate('Worklist', { stage });
@@ -47,28 +46,11 @@ export function LabHomeScreen({ navigation }) {
         : 'testing';
     return (
       <ScrollScreen {...pullToRefresh}>
-        <View style={tw`flex-row flex-wrap gap-3`}>
-          {Object.entries(WORK_STAGES).map(
-            ([stage, { label, countKey, icon, tone, isHiddenWhenEmpty }]) =>
-              (!isHiddenWhenEmpty || counts[countKey] > 0) && (
-                <CountTile
-                  key={stage}
-                  label={label}
-                  count={counts[countKey]}
-                  icon={icon}
-                  tone={tone}
-                  onPress={() => openWorklist(stage)}
-                />
-              ),
-          )}
-          <CountTile
-            label="Overdue"
-            count={counts.overdue}
-            icon={ClockAlert}
-            tone="violet"
-            onPress={() => openWorklist(overdueStage)}
-          />
-        </View>
+        <WorkCountTiles
+          counts={counts}
+          overdueStage={overdueStage}
+          onSelect={openWorklist}
+        />
         <Button
           label="Receive samples"
           icon={ScanLine}
@@ -105,12 +87,18 @@ export function LabHomeScreen({ navigation }) {
               {formatGreeting(user.displayName)}
             </AppText>
             <AppText role="heading" variant="title">
-              Work waiting
+              {isCatalogueEmpty ? 'Welcome' : 'Work waiting'}
             </AppText>
           </>
         }
       />
-      <QueryView query={query}>{renderContent}</QueryView>
+      {isCatalogueEmpty ? (
+        <ScrollScreen>
+          <LabSetupPrompt />
+        </ScrollScreen>
+      ) : (
+        <QueryView query={query}>{renderContent}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { LabOrderActions } from './LabOrderActions';
+import { LabOrderMenu } from './LabOrderMenu';
 import { LabOrderSummary } from './LabOrderSummary';
 import { LabSampleRow } from './LabSampleRow';
 
@@ -16,7 +17,7 @@ export function LabOrderScreen({ navigation, route }) {
   const { tw } = useTheme();
   const { orderId } = route.params;
   const query = useGetLabOrderQuery(orderId);
-  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  const pullToRefresh = usePullToRefresh(query.refetch);
 
   function renderSample({ item: sample }) {
     return (
@@ -36,7 +37,10 @@ export function LabOrderScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Order" />
+      <ScreenHeader
+        title="Order"
+        right={query.currentData && <LabOrderMenu order={query.currentData} />}
+      />
       <QueryView query={query}>
         {order => (
           <>
@@ -46,12 +50,7 @@ export function LabOrderScreen({ navigation, route }) {
               renderItem={renderSample}
               ListHeaderComponent={<LabOrderSummary order={order} />}
               contentContainerStyle={tw`p-4 pb-8`}
-              refreshControl={
-                <ThemedRefreshControl
-                  isRefreshing={isRefreshing}
-                  onRefresh={onRefresh}
-                />
-              }
+              refreshControl={<ThemedRefreshControl {...pullToRefresh} />}
             />
             <LabOrderActions order={order} />
           </>

@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatShortDateTime } from '../../utils/dates';
 import { LabSampleRow } from '../LabOrder/LabSampleRow';
+import { OPEN_STATUSES } from '../LabOrder/labSamples';
 import { CorrectSampleSheet } from './CorrectSampleSheet';
 
 /** @param {{isNewReceipt: boolean}} props `isNewReceipt` is true when the latest receipt included `sample`. */
@@ -26,8 +27,7 @@ export function ReceiveSampleCard({
   // Holds the sample, so that a scan cannot switch the open sheet to another one.
   const [correction, setCorrection] = useState({ sample, isVisible: false });
   const tone = isNewReceipt ? 'green' : 'amber';
-  const isOpen =
-    !order.editRefusal && ['received', 'processing'].includes(sample.status);
+  const isOpen = !order.editRefusal && OPEN_STATUSES.includes(sample.status);
 
   return (
     <Card style={tw.style('gap-2', isOpen && 'pb-1')}>

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useGetAnalysisWorklistQuery } from '../../api/worklistApi';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -20,14 +22,20 @@ function AnalysisCard({ analysis }) {
     <Card style={tw`py-0.5`}>
       <ListRow
         title={name}
-        subtitle={joinDetails(
-          `${formatCount(sampleCount, 'sample')} in ${formatCount(orderCount, 'order')}`,
-          `Due ${formatWeekdayDate(analysis.earliestDueDate)}`,
-        )}
-        trailing={
-          overdueSampleCount > 0 && (
-            <OverdueBadge label={`${overdueSampleCount} overdue`} />
-          )
+        subtitle={
+          <>
+            <AppText variant="caption" tone="muted">
+              {joinDetails(
+                `${formatCount(sampleCount, 'sample')} in ${formatCount(orderCount, 'order')}`,
+                `Due ${formatWeekdayDate(analysis.earliestDueDate)}`,
+              )}
+            </AppText>
+            {overdueSampleCount > 0 && (
+              <View style={tw`mt-1.5 flex-row`}>
+                <OverdueBadge label={`${overdueSampleCount} overdue`} />
+              </View>
+            )}
+          </>
         }
         onPress={() =>
           navigation.navigate('AnalysisOrders', {
