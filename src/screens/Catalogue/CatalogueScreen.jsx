@@ -46,10 +46,8 @@ function AnalysisCard({ analysis, onPress }) {
         title={analysis.name}
         subtitle={[
           joinDetails(analysis.code, formatCategory(analysis.category)),
-          joinDetails(
-            analysis.species.map(formatSpecies).join(', '),
-            formatTurnaround(analysis.turnaroundDays),
-          ),
+          analysis.species.map(formatSpecies).join(', '),
+          formatTurnaround(analysis.turnaroundDays),
         ].join('\n')}
         trailing={!analysis.active && <Badge label="Inactive" />}
         accessibilityHint="Edits the analysis"

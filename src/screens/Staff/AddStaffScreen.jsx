@@ -36,7 +36,7 @@ export function AddStaffScreen() {
       mutation={addMutation}
       successMessage="Colleague added"
     >
-      <Notice message="Staff see every order and result, so check the address. We e-mail your colleague how to sign in." />
+      <Notice message="Staff see every order and result, so check the address. Your colleague gets an e-mail that explains how to sign in." />
       <FormField
         control={form.control}
         name="displayName"

@@ -31,16 +31,16 @@ export function WorklistScreen({ navigation, route }) {
               onPress={() => navigation.setParams({ stage: value })}
             />
           ))}
+          {canGroup && (
+            <Button
+              label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
+              icon={isByAnalysis ? ClipboardList : FlaskConical}
+              variant="link"
+              style={tw`ml-auto`}
+              onPress={() => setIsByAnalysis(!isByAnalysis)}
+            />
+          )}
         </ChipRow>
-        {canGroup && (
-          <Button
-            label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
-            icon={isByAnalysis ? ClipboardList : FlaskConical}
-            variant="link"
-            style={tw`-my-2 self-start`}
-            onPress={() => setIsByAnalysis(!isByAnalysis)}
-          />
-        )}
       </TabHeader>
       {canGroup && isByAnalysis ? (
         <AnalysisWorklist />
