@@ -46,13 +46,11 @@ it.each([
 
 it('reads back any table with any delimiter, line end and byte-order mark', () => {
   const cell = fc.stringMatching(/^[a-z0-9å][a-z0-9 ,."]{0,8}[a-z0-9]$/);
-  const table = fc
-    .integer({ min: 2, max: 5 })
-    .chain(width =>
-      fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
-        minLength: 1,
-      }),
-    );
+  const table = fc.integer({ min: 2, max: 5 }).chain(width =>
+    fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
+      minLength: 1,
+    }),
+  );
   const format = fc.record({
     delimiter: fc.constantFrom(',', ';', '\t'),
     newline: fc.constantFrom('\n', '\r', '\r\n'),
