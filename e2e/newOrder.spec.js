@@ -124,8 +124,14 @@ test('adds the text left in the field on Continue', async () => {
 });
 
 test('shows a refused animal ID on its row', async () => {
-  await fillSamples(page, ['Daisy', '9.82E+14']);
+  await fillSamples(page, ['Daisy', 'Bella']);
   await continueToReview(page);
+  // The wizard refuses such an ID itself, so it is put in on the way to the server.
+  await page.route('**/api/orders', route =>
+    route.continue({
+      postData: route.request().postData().replace('Bella', '9.82E+14'),
+    }),
+  );
   expectRequestFailure(page, 422);
 
   await pressButton(page, 'Send order');
