@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select, update
+from sqlalchemy import bindparam, func, literal_column, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zebulab.domain.enums import Role
@@ -25,21 +25,28 @@ MAX_UNREAD_COUNT = 100
 @cache
 def select_notifications(role: Role) -> AnySelect:
     """Select the viewer's notifications whose order, and report if any, they may still see."""
-    is_report_visible = (
-        select_visible_reports(role, Report.id).where(Report.id == Notification.report_id).exists()
+    # LIMIT keeps both look-ups per row. As joins, they would start from all the viewer's orders.
+    visible_report_id = (
+        select_visible_reports(role, Report.id)
+        .where(Report.id == Notification.report_id)
+        .correlate(Notification)
+        .limit(literal_column("1"))
+        .scalar_subquery()
+    )
+    order = (
+        select_visible_orders(role, Order.code.label("order_code"), Farm.name.label("farm_name"))
+        .join(Farm, Farm.id == Order.farm_id)
+        .where(Order.id == Notification.order_id)
+        .correlate(Notification)
+        .limit(literal_column("1"))
+        .lateral("visible_order")
     )
     return (
-        select_visible_orders(
-            role,
-            *Notification.__table__.columns,
-            Order.code.label("order_code"),
-            Farm.name.label("farm_name"),
-        )
-        .join(Notification, Notification.order_id == Order.id)
-        .join(Farm, Farm.id == Order.farm_id)
+        select(*Notification.__table__.columns, *order.columns)
+        .join_from(Notification, order, true())
         .where(
             Notification.user_id == VIEWER_ID,
-            or_(Notification.report_id.is_(None), is_report_visible),
+            or_(Notification.report_id.is_(None), visible_report_id.is_not(None)),
         )
     )
 
