@@ -7,6 +7,7 @@ import {
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmedActionButton } from '../../components/ConfirmedActionButton';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
@@ -14,7 +15,6 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { formatShortDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { EndLinkButton } from '../Veterinarians/EndLinkButton';
 
 export function InvitationCard({ link }) {
   const { tw } = useTheme();
@@ -46,8 +46,8 @@ export function InvitationCard({ link }) {
           : 'Accept to follow their orders and place new ones for their approval.'}
       </AppText>
       <View style={tw`mt-3 flex-row flex-wrap gap-3`}>
-        <EndLinkButton
-          linkId={link.id}
+        <ConfirmedActionButton
+          argument={link.id}
           mutation={declineMutation}
           texts={{
             label: 'Decline',

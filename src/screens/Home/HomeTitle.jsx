@@ -8,7 +8,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useFarmPicker } from '../../hooks/useFarmPicker';
 import { useFarmScope } from '../../hooks/useFarmScope';
-import { formatGreeting } from './greeting';
+import { formatGreeting } from '../../utils/greeting';
 
 function GreetingTitle({ title, icon }) {
   const { tw } = useTheme();

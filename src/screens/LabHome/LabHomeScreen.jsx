@@ -15,7 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TabHeader } from '../../components/TabHeader';
 import { useAuth } from '../../context/AuthContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { formatGreeting } from '../Home/greeting';
+import { formatGreeting } from '../../utils/greeting';
 import { LabSearchButton } from '../Search/LabSearchButton';
 import { WorklistCard } from '../Worklist/WorklistCard';
 import { WORK_STAGES } from '../Worklist/workStages';

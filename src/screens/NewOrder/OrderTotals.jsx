@@ -1,6 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { formatCount } from '../../utils/text';
-import { formatTurnaround, getTurnaroundDays } from './catalogueFilters';
+import { formatTurnaround } from '../../utils/turnaround';
+import { getTurnaroundDays } from './catalogueFilters';
 import { useDraftField } from './useDraftField';
 
 export function OrderTotals({ analyses }) {

@@ -1,5 +1,6 @@
 import { formatCategory } from '../../utils/labels';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
+import { formatTurnaround } from '../../utils/turnaround';
 
 export function listSampleTypes(analyses, species) {
   const sampleTypes = analyses
@@ -54,11 +55,7 @@ export function getAnalysisName(analyses, code) {
   return analyses.find(analysis => analysis.code === code)?.name ?? code;
 }
 
-export function formatTurnaround(dayCount) {
-  return dayCount === 0
-    ? 'Same-day results'
-    : `Results in ${formatCount(dayCount, 'working day')}`;
-}
+export { formatTurnaround };
 
 /** The longest turnaround among the analyses of `groups`, or null when there are none. */
 export function getTurnaroundDays(analyses, groups) {

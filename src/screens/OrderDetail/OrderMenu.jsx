@@ -9,9 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { usePrintLabels } from '../../hooks/usePrintLabels';
+import { isOrderStopped } from '../../utils/orderStatus';
 import { OFFLINE_NOTE, ShareSheet } from '../Report/ShareSheet';
 import { CANCEL_OFFLINE_NOTE, CancelOrderSheet } from './CancelOrderSheet';
-import { isOrderStopped } from './sampleStatus';
 
 export function OrderMenu({ order }) {
   const isOffline = useIsOffline();

@@ -5,10 +5,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useTheme } from '../../context/ThemeContext';
 import { usePrintLabels } from '../../hooks/usePrintLabels';
+import { isOrderStopped } from '../../utils/orderStatus';
 import { HiddenResultsNotice } from './HiddenResultsNotice';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import { SampleCard } from './SampleCard';
-import { isOrderStopped } from './sampleStatus';
 
 function ListHeader({ order }) {
   const { tw } = useTheme();

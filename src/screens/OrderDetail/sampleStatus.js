@@ -1,10 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { isOrderStopped } from '../../utils/orderStatus';
 
-export function isOrderStopped(orderStatus) {
-  return orderStatus === 'rejected' || orderStatus === 'cancelled';
-}
+export { isOrderStopped };
 
 /**
  * A sample's status as customers see it: in an order in progress, every

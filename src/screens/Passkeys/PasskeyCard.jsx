@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useRemovePasskeyMutation } from '../../api/passkeysApi';
 import { Card } from '../../components/Card';
+import { ConfirmedActionButton } from '../../components/ConfirmedActionButton';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
 import { formatShortDate, formatShortDateTime } from '../../utils/dates';
-import { EndLinkButton } from '../Veterinarians/EndLinkButton';
 
 const REMOVAL_TEXTS = {
   label: 'Remove',
@@ -28,10 +28,10 @@ export function PasskeyCard({ passkey }) {
         title={passkey.name}
         subtitle={`Added ${formatShortDate(passkey.createdAt)}\n${usageText}`}
         trailing={
-          <EndLinkButton
+          <ConfirmedActionButton
             variant="link"
             tone="red"
-            linkId={passkey.id}
+            argument={passkey.id}
             mutation={removal}
             texts={REMOVAL_TEXTS}
           />

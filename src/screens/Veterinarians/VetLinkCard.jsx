@@ -7,6 +7,7 @@ import {
 } from '../../api/vetLinksApi';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { ConfirmedActionButton } from '../../components/ConfirmedActionButton';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
@@ -14,7 +15,6 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { formatShortDate } from '../../utils/dates';
 import { AutoShareSwitch } from './AutoShareSwitch';
-import { EndLinkButton } from './EndLinkButton';
 
 const STATUS_BADGES = {
   active: { label: 'Active', tone: 'green' },
@@ -69,8 +69,8 @@ export function VetLinkCard({ link }) {
       <Divider />
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
         <Badge {...STATUS_BADGES[link.status]} />
-        <EndLinkButton
-          linkId={link.id}
+        <ConfirmedActionButton
+          argument={link.id}
           mutation={revokeMutation}
           texts={buildRevocationTexts(link)}
           variant="link"

@@ -1,21 +1,27 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useToast } from '../../context/ToastContext';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { Button } from './Button';
+import { useToast } from '../context/ToastContext';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useMutationRunner } from '../hooks/useMutationRunner';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /**
- * Runs `mutation` with `linkId` after a confirmation. Other props go to Button.
+ * Runs `mutation` with `argument` after a destructive confirmation, and is disabled offline.
+ * Other props go to Button.
  * @param {object} props
  * @param {{label: string, title: string, message: string, confirmLabel: string, successMessage: string}} props.texts
  */
-export function EndLinkButton({ linkId, mutation, texts, ...buttonProps }) {
+export function ConfirmedActionButton({
+  mutation,
+  argument,
+  texts,
+  ...buttonProps
+}) {
   const { label, successMessage, ...sheetTexts } = texts;
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [endLink, { isLoading }] = useMutationRunner(mutation, {
+  const [runMutation, { isLoading }] = useMutationRunner(mutation, {
     onSuccess() {
       setIsSheetVisible(false);
       showToast({ tone: 'success', message: successMessage });
@@ -35,7 +41,7 @@ export function EndLinkButton({ linkId, mutation, texts, ...buttonProps }) {
         isVisible={isSheetVisible}
         isDestructive
         isLoading={isLoading}
-        onConfirm={() => endLink(linkId)}
+        onConfirm={() => runMutation(argument)}
         onClose={() => setIsSheetVisible(false)}
         {...sheetTexts}
       />

@@ -1,4 +1,4 @@
-import { formatGreeting } from '../../../src/screens/Home/greeting';
+import { formatGreeting } from '../../src/utils/greeting';
 
 it.each([
   [11, 'Good morning, Marta'],

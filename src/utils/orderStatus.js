@@ -1,0 +1,3 @@
+export function isOrderStopped(orderStatus) {
+  return orderStatus === 'rejected' || orderStatus === 'cancelled';
+}
