@@ -28,6 +28,33 @@ export async function captureOffline(page, capture, name) {
   await expect(banner).toHaveCount(0);
 }
 
+/** Captures the current screen after a refresh has failed, then retries. */
+export async function captureFailedRefresh(page, capture, name) {
+  const banner = page.getByRole('alert').filter({ hasText: /^Could not/ });
+  const restoreApi = await blockRequests(page);
+  // Reconnecting refetches every mounted query.
+  await setOffline(page, true);
+  await setOffline(page, false);
+  await expect(banner.last()).toBeVisible();
+  await capture(page, { name: `${name} refresh failed` });
+  await restoreApi();
+  await banner.last().getByRole('button', { name: 'Retry' }).click();
+  await expect(banner).toHaveCount(0);
+}
+
+/** Captures a busy control while the request that `startAction` sends under `pathPrefix` is pending. */
+export async function captureInFlight(
+  page,
+  capture,
+  { name, pathPrefix, startAction },
+) {
+  const releaseRequests = await holdRequests(page, pathPrefix);
+  await startAction();
+  await expect(page.locator('[aria-busy="true"]').last()).toBeVisible();
+  await capture(page, { name });
+  releaseRequests();
+}
+
 /** Replaces the body of each later response of `urlPattern`. */
 export function replaceResponse(page, urlPattern, json) {
   return page.route(urlPattern, async route =>
