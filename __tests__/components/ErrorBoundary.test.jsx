@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { CLIENT } from '../../dev/testing/accountFixtures';
 import { pressControl, startApp } from '../../dev/testing/appDriver';
 import { FakeApi } from '../../dev/testing/FakeApi';
+import { EditorScreen } from '../../src/components/EditorScreen';
 import { useDeepLinks } from '../../src/navigation/useDeepLinks';
-import { EditorScreen } from '../../src/screens/Business/EditorScreen';
 import { ThemeSelector } from '../../src/screens/Profile/ThemeSelector';
 
 jest.mock('../../src/navigation/useDeepLinks');
-jest.mock('../../src/screens/Business/EditorScreen');
+jest.mock('../../src/components/EditorScreen');
 jest.mock('../../src/screens/Profile/ThemeSelector');
 
 const queryCrashTitle = () => screen.queryByText('This screen stopped working');

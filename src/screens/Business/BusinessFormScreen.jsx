@@ -1,8 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useUpdateBusinessMutation } from '../../api/businessesApi';
+import { EditorScreen } from '../../components/EditorScreen';
 import { BusinessFields, businessSchema } from './BusinessFields';
-import { EditorScreen } from './EditorScreen';
 
 /** Route params: `{ business }`. */
 export function BusinessFormScreen({ route }) {

@@ -4,7 +4,7 @@ import {
   useCreateFarmMutation,
   useUpdateFarmMutation,
 } from '../../api/farmsApi';
-import { EditorScreen } from './EditorScreen';
+import { EditorScreen } from '../../components/EditorScreen';
 import { EMPTY_FARM, FarmFields, farmSchema } from './FarmFields';
 
 /** Route params: `{ farm }` to edit it, or none to add one. */

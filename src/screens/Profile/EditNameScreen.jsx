@@ -5,9 +5,9 @@ import { buildRequiredTextSchema } from '../../api/formSchemas';
 import { vProfileRequest } from '../../api/generated/schemas';
 import { useUpdateProfileMutation } from '../../api/meApi';
 import { AppText } from '../../components/AppText';
+import { EditorScreen } from '../../components/EditorScreen';
 import { FormField } from '../../components/FormField';
 import { useAuth } from '../../context/AuthContext';
-import { EditorScreen } from '../Business/EditorScreen';
 
 const nameSchema = v.object({
   displayName: buildRequiredTextSchema(
