@@ -57,6 +57,15 @@ def test_invalid_first_message_closes_with_4401(port, message):
         assert socket.receive_close_code() == 4401
 
 
+def test_idle_socket_receives_repeated_heartbeats(port, client, monkeypatch):
+    monkeypatch.setattr(live_events, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
+
+    with open_authenticated_socket(port, client) as socket:
+        socket.receive_until("heartbeat")
+
+        assert socket.receive_event()["type"] == "heartbeat"
+
+
 def test_missing_first_message_closes_with_4408(port, monkeypatch):
     monkeypatch.setattr(live_events, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 

@@ -13,6 +13,7 @@ from zebulab.schemas.live_events import LiveEvent, LiveEventType, SocketAuthenti
 from zebulab.services.sessions import SignedInActor, authenticate_token
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+HEARTBEAT_INTERVAL_SECONDS = 25
 SESSION_CHECK_INTERVAL_SECONDS = 300
 UNAUTHENTICATED_CLOSE_CODE = 4401
 TIMEOUT_CLOSE_CODE = 4408
@@ -32,9 +33,18 @@ async def authenticate_socket(socket: WebSocket, token: str) -> SignedInActor:
         return await authenticate_token(session, settings=socket.app.state.settings, token=token)
 
 
+async def wait_for_event(queue: EventQueue) -> LiveEvent:
+    """Return a heartbeat when no event arrives within HEARTBEAT_INTERVAL_SECONDS."""
+    try:
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            return await queue.get()
+    except TimeoutError:
+        return LiveEvent(type=LiveEventType.HEARTBEAT)
+
+
 async def send_events(socket: WebSocket, token: str, queue: EventQueue) -> None:
     while True:
-        event = await queue.get()
+        event = await wait_for_event(queue)
         # "ready" follows a gap, in which a revocation may have been missed.
         if event.type in (LiveEventType.SESSIONS_REVOKED, LiveEventType.READY):
             await authenticate_socket(socket, token)

@@ -10,6 +10,8 @@ from zebulab.domain.fields import CamelModel
 class LiveEventType(StrEnum):
     # Sent once the socket is authenticated, and again when events may have been missed.
     READY = auto()
+    # Sent on an idle socket. React Native hides the pings of the WebSocket protocol.
+    HEARTBEAT = auto()
     ORDER_CHANGED = auto()
     LINKS_CHANGED = auto()
     NOTIFICATION_CREATED = auto()
