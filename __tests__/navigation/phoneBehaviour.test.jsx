@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, StatusBar } from 'react-native';
+import { BackHandler } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { CLIENT, LAB_USER } from '../../dev/testing/accountFixtures';
 import {
   enterText,
@@ -16,18 +17,18 @@ beforeEach(() => {
 });
 
 describe('status bar', () => {
-  // React Native applies the StatusBar that was mounted last.
+  // The system applies the style of the stack's top screen.
   const getBarStyle = () =>
-    screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle;
+    screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.statusBarStyle;
 
   it('is light over the sign-in gradient', async () => {
     await startApp({ api });
-    expect(getBarStyle()).toBe('light-content');
+    expect(getBarStyle()).toBe('light');
   });
 
   it.each([
-    ['Light', 'dark-content'],
-    ['Dark', 'light-content'],
+    ['Light', 'dark'],
+    ['Dark', 'light'],
   ])('in the %s theme is %s', async (themeLabel, barStyle) => {
     await startApp({ api, user: CLIENT });
     await pressControl('Profile', 'tab');
@@ -38,9 +39,9 @@ describe('status bar', () => {
   it('is light only while the scanner tab is open', async () => {
     await startApp({ api, user: LAB_USER });
     await pressControl('Receive', 'tab');
-    expect(getBarStyle()).toBe('light-content');
+    expect(getBarStyle()).toBe('light');
     await pressControl('Profile', 'tab');
-    expect(getBarStyle()).toBe('dark-content');
+    expect(getBarStyle()).toBe('dark');
   });
 });
 

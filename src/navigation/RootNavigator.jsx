@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
-import { StatusBar } from 'react-native';
 import { renderInErrorBoundary } from '../components/ErrorBoundary';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
@@ -17,6 +16,7 @@ import { VerifyCodeScreen } from '../screens/SignIn/VerifyCodeScreen';
 import { buildNavigationTheme } from '../theme/navigationTheme';
 import { RoleTabs } from './RoleTabs';
 import { getRoutesForRole } from './routes';
+import { getStatusBarStyle } from './statusBarStyle';
 import { useDeepLinks } from './useDeepLinks';
 import { useSessionReturn } from './useSessionReturn';
 
@@ -70,9 +70,11 @@ export function RootNavigator() {
       {...sessionReturnProps}
       onReady={() => splashScreen.hide()}
     >
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          statusBarStyle: getStatusBarStyle(route, theme.isDark),
+        })}
         screenLayout={renderInErrorBoundary}
       >
         {routes.map(({ name, component, options }) => (
