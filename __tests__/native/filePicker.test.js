@@ -1,7 +1,9 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { filePicker } from '../../src/native/filePicker';
+import { NativeModules } from 'react-native';
 import { readTable } from '../../src/utils/readTable';
+import { FakeBlobUtil } from './FakeBlobUtil';
 
+jest.mock('react-native-share', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isKnownType: ({ value }) => ({
@@ -11,19 +13,31 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 
-const SOURCE_URI = 'content://provider/document/7';
-const FORM_VALUE = {
-  uri: 'file:///cache/1/picked-file',
+const blobUtil = new FakeBlobUtil();
+NativeModules.ReactNativeBlobUtil = blobUtil;
+// The library reads its native module on import.
+const { filePicker } = require('../../src/native/filePicker');
+const { fileStorage } = require('../../src/native/fileStorage');
+
+const PICKED_FILE = {
+  uri: 'content://provider/document/7',
   name: 'findings.pdf',
   type: 'application/pdf',
+  size: 1200,
 };
 const OPTIONS = { mimeTypes: ['application/pdf', 'application/x-pdf'] };
 
 beforeEach(() => {
-  pick.mockResolvedValue([{ ...FORM_VALUE, uri: SOURCE_URI, size: 1200 }]);
-  keepLocalCopy.mockResolvedValue([
-    { status: 'success', localUri: FORM_VALUE.uri },
-  ]);
+  blobUtil.files.clear();
+  blobUtil.directories.clear();
+  pick.mockResolvedValue([PICKED_FILE]);
+  keepLocalCopy.mockImplementation(async () => {
+    await blobUtil.mkdir('/cache/copy 1');
+    blobUtil.files.set('/cache/copy 1/picked-file', '%PDF');
+    return [
+      { status: 'success', localUri: 'file:///cache/copy%201/picked-file' },
+    ];
+  });
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -44,8 +58,22 @@ it('describes the picked file', async () => {
     name: 'findings.pdf',
     mimeType: 'application/pdf',
     byteCount: 1200,
-    formValue: FORM_VALUE,
+    formValue: { name: 'findings.pdf', type: 'application/pdf' },
   });
+});
+
+it('uploads the local copy', async () => {
+  const { formValue } = await filePicker.pickFile(OPTIONS);
+
+  expect(blobUtil.files.get(new URL(formValue.uri).pathname)).toBe('%PDF');
+});
+
+it('leaves no copy after all stored files are deleted', async () => {
+  await filePicker.pickFile(OPTIONS);
+
+  await fileStorage.deletePath('');
+
+  expect([...blobUtil.files.keys()]).toEqual([]);
 });
 
 it('resolves to null after a cancellation', async () => {
@@ -58,7 +86,7 @@ it('reads the text of the local copy', async () => {
   const file = await filePicker.pickFile(OPTIONS);
 
   expect(await file.readText()).toBe('tag\n101');
-  expect(fetchMock).toHaveBeenCalledWith(FORM_VALUE.uri);
+  expect(fetchMock).toHaveBeenCalledWith(file.formValue.uri);
 });
 
 it('lets readTable name the encoding when iOS cannot decode the file', async () => {
@@ -70,10 +98,10 @@ it('lets readTable name the encoding when iOS cannot decode the file', async () 
 });
 
 it('does not copy an empty file', async () => {
-  pick.mockResolvedValue([{ ...FORM_VALUE, uri: SOURCE_URI, size: 0 }]);
+  pick.mockResolvedValue([{ ...PICKED_FILE, size: 0 }]);
   const file = await filePicker.pickFile(OPTIONS);
 
-  expect(file.formValue.uri).toBe(SOURCE_URI);
+  expect(file.formValue.uri).toBe(PICKED_FILE.uri);
 });
 
 it('rejects when the copy fails', async () => {

@@ -2,8 +2,18 @@ import { NativeModules, Platform } from 'react-native';
 
 // The library's JavaScript runs, over a fake native module.
 NativeModules.Passkey = { create: jest.fn(), get: jest.fn() };
-jest.spyOn(Platform, 'Version', 'get').mockReturnValue('18.0');
+const getVersion = jest.spyOn(Platform, 'Version', 'get');
 const { passkeyClient } = require('../../src/native/passkeyClient');
+
+beforeEach(() => getVersion.mockReturnValue('18.0'));
+
+it.each([
+  ['15.8', false],
+  ['16.0', true],
+])('on iOS %s, isSupported is %s', async (version, expectedIsSupported) => {
+  getVersion.mockReturnValue(version);
+  expect(await passkeyClient.isSupported()).toBe(expectedIsSupported);
+});
 
 it('resolves to the credential', async () => {
   NativeModules.Passkey.create.mockResolvedValue('{"id":"AQ"}');

@@ -55,6 +55,26 @@ it('reports denied after a refused request on Android', async () => {
   expect(await createService().requestPermission()).toBe('denied');
 });
 
+it.each([
+  [32, 'denied'],
+  [33, 'undetermined'],
+])(
+  'reads disabled notifications at Android API level %i as %s',
+  async (apiLevel, expectedState) => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const version = jest
+      .spyOn(Platform, 'Version', 'get')
+      .mockReturnValue(apiLevel);
+    checkNotifications.mockResolvedValue({ status: 'denied' });
+
+    const state = await createService().permissionState();
+    platform.restore();
+    version.mockRestore();
+
+    expect(state).toBe(expectedState);
+  },
+);
+
 it('escapes the body on Android', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   await createService().showNotification({

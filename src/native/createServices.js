@@ -1,9 +1,9 @@
 // The default storage is excluded from iOS backups; named storages are not.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { cameraPermission } from './cameraPermission';
+import { clipboard } from './clipboard';
 import { CodeScanner } from './CodeScanner';
 import { createConfig } from './config';
 import { DatePickerDialog } from './DatePickerDialog';
@@ -30,7 +30,7 @@ export function createServices(buildSettings) {
     fileStorage,
     filePicker,
     passkeyClient,
-    clipboard: Clipboard,
+    clipboard,
     pushService: createPushService(AsyncStorage),
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     cameraPermission,

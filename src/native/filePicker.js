@@ -4,7 +4,17 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
+import { nanoid } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import {
+  deleteIfExists,
+  formatFileUri,
+  getCachePath,
+  getParentPath,
+  parseFileUri,
+  prepareDestination,
+} from './fileSystem';
 
 /** iOS filters by uniform type identifier, and has none for some MIME aliases. */
 function getNativeTypes(mimeTypes) {
@@ -14,6 +24,19 @@ function getNativeTypes(mimeTypes) {
   return mimeTypes
     .map(value => isKnownType({ kind: 'mimeType', value }).UTType)
     .filter(Boolean);
+}
+
+/** keepLocalCopy creates its own directory for each copy, which sign-out would not delete. */
+async function moveToStorage(copyUri) {
+  const copyPath = parseFileUri(copyUri);
+  const cachePath = getCachePath(`picked/${nanoid()}`);
+  try {
+    await prepareDestination(cachePath);
+    await ReactNativeBlobUtil.fs.mv(copyPath, cachePath);
+  } finally {
+    await deleteIfExists(getParentPath(copyPath));
+  }
+  return formatFileUri(cachePath);
 }
 
 /**
@@ -33,7 +56,7 @@ async function createLocalUri({ uri, size }) {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
   }
-  return copy.localUri;
+  return moveToStorage(copy.localUri);
 }
 
 async function readText(uri) {

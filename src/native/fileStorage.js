@@ -6,16 +6,14 @@ import Share from 'react-native-share';
 import {
   deleteIfExists,
   formatFileUri,
+  getCachePath,
+  getStoredPath,
   prepareDestination,
 } from './fileSystem';
 
 const { fs } = ReactNativeBlobUtil;
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
-
-// The system may purge CacheDir, so files for offline use are in DocumentDir.
-const getStoredPath = path => `${fs.dirs.DocumentDir}/storage/${path}`;
-const getCachePath = path => `${fs.dirs.CacheDir}/storage/${path}`;
 
 /** Resolves to the HTTP status. */
 async function fetchToFile(url, headers, absolutePath) {

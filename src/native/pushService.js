@@ -8,6 +8,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
+const ANDROID_13_API_LEVEL = 33;
 const TOKEN_KEY = 'push:token';
 const PERMISSION_REQUESTED_KEY = 'push:permissionRequested';
 
@@ -88,6 +89,10 @@ export function createPushService(keyValueStore) {
     const { status } = await checkNotifications();
     if (status === RESULTS.GRANTED || status === RESULTS.LIMITED) {
       return 'granted';
+    }
+    if (Platform.OS === 'android' && Platform.Version < ANDROID_13_API_LEVEL) {
+      // These versions have no prompt: the user turned notifications off in Settings.
+      return 'denied';
     }
     // Android reports DENIED both before the first request and after a refusal.
     const wasRequested = await keyValueStore.getItem(PERMISSION_REQUESTED_KEY);
