@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,6 +15,7 @@ const MAX_DISPLAYED_COUNT = 99;
  * @param {number} [props.size] Side of the touch target.
  * @param {number} [props.count] Shown in a red badge when above 0.
  * @param {string} [props.tone] A key of `colors`.
+ * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.isDisabled]
  */
 export function IconButton({
@@ -25,15 +26,17 @@ export function IconButton({
   iconSize = 22,
   count = 0,
   tone = 'ink',
+  isLoading = false,
   isDisabled = false,
   style,
   ...pressableProps
 }) {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   return (
     <Touchable
       aria-label={count > 0 ? `${label}, ${count}` : label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       style={[
         tw.style(
           'items-center justify-center rounded-full',
@@ -45,7 +48,11 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon icon={icon} tone={tone} size={iconSize} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon icon={icon} tone={tone} size={iconSize} />
+      )}
       {count > 0 && (
         <View
           style={tw`absolute -right-0.5 -top-0.5 min-h-5 min-w-5 items-center justify-center rounded-full bg-alert px-1`}

@@ -1,22 +1,14 @@
 import { scaleLinear } from 'd3-scale';
+import { countDecimalPlaces } from '../../utils/decimals';
+import { clampLabelCentre, estimateTextWidth } from './labelLayout';
 
-export const PLOT_HEIGHT = 84;
-export const CUTOFF_LABEL_HEIGHT = 16;
-export const LABEL_FONT_SIZE = 12;
+const PLOT_HEIGHT = 84;
+const CUTOFF_LABEL_HEIGHT = 16;
 const COUNT_LABEL_HEIGHT = 16;
-const CHARACTER_WIDTH = 7;
 const BAR_GAP = 2;
 const MIN_BAR_SIZE = 3;
 const LABEL_GAP = 5;
 const TICK_COUNT = 4;
-
-const estimateTextWidth = text => String(text).length * CHARACTER_WIDTH;
-
-/** Returns the centre nearest to `x` at which `text` lies within `width`. */
-function clampLabel(x, text, width) {
-  const halfWidth = estimateTextWidth(text) / 2;
-  return Math.min(Math.max(x, halfWidth), width - halfWidth);
-}
 
 /** A label lies on the side of its line that has more space. */
 function layoutCutoff(cutoff, x, y, width) {
@@ -28,16 +20,29 @@ function layoutCutoff(cutoff, x, y, width) {
   return { ...cutoff, x, y, labelX, anchor: isLabelRight ? 'start' : 'end' };
 }
 
+/** Ticks have the decimal places of the values, and a tick that would need more is dropped. */
+function layoutTicks(scaleX, decimalPlaces, width) {
+  return scaleX
+    .ticks(TICK_COUNT)
+    .map(value => ({ value, label: value.toFixed(decimalPlaces) }))
+    .filter(({ value, label }) => Number(label) === value)
+    .map(({ value, label }) => ({
+      label,
+      x: scaleX(value),
+      labelX: clampLabelCentre(scaleX(value), label, width),
+    }));
+}
+
 /** Positions the bars, cut-offs and axis ticks of a `Histogram` that has bins. */
 export function layoutHistogram({ bins, cutoffs }, width) {
-  const x = scaleLinear([bins[0].start, bins.at(-1).end], [0, width]);
+  const scaleX = scaleLinear([bins[0].start, bins.at(-1).end], [0, width]);
   const maxCount = Math.max(...bins.map(bin => bin.count));
   const barHeight = scaleLinear([0, maxCount], [0, PLOT_HEIGHT]);
   const baseline =
     cutoffs.length * CUTOFF_LABEL_HEIGHT + COUNT_LABEL_HEIGHT + PLOT_HEIGHT;
-  const formatTick = x.tickFormat(TICK_COUNT, 'f');
   // The outermost lines get the top rows, so that no line crosses another's label.
-  const getCentreDistance = cutoff => Math.abs(x(cutoff.value) - width / 2);
+  const getCentreDistance = cutoff =>
+    Math.abs(scaleX(cutoff.value) - width / 2);
   const outermostFirst = [...cutoffs].sort(
     (first, second) => getCentreDistance(second) - getCentreDistance(first),
   );
@@ -47,9 +52,9 @@ export function layoutHistogram({ bins, cutoffs }, width) {
     bars: bins
       .filter(bin => bin.count > 0)
       .map(bin => {
-        const centre = x((bin.start + bin.end) / 2);
+        const centre = scaleX((bin.start + bin.end) / 2);
         const barWidth = Math.max(
-          x(bin.end) - x(bin.start) - BAR_GAP,
+          scaleX(bin.end) - scaleX(bin.start) - BAR_GAP,
           MIN_BAR_SIZE,
         );
         const height = Math.max(barHeight(bin.count), MIN_BAR_SIZE);
@@ -59,16 +64,17 @@ export function layoutHistogram({ bins, cutoffs }, width) {
           y: baseline - height,
           width: barWidth,
           height,
-          labelX: clampLabel(centre, bin.count, width),
+          labelX: clampLabelCentre(centre, String(bin.count), width),
         };
       }),
     cutoffs: outermostFirst.map((cutoff, index) =>
-      layoutCutoff(cutoff, x(cutoff.value), index * CUTOFF_LABEL_HEIGHT, width),
+      layoutCutoff(
+        cutoff,
+        scaleX(cutoff.value),
+        index * CUTOFF_LABEL_HEIGHT,
+        width,
+      ),
     ),
-    ticks: x.ticks(TICK_COUNT).map(value => ({
-      label: formatTick(value),
-      x: x(value),
-      labelX: clampLabel(x(value), formatTick(value), width),
-    })),
+    ticks: layoutTicks(scaleX, countDecimalPlaces(bins[0].label), width),
   };
 }

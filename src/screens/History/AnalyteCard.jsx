@@ -7,10 +7,9 @@ import { Divider } from '../../components/Divider';
 import { FlagBadge } from '../../components/FlagBadge';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
-import { FLAG_TONES } from '../../theme/tones';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { isFlaggedResult } from '../Report/reportRows';
+import { getValueTone } from '../Report/resultFlags';
 import { formatReference, hasDistinctValue } from '../Report/resultText';
 import { formatValue, groupByUnit } from './analyteSeries';
 import { HistoryChart } from './HistoryChart';
@@ -26,7 +25,7 @@ function LatestValue({ point }) {
         </AppText>
         <AppText
           variant={isNumber ? 'display' : 'heading'}
-          tone={isFlaggedResult(point) ? FLAG_TONES[point.flag] : 'ink'}
+          tone={getValueTone(point)}
         >
           {point.value}
           {isNumber && (

@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, useState } from 'react';
 import { useGetAnimalHistoryQuery } from '../../api/historyApi';
 import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -18,8 +19,10 @@ import { AnalyteCard } from './AnalyteCard';
 import { buildAnalyteSeries } from './analyteSeries';
 import { SourceReports } from './SourceReports';
 
-// A longer animal reference would wrap the button over several lines.
-const MAX_BUTTON_REF_LENGTH = 16;
+// A longer animal reference does not fit the header or the button.
+const MAX_SHORT_REF_LENGTH = 16;
+
+const isShortRef = animalRef => animalRef.length <= MAX_SHORT_REF_LENGTH;
 
 function HistoryContent({ history, initialKey, refetch }) {
   const isLab = useAuth().user.role === 'lab';
@@ -51,6 +54,11 @@ function HistoryContent({ history, initialKey, refetch }) {
   return (
     <>
       <ScrollScreen {...pullToRefresh}>
+        {!isShortRef(history.animalRef) && (
+          <AppText role="heading" variant="heading">
+            {history.animalRef}
+          </AppText>
+        )}
         {series ? (
           <>
             <ChipRow>
@@ -81,9 +89,9 @@ function HistoryContent({ history, initialKey, refetch }) {
         <ActionBar>
           <Button
             label={
-              history.animalRef.length > MAX_BUTTON_REF_LENGTH
-                ? 'Order again for this animal'
-                : `Order again for ${history.animalRef}`
+              isShortRef(history.animalRef)
+                ? `Order again for ${history.animalRef}`
+                : 'Order again for this animal'
             }
             icon={Repeat}
             onPress={repeatOrder}
@@ -98,9 +106,12 @@ function HistoryContent({ history, initialKey, refetch }) {
 export function AnimalHistoryScreen({ route }) {
   const { animalId, analyteKey } = route.params;
   const query = useGetAnimalHistoryQuery(animalId);
+  const animalRef = query.currentData?.animalRef;
   return (
     <Screen>
-      <ScreenHeader title={query.currentData?.animalRef ?? 'History'} />
+      <ScreenHeader
+        title={animalRef && isShortRef(animalRef) ? animalRef : 'History'}
+      />
       <QueryView query={query}>
         {history => (
           <HistoryContent

@@ -16,7 +16,7 @@ import { SourceReports } from './SourceReports';
 import { TrendChart } from './TrendChart';
 import { formatPositiveCount, formatPositiveShare } from './trendText';
 
-function addFinding(report) {
+function buildSourceReport(report) {
   const { positiveCount, inconclusiveCount } = report;
   const otherSeverity = inconclusiveCount > 0 ? 'inconclusive' : 'neutral';
   return {
@@ -75,7 +75,7 @@ export function FarmTrendScreen({ navigation, route }) {
               <>
                 <TrendCard trend={trend} />
                 <SourceReports
-                  reports={trend.reports.map(addFinding)}
+                  reports={trend.reports.map(buildSourceReport)}
                   isTruncated={trend.isTruncated}
                 />
               </>

@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 import { Circle, Line, Polygon, Rect } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
+import { ChartFrame } from '../../components/charts/ChartFrame';
+import { ChartLabels } from '../../components/charts/ChartText';
+import { useChartWidth } from '../../components/charts/useChartWidth';
 import { useTheme } from '../../context/ThemeContext';
-import { FLAG_TONES } from '../../theme/tones';
 import { formatDate } from '../../utils/dates';
-import { formatFlag } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
-import { isFlaggedResult } from '../Report/reportRows';
+import { getValueTone } from '../Report/resultFlags';
 import { formatValue } from './analyteSeries';
-import { ChartFrame, ChartLabels, useChartWidth } from './ChartFrame';
 import { CHART_HEIGHT, computeHistoryLayout } from './historyChartLayout';
+import { HistoryLegend } from './HistoryLegend';
+import { getZoneTone } from './referenceZones';
 
 const MAX_LARGE_MARKER_COUNT = 20;
 
@@ -23,29 +24,11 @@ function describeChart(points) {
     : `${title}, from ${describePoint(points[0])} to ${describePoint(latest)}`;
 }
 
-function getZoneColor(colors, flag) {
-  return flag === 'normal' || flag === 'negative'
-    ? colors.primaryTint
-    : colors[`${FLAG_TONES[flag]}Tint`];
-}
-
-function describeZone({ flag, low, high }, { referenceText }) {
-  if (flag === 'normal') {
-    return `Reference range ${referenceText}`;
-  }
-  const bounds = [
-    low !== null && `from ${low}`,
-    high !== null && `up to ${high}`,
-  ];
-  return [formatFlag(flag), ...bounds].filter(Boolean).join(' ');
-}
-
 /** A `<` or `>` value is a hollow triangle at its limit, pointing to where the value lies. */
 function Marker({ marker, radius }) {
   const { colors } = useTheme();
   const { x, y, comparator } = marker;
-  const color =
-    colors[isFlaggedResult(marker) ? FLAG_TONES[marker.flag] : 'ink'];
+  const color = colors[getValueTone(marker)];
   if (!comparator) {
     return (
       <Circle
@@ -70,44 +53,6 @@ function Marker({ marker, radius }) {
   );
 }
 
-function ChartLegend({ layout, width }) {
-  const { tw, colors } = useTheme();
-  const { markers, zones, isLogarithmic, hasChangedReference } = layout;
-  const notes = [
-    hasChangedReference &&
-      'The reference changed. Each value is drawn over its own.',
-    markers.some(marker => marker.comparator) &&
-      'A triangle marks a limit: the value lies below or above it.',
-    isLogarithmic && 'Logarithmic scale, because the values are far apart.',
-  ].filter(Boolean);
-  return (
-    <View style={tw`gap-1`}>
-      <View style={tw`flex-row flex-wrap gap-x-3 gap-y-1`}>
-        {zones
-          .filter(zone => zone.right === width)
-          .map((zone, index) => (
-            <View key={index} style={tw`shrink flex-row items-center gap-1.5`}>
-              <View
-                style={[
-                  tw`h-3 w-3 rounded-sm border border-outline`,
-                  { backgroundColor: getZoneColor(colors, zone.flag) },
-                ]}
-              />
-              <AppText variant="caption" tone="muted" style={tw`shrink`}>
-                {describeZone(zone, markers[markers.length - 1])}
-              </AppText>
-            </View>
-          ))}
-      </View>
-      {notes.map(note => (
-        <AppText key={note} variant="caption" tone="muted">
-          {note}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
 /** @param {{points: object[]}} props Numeric points of one unit, oldest first. */
 export function HistoryChart({ points }) {
   const { tw, colors } = useTheme();
@@ -121,15 +66,15 @@ export function HistoryChart({ points }) {
         height={CHART_HEIGHT}
         onLayout={handleLayout}
       >
-        {layout.zones.map(({ flag, left, right, top, bottom }, index) => (
+        {layout.zones.map((zone, index) => (
           <Rect
             key={index}
-            x={left}
-            y={top}
-            width={right - left}
-            height={Math.max(bottom - top, 2)}
+            x={zone.left}
+            y={zone.top}
+            width={zone.right - zone.left}
+            height={Math.max(zone.bottom - zone.top, 2)}
             rx={4}
-            fill={getZoneColor(colors, flag)}
+            fill={colors[getZoneTone(zone)]}
           />
         ))}
         {layout.segments.map(({ start, end }) => (
@@ -152,7 +97,7 @@ export function HistoryChart({ points }) {
         <ChartLabels labels={layout.valueLabels} isEmphasized />
         <ChartLabels labels={layout.dateLabels} />
       </ChartFrame>
-      <ChartLegend layout={layout} width={width} />
+      <HistoryLegend layout={layout} />
     </View>
   );
 }

@@ -1,10 +1,15 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
 import { Line, Rect } from 'react-native-svg';
+import { ChartFrame } from '../../components/charts/ChartFrame';
+import { ChartLabels } from '../../components/charts/ChartText';
+import {
+  positionDateLabels,
+  positionLabels,
+} from '../../components/charts/labelLayout';
+import { useChartWidth } from '../../components/charts/useChartWidth';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { ChartFrame, ChartLabels, useChartWidth } from './ChartFrame';
-import { positionDateLabels, positionLabels } from './chartLabels';
 import { formatPositiveCount, formatPositiveShare } from './trendText';
 
 const HEIGHT = 196;

@@ -9,6 +9,11 @@ export function formatValue({ value, numericValue, unit }) {
   return numericValue === null || unit === '' ? value : `${value} ${unit}`;
 }
 
+/** "<" or ">" for a value that is a limit, else undefined. */
+export function getComparator({ value }) {
+  return value.match(/^[<>]/)?.[0];
+}
+
 /**
  * Groups the values of an `AnimalHistory` by analyte, those of the latest report first.
  * @returns {{key: string, label: string, analysisName: string, points: object[]}[]}

@@ -1,5 +1,10 @@
 import { scaleLinear, scaleSymlog } from 'd3-scale';
-import { positionDateLabels, positionLabels } from './chartLabels';
+import {
+  positionDateLabels,
+  positionLabels,
+} from '../../components/charts/labelLayout';
+import { getComparator } from './analyteSeries';
+import { getZones } from './referenceZones';
 
 export const CHART_HEIGHT = 204;
 const PLOT_BOTTOM = 180;
@@ -7,13 +12,6 @@ const INSET = { x: 26, top: 30, bottom: 24 };
 // Beyond this ratio to the median, one value would flatten all others on a linear scale.
 const OUTLIER_RATIO = 10;
 const MAX_LABELLED_MARKER_COUNT = 12;
-
-/** The point's reference range or, without one, its flag bands. A null bound is open. */
-function getZones({ refLow, refHigh, bands = [] }) {
-  return refLow === null && refHigh === null
-    ? bands.map(({ flag, low = null, high = null }) => ({ flag, low, high }))
-    : [{ flag: 'normal', low: refLow, high: refHigh }];
-}
 
 function createValueScale(points) {
   const bounds = points
@@ -23,7 +21,9 @@ function createValueScale(points) {
     ...points.map(point => point.numericValue),
     ...new Set(bounds.filter(bound => bound !== null)),
   ];
-  const positives = values.filter(value => value > 0).sort((a, b) => a - b);
+  const positives = values
+    .filter(value => value > 0)
+    .sort((first, second) => first - second);
   const median = positives[Math.floor((positives.length - 1) / 2)];
   const isLogarithmic = Math.max(...values) > OUTLIER_RATIO * median;
   const scale = isLogarithmic
@@ -93,7 +93,7 @@ export function computeHistoryLayout(points, width) {
     ...point,
     x: scaleX(point.time),
     y: scaleY(point.numericValue),
-    comparator: point.value.match(/^[<>]/)?.[0],
+    comparator: getComparator(point),
   }));
   const zoneRuns = buildZoneRuns(markers, scaleY, width);
   return {

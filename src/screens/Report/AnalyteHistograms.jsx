@@ -4,6 +4,7 @@ import { Histogram } from '../../components/charts/Histogram';
 import { useTheme } from '../../context/ThemeContext';
 import { formatSpecies } from '../../utils/labels';
 import { formatCount, joinDetails } from '../../utils/text';
+import { formatNameWithUnit } from './resultText';
 
 function formatUnplotted({ label, count, flag }) {
   return `${label} (${formatCount(count, 'sample')}, ${flag ?? 'no flag'})`;
@@ -14,7 +15,7 @@ export function AnalyteHistograms({ analyte: { name, histograms } }) {
   const { tw } = useTheme();
   return histograms.map((histogram, index) => {
     const { unit, species, referenceText, bins, unplotted } = histogram;
-    const title = name.includes(unit) ? name : `${name} (${unit})`;
+    const title = formatNameWithUnit(name, unit);
     return (
       <View key={index} style={tw`gap-1`}>
         {bins.length > 0 && <Histogram name={title} histogram={histogram} />}

@@ -7,13 +7,13 @@ import { useTheme } from '../../context/ThemeContext';
 import { FLAG_TONES } from '../../theme/tones';
 import { AnalyteHistograms } from './AnalyteHistograms';
 import { AnalyteSummaryRow } from './AnalyteSummaryRow';
-import { isFlaggedResult } from './reportRows';
+import { ATTENTION_FLAGS } from './resultFlags';
 import { formatOutcome } from './resultText';
 
 const MAX_UNCOLLAPSED_ANALYTE_COUNT = 4;
 
 const isFlaggedAnalyte = ({ counts }) =>
-  counts.some(({ outcome }) => isFlaggedResult({ flag: outcome }));
+  counts.some(({ outcome }) => ATTENTION_FLAGS.includes(outcome));
 
 function SingleAnalyte({ analyte }) {
   const { tw } = useTheme();

@@ -8,16 +8,16 @@ import { AmendmentNotice } from '../Amendment/AmendmentNotice';
 import { AttachmentsCard } from '../Attachment/AttachmentsCard';
 import { HerdSummaryCards } from './HerdSummaryCards';
 import { ReportListRow } from './ReportListRow';
-import {
-  buildReportRows,
-  findOnlySummary,
-  isFlaggedSample,
-} from './reportRows';
+import { buildReportRows, findOnlySummary } from './reportRows';
 import { ReportSummaryCard } from './ReportSummaryCard';
 import { ResultFilter } from './ResultFilter';
+import { isFlaggedSample } from './resultFlags';
 
-// A report with more samples opens on its flagged ones, unless that would hide an untested sample.
+// A report with more samples opens on its flagged ones, unless that could hide an untested result.
 const MAX_UNFILTERED_SAMPLE_COUNT = 10;
+
+const isFullyTested = ({ status, results }) =>
+  status === 'final' && results.every(result => result.value !== null);
 
 const renderRow = ({ item }) => <ReportListRow row={item} />;
 
@@ -27,7 +27,7 @@ export function ReportContent({ report }) {
   const { samples, comments } = report;
   const [isFilterSelected, setIsFilterSelected] = useState(
     samples.length > MAX_UNFILTERED_SAMPLE_COUNT &&
-      samples.every(sample => sample.status === 'final'),
+      samples.every(isFullyTested),
   );
   const hasFlags = samples.some(isFlaggedSample);
   const isFlaggedOnly = hasFlags && isFilterSelected;

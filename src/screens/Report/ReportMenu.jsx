@@ -5,11 +5,22 @@ import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
-import { useExportResults } from '../../hooks/useExportResults';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRemoteFileShare } from '../Document/useRemoteFileShare';
+
+const CSV_FILE_TYPE = { mimeType: 'text/csv', label: 'results' };
+
+function buildCsvRequest({ id, businessId, orderCode }) {
+  return {
+    url: `/reports/${id}/csv`,
+    path: `${businessId}/reports/${id}/${orderCode}.csv`,
+  };
+}
 
 export function ReportMenu({ report }) {
   const navigation = useNavigation();
-  const exportResults = useExportResults();
+  const isOffline = useIsOffline();
+  const [shareCsv, { isLoading }] = useRemoteFileShare(CSV_FILE_TYPE);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -17,6 +28,7 @@ export function ReportMenu({ report }) {
         icon={Ellipsis}
         label="More actions"
         size={48}
+        isLoading={isLoading}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
@@ -26,7 +38,9 @@ export function ReportMenu({ report }) {
           {
             label: 'Export results (CSV)',
             icon: FileSpreadsheet,
-            onPress: () => exportResults(report),
+            subtitle: isOffline && 'Exporting needs a connection.',
+            isDisabled: isOffline,
+            onPress: () => shareCsv(buildCsvRequest(report)),
           },
           {
             label: 'Chain of custody',

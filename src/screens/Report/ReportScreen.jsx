@@ -1,41 +1,13 @@
-import Share from 'lucide-react-native/icons/share';
-import { ActivityIndicator } from 'react-native';
 import { isAccessDenied } from '../../api/errors';
-import { buildReportPdfRequest, useGetReportQuery } from '../../api/reportsApi';
-import { IconButton } from '../../components/IconButton';
+import { useGetReportQuery } from '../../api/reportsApi';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAuth } from '../../context/AuthContext';
-import { useTheme } from '../../context/ThemeContext';
-import { useFileDownload } from '../../hooks/useFileDownload';
-import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { PDF_FILE_TYPE, useFileActions } from '../Document/useFileActions';
 import { ReportMenu } from './ReportMenu';
 import { ReportViewer } from './ReportViewer';
+import { SharePdfButton } from './SharePdfButton';
 import { ShareSheet } from './ShareSheet';
-
-function SharePdfButton({ report }) {
-  const { tw, colors } = useTheme();
-  const { shareFile } = useFileActions(PDF_FILE_TYPE);
-  const [downloadPdf, { isLoading }] = useMutationRunner(useFileDownload(), {
-    onSuccess: shareFile,
-  });
-  return isLoading ? (
-    <ActivityIndicator
-      aria-label="Preparing the PDF"
-      color={colors.primary}
-      style={tw`w-12`}
-    />
-  ) : (
-    <IconButton
-      icon={Share}
-      label="Share PDF"
-      size={48}
-      onPress={() => downloadPdf(buildReportPdfRequest(report))}
-    />
-  );
-}
 
 /** The route parameter `isSharing` opens the client's share sheet. */
 export function ReportScreen({ navigation, route }) {
@@ -43,14 +15,14 @@ export function ReportScreen({ navigation, route }) {
   const isClient = useAuth().user.role === 'client';
   const query = useGetReportQuery(reportId);
   const openShareSheet = () => navigation.setParams({ isSharing: true });
-  const isShareable =
+  const isReadable =
     query.currentData && !(query.error && isAccessDenied(query.error));
   return (
     <Screen>
       <ScreenHeader
         title="Report"
         right={
-          isShareable && (
+          isReadable && (
             <>
               <SharePdfButton report={query.currentData} />
               <ReportMenu report={query.currentData} />
@@ -66,7 +38,7 @@ export function ReportScreen({ navigation, route }) {
           />
         )}
       </QueryView>
-      {isClient && isSharing && isShareable && (
+      {isClient && isSharing && isReadable && (
         <ShareSheet
           reportId={reportId}
           onClose={() => navigation.setParams({ isSharing: false })}

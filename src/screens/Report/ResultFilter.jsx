@@ -1,6 +1,6 @@
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { isFlaggedResult, isFlaggedSample } from './reportRows';
+import { isFlaggedResult, isFlaggedSample } from './resultFlags';
 
 function buildLabels(samples) {
   if (samples.length > 1) {

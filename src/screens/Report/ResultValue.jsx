@@ -1,7 +1,6 @@
-import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../../components/AppText';
-import { FLAG_TONES } from '../../theme/tones';
-import { isFlaggedResult } from './reportRows';
+import { useTheme } from '../../context/ThemeContext';
+import { getValueTone } from './resultFlags';
 
 /** A number with its unit, or a choice such as "Not detected", which has no unit. */
 export function ResultValue({ result, hasUnit = true }) {
@@ -11,7 +10,7 @@ export function ResultValue({ result, hasUnit = true }) {
     <AppText
       variant={isNumber ? 'heading' : 'body'}
       weight={isNumber ? 'bold' : 'semibold'}
-      tone={isFlaggedResult(result) ? FLAG_TONES[result.flag] : 'ink'}
+      tone={getValueTone(result)}
       style={tw`shrink`}
     >
       {result.value}

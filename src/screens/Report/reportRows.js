@@ -1,12 +1,8 @@
-const ATTENTION_FLAGS = ['positive', 'high', 'low', 'inconclusive'];
-
-export function isFlaggedResult(result) {
-  return ATTENTION_FLAGS.includes(result.flag);
-}
-
-export function isFlaggedSample(sample) {
-  return sample.results.some(isFlaggedResult);
-}
+import {
+  ATTENTION_FLAGS,
+  isFlaggedResult,
+  isFlaggedSample,
+} from './resultFlags';
 
 /** Returns a representative result when all samples of a herd measure one analyte against one reference. */
 function findHerdResult({ samples, analyses }) {

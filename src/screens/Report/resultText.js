@@ -3,14 +3,26 @@ import { formatEnumValue, formatFlag } from '../../utils/labels';
 /** The label of an `OutcomeCount`: a flag, "No flag", "Not tested" or "Not final". */
 export const formatOutcome = formatEnumValue;
 
+/** False for a result with flag bands, or with no reference at all. */
+export function hasReferenceRange({ refLow, refHigh }) {
+  return refLow !== null || refHigh !== null;
+}
+
 /** "Range 44–159", "Reference: Negative ≤ 0.39", or '' without a reference. */
-export function formatReference({ refLow, refHigh, referenceText }) {
+export function formatReference(result) {
+  const { referenceText } = result;
   if (referenceText === '') {
     return '';
   }
-  return refLow === null && refHigh === null
-    ? `Reference: ${referenceText}`
-    : `Range ${referenceText}`;
+  return hasReferenceRange(result)
+    ? `Range ${referenceText}`
+    : `Reference: ${referenceText}`;
+}
+
+/** "Urea (mmol/L)". A name such as "S/P ratio" already has its unit. */
+export function formatNameWithUnit(name, unit) {
+  const hasUnit = unit === '' || ` ${name} `.includes(` ${unit} `);
+  return hasUnit ? name : `${name} (${unit})`;
 }
 
 /** False for a value such as "Positive", which its flag badge already shows. */

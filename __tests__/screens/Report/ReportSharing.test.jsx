@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { CLIENT, VET } from '../../dev/testing/accountFixtures';
-import { pressControl, startApp } from '../../dev/testing/appDriver';
-import { createFakeLab } from '../../dev/testing/createFakeLab';
+import { CLIENT, VET } from '../../../dev/testing/accountFixtures';
+import { pressControl, startApp } from '../../../dev/testing/appDriver';
+import { createFakeLab } from '../../../dev/testing/createFakeLab';
 
 const SHARE_LABEL = 'Share with veterinarian';
 

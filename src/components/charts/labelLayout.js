@@ -2,16 +2,27 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseDate } from '../../utils/dates';
 
-export const LABEL_HEIGHT = 14;
+export const LABEL_FONT_SIZE = 12;
+const LABEL_HEIGHT = 14;
 const CHARACTER_WIDTH = 7.2;
 const LABEL_GAP = 6;
+
+export function estimateTextWidth(text) {
+  return text.length * CHARACTER_WIDTH;
+}
+
+/** Returns the centre nearest to `x` at which `text` lies within `width`. */
+export function clampLabelCentre(x, text, width) {
+  const halfWidth = estimateTextWidth(text) / 2;
+  return Math.min(Math.max(x, halfWidth), width - halfWidth);
+}
 
 /** Centres each `{ text, x, y }` inside `width`, and drops one that overlaps an earlier one. */
 export function positionLabels(labels, width) {
   const positionedLabels = [];
   for (const label of labels) {
-    const halfWidth = (label.text.length * CHARACTER_WIDTH) / 2;
-    const x = Math.min(Math.max(label.x, halfWidth), width - halfWidth);
+    const halfWidth = estimateTextWidth(label.text) / 2;
+    const x = clampLabelCentre(label.x, label.text, width);
     const isOverlapping = other =>
       Math.abs(other.x - x) < other.halfWidth + halfWidth + LABEL_GAP &&
       Math.abs(other.y - label.y) < LABEL_HEIGHT;

@@ -1,17 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildPage, CLIENT, FARM } from '../../dev/testing/accountFixtures';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildPage, CLIENT, FARM } from '../../../dev/testing/accountFixtures';
 import {
   flushRequests,
   pressControl,
   startApp,
-} from '../../dev/testing/appDriver';
-import { FakeApi } from '../../dev/testing/FakeApi';
+} from '../../../dev/testing/appDriver';
+import { FakeApi } from '../../../dev/testing/FakeApi';
 import {
   buildReport,
   buildReportSample,
   buildResult,
   REPORT_ID,
-} from '../../dev/testing/reportFixtures';
+} from '../../../dev/testing/reportFixtures';
 
 const HIGH_UREA = buildResult({
   analyteCode: 'UREA',
@@ -19,6 +19,13 @@ const HIGH_UREA = buildResult({
   value: '212',
   numericValue: 212,
   flag: 'high',
+});
+
+const UNTESTED_RESULT = buildResult({
+  value: null,
+  numericValue: null,
+  flag: null,
+  notTestedReason: 'Haemolysed',
 });
 
 async function openReports(report = buildReport()) {
@@ -67,6 +74,12 @@ async function openHerdSummary(...analytes) {
   await pressControl(/Bruno/);
 }
 
+async function exportResults() {
+  await pressControl('More actions');
+  await pressControl(/Export results/);
+  await flushRequests();
+}
+
 describe('Reports', () => {
   it('requests the reports of the selected farm', async () => {
     const { api } = await openReports();
@@ -92,14 +105,7 @@ describe('Report', () => {
   });
 
   it('shows why an analyte was not tested', async () => {
-    await openResults(
-      buildResult({
-        value: null,
-        numericValue: null,
-        flag: null,
-        notTestedReason: 'Haemolysed',
-      }),
-    );
+    await openResults(UNTESTED_RESULT);
     expect(screen.getByText('Haemolysed')).toBeOnTheScreen();
   });
 
@@ -146,6 +152,15 @@ describe('Report', () => {
     ).toBeSelected();
   });
 
+  it('opens a large herd on all samples when an analyte was not tested', async () => {
+    await openReport([
+      ...buildHerd(58),
+      buildReportSample(59, { results: [UNTESTED_RESULT] }),
+      buildReportSample(60, { results: [buildResult({ flag: 'high' })] }),
+    ]);
+    expect(screen.getByText('Haemolysed')).toBeOnTheScreen();
+  });
+
   it('lists positive samples before inconclusive and unflagged ones', async () => {
     await openReport(
       ['negative', 'inconclusive', 'positive'].map((flag, index) =>
@@ -184,15 +199,46 @@ describe('Report', () => {
     expect(screen.getAllByText(/^Animal \d+$/).length).toBeLessThan(30);
   });
 
-  it('exports the results from the menu', async () => {
+  it('exports the results under the order code', async () => {
     const { services } = await openReport();
+    await exportResults();
+    expect(services.fileStorage.sharedFiles).toEqual([
+      {
+        path: expect.stringMatching(/\/ZL-2027-000097\.csv$/),
+        mimeType: 'text/csv',
+      },
+    ]);
+  });
+
+  it('shares nothing when the export is refused', async () => {
+    const { services } = await openReport();
+    services.fileStorage.downloadResponse = { status: 404, errorBody: null };
+    await exportResults();
+    expect(services.fileStorage.downloadRequests).toHaveLength(1);
+    expect(services.fileStorage.sharedFiles).toEqual([]);
+  });
+
+  it('reports a failure of the share sheet', async () => {
+    const { services } = await openReport();
+    services.fileStorage.shareFile = () => Promise.reject(new Error('Failed'));
+    await exportResults();
+    expect(screen.getByText(/^Could not share the results/)).toBeOnTheScreen();
+  });
+
+  it('marks the menu as busy while the export downloads', async () => {
+    const { services } = await openReport();
+    services.fileStorage.downloadFile = () => new Promise(() => {});
+    await exportResults();
+    expect(screen.getByRole('button', { name: 'More actions' })).toBeBusy();
+  });
+
+  it('disables the export when offline', async () => {
+    const { services } = await openReport();
+    act(() => services.networkMonitor.setOnline(false));
     await pressControl('More actions');
-    await pressControl('Export results (CSV)');
-    await waitFor(() =>
-      expect(services.fileStorage.sharedFiles).toEqual([
-        expect.objectContaining({ mimeType: 'text/csv' }),
-      ]),
-    );
+    expect(
+      screen.getByRole('button', { name: /Export results/ }),
+    ).toBeDisabled();
   });
 
   it('shares the PDF under the order code', async () => {
