@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { CLIENT, LAB_USER, VET } from '../../../dev/testing/accountFixtures';
 import { FakePushService } from '../../../dev/FakePushService';
 import { FakeApi } from '../../../dev/testing/FakeApi';
-import { pressControl, startApp } from '../../../dev/testing/appDriver';
+import {
+  enterText,
+  pressControl,
+  startApp,
+} from '../../../dev/testing/appDriver';
+import { createFakeLab } from '../../../dev/testing/createFakeLab';
 
 let api;
 
@@ -65,6 +70,18 @@ it('clears the token when the lab is unreachable', async () => {
   const { tokenStore } = await openProfile(CLIENT);
   await signOut();
   expect(tokenStore.token).toBeNull();
+});
+
+it('warns that signing out deletes a started order', async () => {
+  await startApp({ api: createFakeLab().api, user: CLIENT });
+  await pressControl('New order');
+  await pressControl('Continue');
+  await enterText('Animal ID or lot', 'Daisy');
+  await pressControl('Close');
+  await pressControl('Keep draft');
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  expect(screen.getByText(/have not sent yet is deleted/)).toBeOnTheScreen();
 });
 
 describe('notification settings', () => {

@@ -2,14 +2,12 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { useRegisterMutation } from '../../api/authApi';
-import { buildRequiredTextSchema } from '../../api/formSchemas';
 import { vRegistration } from '../../api/generated/schemas';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -18,14 +16,15 @@ import { useTheme } from '../../context/ThemeContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useScrollToLastField } from '../../hooks/useScrollToLastField';
+import {
+  DisplayNameField,
+  displayNameSchema,
+} from '../Profile/DisplayNameField';
 import { OnboardingIntro } from './OnboardingIntro';
 import { RoleSelector } from './RoleSelector';
 
 const registrationSchema = v.object({
-  displayName: buildRequiredTextSchema(
-    vRegistration.entries.displayName,
-    'Enter your name.',
-  ),
+  displayName: displayNameSchema,
   role: v.message(vRegistration.entries.role, 'Choose your role.'),
 });
 
@@ -65,15 +64,7 @@ export function RegistrationScreen({ navigation, route }) {
           message={`You are creating an account for ${email}.`}
         />
         <Card style={tw`gap-4`}>
-          <FormField
-            control={form.control}
-            name="displayName"
-            label="Your name"
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
+          <DisplayNameField form={form} />
           <RoleSelector control={form.control} name="role" />
           <AppText variant="caption" tone="muted">
             Your role cannot be changed later. Lab staff get their account from

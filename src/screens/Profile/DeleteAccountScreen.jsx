@@ -48,8 +48,8 @@ export function DeleteAccountScreen() {
       <ScreenHeader title="Delete account" />
       <ScrollScreen>
         <AppText>
-          This cannot be undone. You can use the same e-mail address again, but
-          the new account starts empty.
+          This cannot be undone. A new account with the same address starts
+          empty.
         </AppText>
         <Card style={tw`py-1`}>
           {DELETION_EFFECTS[user.role].map((effect, index) => (
@@ -71,7 +71,7 @@ export function DeleteAccountScreen() {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete your account?"
-        message={`The account of ${user.email} is deleted for good.`}
+        message={`The account of ${user.email} will be deleted for good.`}
         confirmLabel="Yes, delete it"
         cancelLabel="Keep my account"
         isDestructive

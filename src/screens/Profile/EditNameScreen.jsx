@@ -1,20 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { buildRequiredTextSchema } from '../../api/formSchemas';
-import { vProfileRequest } from '../../api/generated/schemas';
 import { useUpdateProfileMutation } from '../../api/meApi';
-import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FormField } from '../../components/FormField';
 import { useAuth } from '../../context/AuthContext';
+import { DisplayNameField, displayNameSchema } from './DisplayNameField';
 
-const nameSchema = v.object({
-  displayName: buildRequiredTextSchema(
-    vProfileRequest.entries.displayName,
-    'Enter your name.',
-  ),
-});
+const nameSchema = v.object({ displayName: displayNameSchema });
 
 export function EditNameScreen() {
   const { displayName } = useAuth().user;
@@ -32,18 +25,12 @@ export function EditNameScreen() {
       mutation={updateMutation}
       successMessage="Name saved"
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
-      <AppText variant="caption" tone="muted">
-        Reports that are already published do not change.
-      </AppText>
+      <Card>
+        <DisplayNameField
+          form={form}
+          hint="Reports that are already published do not change."
+        />
+      </Card>
     </EditorScreen>
   );
 }

@@ -12,8 +12,8 @@ import { PermissionPrompt } from '../Notifications/PermissionPrompt';
 import { usePushPermission } from '../Notifications/usePushPermission';
 
 const EMAIL_SUBTITLES = {
-  client: 'Orders to approve and reports',
-  vet: 'Rejected orders and reports',
+  client: 'New reports, orders to approve',
+  vet: 'New reports, rejected orders',
 };
 
 export function NotificationSettings() {

@@ -6,8 +6,8 @@ import { Logo } from '../../components/Logo';
 import { SpeciesIcon } from '../../components/SpeciesIcon';
 import { useTheme } from '../../context/ThemeContext';
 
-// On a shorter window the watermarks would touch the logo.
-const MIN_WATERMARK_WINDOW_HEIGHT = 660;
+// A shorter window needs the space for the form, and shows only the logo and the name.
+const MIN_FULL_WINDOW_HEIGHT = 660;
 const WATERMARKS = [
   { species: 'cat', size: 38, position: { left: '44%', top: '12%' } },
   { species: 'cattle', size: 68, position: { left: '6%', top: '16%' } },
@@ -21,8 +21,7 @@ const WATERMARKS = [
 export function BrandHero() {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasWatermarks =
-    useWindowDimensions().height >= MIN_WATERMARK_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
   return (
     <View
       style={[
@@ -31,14 +30,14 @@ export function BrandHero() {
       ]}
     >
       <Gradient />
-      {hasWatermarks &&
+      {!isCompact &&
         WATERMARKS.map(({ species, size, position }) => (
           <View key={species} style={[tw`absolute opacity-10`, position]}>
             <SpeciesIcon species={species} size={size} tone="white" />
           </View>
         ))}
       <View>
-        <Logo size={88} tone="white" />
+        <Logo size={isCompact ? 56 : 88} tone="white" />
       </View>
       <AppText
         variant="display"
@@ -48,9 +47,11 @@ export function BrandHero() {
       >
         Zebu Lab
       </AppText>
-      <AppText tone="white" style={tw`mt-1 text-center`}>
-        From sample to result, in your pocket
-      </AppText>
+      {!isCompact && (
+        <AppText tone="white" style={tw`mt-1 text-center`}>
+          From sample to result, in your pocket
+        </AppText>
+      )}
     </View>
   );
 }
