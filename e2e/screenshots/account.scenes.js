@@ -1,14 +1,19 @@
 import {
-  blockRequests,
   createClient,
   createEmail,
   expect,
   expectRequestFailure,
-  holdRequests,
   setOffline,
   test,
   TEST_LOGINS,
 } from '../support';
+import { pressButton } from '../support/newOrder';
+import {
+  captureFailedRefresh,
+  captureInFlight,
+  captureOffline,
+  interceptRequests,
+} from '../support/requestStates';
 import {
   buildWrongCode,
   enterCode,
@@ -21,7 +26,7 @@ const LONG_NAME = 'Llanfairpwllgwyngyll Pedigree Livestock and Equine Partners';
 const LONG_DISPLAY_NAME =
   'Maria Guadalupe Fernández de la Concepción y Villaverde-Ruiz';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+test.slow();
 
 async function openProfile(openApp, clientOptions) {
   const page = await openApp((await createClient(clientOptions)).email);
@@ -38,15 +43,44 @@ test('sign-in', async ({ page, capture }) => {
   await page.getByLabel('E-mail address').fill('marta@example.com');
   await capture(page);
 
+  await captureInFlight(page, capture, {
+    name: 'sending code',
+    pathPrefix: '/auth/code/request',
+    startAction: () => pressButton(page, 'Send code'),
+  });
+});
+
+test('code', async ({ page, capture }) => {
   const longEmail = `llanfairpwllgwyngyll.pedigree.herd.${createEmail()}`;
   const code = await requestCode(page, longEmail);
   await enterCode(page, '482');
-  await capture(page, { name: 'code' });
+  await capture(page);
 
   expectRequestFailure(page, 400);
-  await enterCode(page, buildWrongCode(code));
+  await captureInFlight(page, capture, {
+    name: 'code verifying',
+    pathPrefix: '/auth/code/verify',
+    startAction: () => enterCode(page, buildWrongCode(code)),
+  });
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, { name: 'code wrong' });
+});
+
+test('session', async ({ openApp, capture }) => {
+  const client = await createClient();
+  let captureRequestStates;
+  const page = await openApp(client.email, {
+    async beforeLoad(newPage) {
+      captureRequestStates = await interceptRequests(newPage, '/me');
+    },
+  });
+  await captureRequestStates(capture, 'account');
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  expectRequestFailure(page, 401);
+  await client.api.post('/me/signout-others');
+  await expect(page.getByText(/^Your session has ended/)).toBeVisible();
+  await capture(page, { name: 'session ended' });
 });
 
 test('registration', async ({ page, capture }) => {
@@ -59,19 +93,35 @@ test('registration', async ({ page, capture }) => {
   await page.getByRole('radio', { name: /^Client/ }).click();
   await capture(page);
 
-  await registerClient(page, 'Tom Hartley');
+  await captureInFlight(page, capture, {
+    name: 'registration saving',
+    pathPrefix: '/auth/register',
+    startAction: () => registerClient(page, 'Tom Hartley'),
+  });
   await expect(page.getByLabel('Business name')).toBeVisible();
   await capture(page, { name: 'business setup' });
 
   await pressButton(page, 'Finish');
-  await capture(page, { name: 'business setup errors', height: 1050 });
+  await expect(page.getByText('Enter the business name.')).toBeVisible();
+  await capture(page, { name: 'business setup errors', height: 1200 });
 });
 
 test('profile', async ({ openApp, capture }) => {
   const page = await openProfile(openApp);
-  await capture(page);
+  await capture(page, { height: 1300 });
+
+  await setOffline(page, true);
+  await expect(page.getByText(/needs a connection/).last()).toBeVisible();
+  await capture(page, { name: 'profile offline', height: 1300 });
+  await setOffline(page, false);
+
+  await pressButton(page, /^Other devices/);
+  await expect(page.getByText('Sign out other devices?')).toBeVisible();
+  await capture(page, { name: 'other devices' });
+  await pressButton(page, 'Go back');
 
   await pressButton(page, /^Sign out$/);
+  await expect(page.getByText('Sign out?')).toBeVisible();
   await capture(page, { name: 'sign out' });
 });
 
@@ -101,29 +151,46 @@ test('business', async ({ openApp, capture }) => {
       species: ['cattle', 'sheep', 'dog'],
     },
   });
-  const releaseRequests = await holdRequests(page, '/farms');
+  const captureRequestStates = await interceptRequests(page, '/businesses');
   await pressButton(page, /^Business and farms/);
-  await capture(page, { name: 'business loading' });
-  releaseRequests();
+  await captureRequestStates(capture, 'business');
   await expect(page.getByText('Farms and sites')).toBeVisible();
   await capture(page);
+  await captureOffline(page, capture, 'business');
+  await captureFailedRefresh(page, capture, 'business');
 
-  await setOffline(page, true);
-  await capture(page, { name: 'business offline' });
-  await setOffline(page, false);
+  await pressButton(page, /No tax ID/);
+  await expect(page.getByLabel('Business name')).toBeVisible();
+  await capture(page, { name: 'business form' });
+});
 
+test('farm form', async ({ openApp, capture }) => {
+  const page = await openProfile(openApp, {
+    farm: { name: LONG_NAME, regCode: '12/345/6789' },
+  });
+  await pressButton(page, /^Business and farms/);
   await pressButton(page, LONG_NAME);
-  await capture(page, { name: 'farm form' });
+  await expect(page.getByLabel('Farm or site name')).toBeVisible();
+  await capture(page);
 
   await page.getByLabel('Farm or site name').fill('Oak Farm');
   await pressButton(page, 'Back');
   await capture(page, { name: 'discard changes' });
-});
+  await pressButton(page, 'Keep editing');
 
-test('business unreachable', async ({ openApp, capture }) => {
-  const page = await openProfile(openApp);
-  await blockRequests(page, '/businesses');
-  await pressButton(page, /^Business and farms/);
-  await expect(page.getByText('Could not reach the lab')).toBeVisible();
-  await capture(page);
+  await setOffline(page, true);
+  await expect(page.getByText('Saving needs a connection.')).toBeVisible();
+  await capture(page, { name: 'farm form offline' });
+  await setOffline(page, false);
+
+  await captureInFlight(page, capture, {
+    name: 'farm form saving',
+    pathPrefix: '/farms',
+    startAction: () => pressButton(page, 'Save'),
+  });
+
+  await pressButton(page, 'Add farm or site');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Choose at least one species.')).toBeVisible();
+  await capture(page, { name: 'farm form errors' });
 });

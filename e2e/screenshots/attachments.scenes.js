@@ -5,8 +5,13 @@ import {
   openPublishScreen,
   renderFiles,
 } from '../support/attachments';
-import { openReport } from '../support/reportScreens';
-import { interceptRequests } from '../support/requestStates';
+import { pressButton } from '../support/labScreens';
+import { openReport, waitForPdf } from '../support/reportScreens';
+import {
+  captureOffline,
+  corruptResponse,
+  interceptRequests,
+} from '../support/requestStates';
 
 const LONG_FILE_NAME =
   'Histology of the left forelimb mass, from an outside lab.pdf';
@@ -30,4 +35,17 @@ test('publish', async ({ openApp, browser, capture }) => {
   await captureRequestStates(capture, 'image');
   await expect(page.getByText('Pinch or double-tap to zoom.')).toBeVisible();
   await capture(page, { name: 'image' });
+  await captureOffline(page, capture, 'image');
+
+  await pressButton(page, 'Back');
+  await getAttachmentRow(page, { name: LONG_FILE_NAME }).click();
+  await waitForPdf(page);
+  await capture(page, { name: 'pdf' });
+
+  // Another phone has no stored copy of the image.
+  const otherPage = await openReport(openApp, client.email, order.code);
+  await corruptResponse(otherPage, /\/api\/.*attachments\//);
+  await getAttachmentRow(otherPage, image).click();
+  await expect(otherPage.getByText('Could not open the image')).toBeVisible();
+  await capture(otherPage, { name: 'image damaged' });
 });

@@ -2,12 +2,17 @@ import {
   buildSamples,
   createClient,
   createOrder,
+  expect,
   finaliseSamples,
+  signIn,
+  TEST_LOGINS,
   publishReport,
   test,
 } from '../support';
 import { publishHerdReport } from '../support/herdReport';
 import { openReport, waitForPdf } from '../support/reportScreens';
+
+test.slow();
 
 const CELL_COUNT = {
   analysisCode: 'SCC',
@@ -60,6 +65,24 @@ test('fifty values', async ({ openApp, capture }) => {
   const page = await openReport(openApp, client.email, /ZL-/);
   await capture(page);
   await capturePdf(page, capture, 'pdf');
+});
+
+test('untested sample', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, {
+    status: 'in_progress',
+    samples: buildSamples(3),
+  });
+  const [untestedSample, ...testedSamples] = order.samples;
+  const lab = await signIn(TEST_LOGINS.lab);
+  await lab.api.post(`/lab/samples/${untestedSample.id}/not-tested`, {
+    reason: 'The tube arrived broken.',
+  });
+  await finaliseSamples(order, testedSamples, { RATIO: '0.25' });
+  await publishReport(order);
+  const page = await openReport(openApp, client.email, order.code);
+  await expect(page.getByText('The tube arrived broken.')).toBeVisible();
+  await capture(page, { height: 1100 });
 });
 
 test('panel', async ({ openApp, capture }) => {

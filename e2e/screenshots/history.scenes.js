@@ -4,9 +4,12 @@ import {
   buildTrend,
 } from '../../dev/testing/historyFixtures';
 import { buildResult } from '../../dev/testing/reportFixtures';
-import { expect, TEST_LOGINS, test } from '../support';
+import { createClient, expect, TEST_LOGINS, test } from '../support';
+import { publishCreatinine } from '../support/history';
+import { openLabOrder, pressButton } from '../support/labScreens';
 import { openReport } from '../support/reportScreens';
 import {
+  captureFailedRefresh,
   captureOffline,
   interceptRequests,
   replaceResponse,
@@ -19,11 +22,12 @@ const ONE_SIDED = { refLow: null, refHigh: 14, referenceText: '≤ 14' };
 const CUTOFFS = {
   refLow: null,
   refHigh: null,
-  referenceText: 'Negative ≤ 59',
+  unit: 'S/P',
+  referenceText: 'Negative ≤ 0.19',
   bands: [
-    { flag: 'negative', low: null, high: 59 },
-    { flag: 'inconclusive', low: 60, high: 69 },
-    { flag: 'positive', low: 70, high: null },
+    { flag: 'negative', low: null, high: 0.19 },
+    { flag: 'inconclusive', low: 0.2, high: 0.29 },
+    { flag: 'positive', low: 0.3, high: null },
   ],
 };
 
@@ -65,8 +69,16 @@ const HISTORIES = {
       numericValue: null,
       flag: 'negative',
     }),
-    buildNumericResult('22', { ...CUTOFFS, flag: 'negative' }),
-    buildNumericResult('104', { ...CUTOFFS, flag: 'positive' }),
+    buildNumericResult('0.10', { ...CUTOFFS, flag: 'negative' }),
+    buildNumericResult('0.52', { ...CUTOFFS, flag: 'positive' }),
+  ],
+  'animal empty': [
+    buildResult({
+      value: null,
+      numericValue: null,
+      flag: null,
+      notTestedReason: 'Haemolysed',
+    }),
   ],
 };
 
@@ -86,6 +98,25 @@ test('animal', async ({ openApp, capture }) => {
   await expect(getChart(page)).toBeVisible();
   await capture(page, { name: 'bruno history' });
   await captureOffline(page, capture, 'animal');
+  await captureFailedRefresh(page, capture, 'animal');
+
+  await pressButton(page, 'Show values');
+  await capture(page, { name: 'animal values', height: 1200 });
+});
+
+test('lab', async ({ openApp, capture }) => {
+  const client = await createClient();
+  await publishCreatinine(client, '1.1');
+  const order = await publishCreatinine(client, '2.4');
+  const page = await openApp(TEST_LOGINS.lab);
+  await openLabOrder(page, order);
+  await pressButton(page, 'Open report');
+  await expect(page.getByRole('button', { name: 'View PDF' })).toBeVisible();
+  await capture(page, { name: 'lab report' });
+
+  await getCreatinineRow(page).click();
+  await expect(getChart(page)).toBeVisible();
+  await capture(page, { name: 'lab history' });
 });
 
 test('animal charts', async ({ openApp, capture }) => {
@@ -97,7 +128,7 @@ test('animal charts', async ({ openApp, capture }) => {
       buildHistory(results),
     );
     await getCreatinineRow(page).click();
-    await expect(page.getByText('Kidney profile')).toBeVisible();
+    await expect(page.getByText('ZL-2026-000001')).toBeVisible();
     await capture(page, { name });
     await page.getByRole('button', { name: 'Back' }).click();
   }

@@ -2,6 +2,7 @@ import { expect, setOffline, TEST_LOGINS, test } from '../support';
 import { pressButton } from '../support/labScreens';
 import { openNewsAdmin } from '../support/news';
 import {
+  captureFailedRefresh,
   captureOffline,
   interceptRequests,
   replaceResponse,
@@ -21,12 +22,14 @@ test('reading', async ({ openApp, capture }) => {
   await expect(page.getByText(/^Packing/)).toBeVisible();
   await capture(page, { name: 'list' });
   await captureOffline(page, capture, 'list');
+  await captureFailedRefresh(page, capture, 'list');
 
   const captureArticleStates = await interceptRequests(page, '/news/');
   await page.getByRole('button', { name: /^Bluetongue PCR now/ }).click();
   await captureArticleStates(capture, 'article');
   await expect(page.getByText('What to send')).toBeVisible();
   await capture(page, { name: 'article' });
+  await captureOffline(page, capture, 'article');
 });
 
 test('vet empty', async ({ openApp, capture }) => {

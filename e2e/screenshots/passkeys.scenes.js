@@ -1,18 +1,13 @@
-import {
-  blockRequests,
-  createClient,
-  expect,
-  setOffline,
-  test,
-} from '../support';
+import { createClient, expect, test } from '../support';
 import { pressButton } from '../support/labScreens';
 import { openPasskeyOffer, openPasskeys } from '../support/passkeys';
+import {
+  captureInFlight,
+  captureOffline,
+  interceptRequests,
+} from '../support/requestStates';
 
-test('sign-in', async ({ page, capture }) => {
-  await page.goto('/');
-  await expect(page.getByText('Sign in with a passkey')).toBeVisible();
-  await capture(page);
-});
+test.slow();
 
 test('offer', async ({ page, capture }) => {
   await openPasskeyOffer(page, (await createClient()).email);
@@ -23,19 +18,28 @@ test('offer', async ({ page, capture }) => {
   await expect(page.getByText('No passkeys yet')).toBeVisible();
   await capture(page, { name: 'empty' });
 
-  await pressButton(page, 'Add a passkey');
+  await captureInFlight(page, capture, {
+    name: 'adding',
+    pathPrefix: '/',
+    startAction: () => pressButton(page, 'Add a passkey'),
+  });
   await expect(page.getByText('Not used yet')).toBeVisible();
   await capture(page, { name: 'list' });
 
-  await setOffline(page, true);
-  await capture(page, { name: 'offline' });
+  await captureOffline(page, capture, 'list');
+
+  await pressButton(page, 'Remove');
+  await expect(page.getByText('Remove this passkey?')).toBeVisible();
+  await capture(page, { name: 'remove confirmation' });
 });
 
-test('unreachable', async ({ openApp, capture }) => {
-  const page = await openApp((await createClient()).email, {
-    beforeLoad: newPage => blockRequests(newPage, '/me/passkeys'),
-  });
+test('unsupported', async ({ openApp, capture }) => {
+  const page = await openApp((await createClient()).email);
+  const captureRequestStates = await interceptRequests(page, '/me/passkeys');
   await openPasskeys(page);
-  await expect(page.getByText('Could not reach the lab')).toBeVisible();
+  await captureRequestStates(capture, 'list');
+  await expect(
+    page.getByRole('button', { name: 'Add a passkey' }),
+  ).toBeDisabled();
   await capture(page);
 });

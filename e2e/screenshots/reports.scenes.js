@@ -1,22 +1,34 @@
 import {
+  blockRequests,
   buildSamples,
   createClient,
   createOrder,
   createVet,
   expect,
+  expectRequestFailure,
   finaliseSamples,
+  holdRequests,
   linkVet,
   publishReport,
+  setOffline,
+  setShare,
   TEST_LOGINS,
   test,
 } from '../support';
+import { createLinkedAccounts } from '../support/approvalScreens';
 import { openLabOrder, pressButton } from '../support/labScreens';
 import {
   openReport,
   openReportsTab,
   waitForPdf,
 } from '../support/reportScreens';
-import { captureOffline, interceptRequests } from '../support/requestStates';
+import {
+  captureFailedRefresh,
+  captureInFlight,
+  captureOffline,
+  corruptResponse,
+  interceptRequests,
+} from '../support/requestStates';
 import { fillSearch } from '../support/search';
 
 const LONG_FARM_NAME =
@@ -39,6 +51,7 @@ test('list', async ({ openApp, capture }) => {
   await expect(page.getByRole('button', { name: /ZL-/ }).first()).toBeVisible();
   await capture(page);
   await captureOffline(page, capture, 'list');
+  await captureFailedRefresh(page, capture, 'list');
 
   await fillSearch(page, 'reports', 'Buttercup 99');
   await expect(page.getByText(/^No reports match/)).toBeVisible();
@@ -52,6 +65,15 @@ test('empty', async ({ openApp, capture }) => {
     await expect(page.getByText(/^A report appears here/).last()).toBeVisible();
     await capture(page, { name: `${role} empty` });
   }
+});
+
+test('no match for the farm', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const page = await openReportsTab(openApp, client.email);
+  await page.getByRole('button', { name: /^Filter by farm/ }).click();
+  await page.getByRole('radio', { name: client.farm.name }).click();
+  await expect(page.getByText('No reports for this farm')).toBeVisible();
+  await capture(page);
 });
 
 test('one animal', async ({ openApp, capture }) => {
@@ -77,6 +99,10 @@ test('one animal', async ({ openApp, capture }) => {
   await expect(page.getByText('Lab comments')).toBeVisible();
   await capture(page);
   await captureOffline(page, capture, 'report');
+  await captureFailedRefresh(page, capture, 'report');
+
+  await page.getByRole('button', { name: /^Out of range/ }).click();
+  await capture(page, { name: 'out of range' });
 
   const capturePdfStates = await interceptRequests(
     page,
@@ -86,11 +112,85 @@ test('one animal', async ({ openApp, capture }) => {
   await capturePdfStates(capture, 'pdf');
   await waitForPdf(page);
   await capture(page, { name: 'pdf' });
+  await captureOffline(page, capture, 'pdf');
+});
 
-  await pressButton(page, 'Back');
+test('files', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, { status: 'delivered' });
+  const page = await openReport(openApp, client.email, order.code);
   await pressButton(page, 'More actions');
   await expect(page.getByText('Export results (CSV)')).toBeVisible();
   await capture(page, { name: 'menu' });
+
+  await setOffline(page, true);
+  await expect(page.getByText('Exporting needs a connection.')).toBeVisible();
+  await capture(page, { name: 'menu offline' });
+  await setOffline(page, false);
+
+  await captureInFlight(page, capture, {
+    name: 'exporting',
+    pathPrefix: `/reports/${order.reportId}/csv`,
+    startAction: () =>
+      page.getByRole('button', { name: /^Export results/ }).click(),
+  });
+
+  await corruptResponse(page, /\/api\/reports\/.+\/pdf$/);
+  await captureInFlight(page, capture, {
+    name: 'sharing pdf',
+    pathPrefix: `/reports/${order.reportId}/pdf`,
+    startAction: () => pressButton(page, 'Share PDF'),
+  });
+  await pressButton(page, 'View PDF');
+  await expect(page.getByText('Could not open the PDF')).toBeVisible();
+  await capture(page, { name: 'pdf damaged' });
+});
+
+test('sharing', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client, { status: 'delivered' });
+  const sharesPath = `/reports/${order.reportId}/shares`;
+  const page = await openReport(openApp, client.email, order.code);
+  const restoreApi = await blockRequests(page, sharesPath);
+  const releaseList = await holdRequests(page, sharesPath);
+  await pressButton(page, 'Share with veterinarian');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, { name: 'sharing loading' });
+
+  releaseList();
+  await expect(page.getByText('Could not reach the lab')).toBeVisible();
+  await capture(page, { name: 'sharing error' });
+
+  await restoreApi();
+  await pressButton(page, 'Retry');
+  await expect(page.getByText(/^No veterinarian is linked/)).toBeVisible();
+  await capture(page, { name: 'sharing empty' });
+
+  await linkVet(client, await createVet());
+  await expect(page.getByRole('switch')).toBeVisible();
+  const releaseUpdate = await holdRequests(page, sharesPath);
+  await page.getByRole('switch').click();
+  await expect(page.getByText('Saving…')).toBeVisible();
+  await capture(page, { name: 'sharing saving' });
+
+  releaseUpdate();
+  await expect(
+    page.getByText('Can read this report', { exact: true }),
+  ).toBeVisible();
+  await setOffline(page, true);
+  await expect(page.getByRole('switch')).toBeDisabled();
+  await capture(page, { name: 'sharing offline' });
+});
+
+test('withdrawn share', async ({ openApp, capture }) => {
+  const { client, vet } = await createLinkedAccounts();
+  const order = await createOrder(client, { status: 'delivered' });
+  await setShare(client, order, vet);
+  const page = await openReport(openApp, vet.email, order.code);
+  expectRequestFailure(page, 404);
+  await setShare(client, order, vet, false);
+  await expect(page.getByText('Not available')).toBeVisible();
+  await capture(page);
 });
 
 test('long names', async ({ openApp, capture }) => {

@@ -6,8 +6,15 @@ async function routeApi(page, pathPrefix, handler) {
   return () => page.unroute(matchesUrl, handler);
 }
 
+/** Runs in the page. The app's timeout would fail a held request during a slow capture. */
+function disableRequestTimeout() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 /** Keeps API requests under `pathPrefix` pending. Returns a function that releases them. */
 export async function holdRequests(page, pathPrefix = '/') {
+  await page.addInitScript(disableRequestTimeout);
+  await page.evaluate(disableRequestTimeout);
   let releaseRequests;
   const release = new Promise(resolve => {
     releaseRequests = resolve;

@@ -55,6 +55,13 @@ export async function captureInFlight(
   releaseRequests();
 }
 
+/** Answers each later request of `urlPattern` with bytes that no viewer can decode. */
+export function corruptResponse(page, urlPattern) {
+  return page.route(urlPattern, async route =>
+    route.fulfill({ response: await route.fetch(), body: 'corrupt' }),
+  );
+}
+
 /** Replaces the body of each later response of `urlPattern`. */
 export function replaceResponse(page, urlPattern, json) {
   return page.route(urlPattern, async route =>
