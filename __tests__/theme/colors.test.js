@@ -1,7 +1,8 @@
-import { COLORS } from '../../src/theme/colors';
+import { COLORS, GRADIENTS } from '../../src/theme/colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TONES = ['primary', 'amber', 'blue', 'green', 'red', 'violet', 'muted'];
+const TILE_GRADIENT_NAMES = ['amber', 'blue', 'green', 'violet'];
 const TEXT_PAIRS = [
   ['onPrimary', 'primary'],
   ['onRed', 'red'],
@@ -37,5 +38,14 @@ describe.each(Object.entries(COLORS))('%s scheme', (_scheme, colors) => {
     expect(
       getContrastRatio(colors[text], colors[background]),
     ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+});
+
+// Luminance is convex between two stops, so no point of a gradient is lighter than both.
+describe.each(TILE_GRADIENT_NAMES)('%s tile gradient', name => {
+  it.each(GRADIENTS[name])('meets WCAG AA for white on the stop %s', stop => {
+    expect(getContrastRatio(COLORS.light.white, stop)).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 });

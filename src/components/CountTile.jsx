@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
  * @param {string} props.label
  * @param {number} props.count
  * @param {import('react').ElementType} props.icon
- * @param {'amber'|'blue'|'green'|'violet'|'brand'} props.tone
+ * @param {'amber'|'blue'|'green'|'violet'} props.tone
  * @param {() => void} props.onPress
  */
 export function CountTile({ label, count, icon, tone, onPress, style }) {
@@ -21,12 +21,12 @@ export function CountTile({ label, count, icon, tone, onPress, style }) {
       aria-label={`${label}, ${count}`}
       onPress={onPress}
       style={[
-        tw`min-h-24.5 grow basis-2/5 justify-between gap-2 overflow-hidden rounded-2xl pt-3.5`,
+        tw`min-h-24.5 grow basis-2/5 justify-between gap-2 overflow-hidden rounded-2xl p-3.5`,
         style,
       ]}
     >
       <Gradient name={tone} />
-      <View style={tw`flex-row flex-wrap items-center justify-between px-3.5`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between`}>
         <View
           style={tw`h-9.5 w-9.5 items-center justify-center rounded-full bg-white/20`}
         >
@@ -36,12 +36,9 @@ export function CountTile({ label, count, icon, tone, onPress, style }) {
           {count}
         </AppText>
       </View>
-      {/* White on the gradients' light ends has a contrast below 4.5 without the scrim. */}
-      <View style={tw`bg-black/20 px-3.5 py-2`}>
-        <AppText weight="semibold" tone="white">
-          {label}
-        </AppText>
-      </View>
+      <AppText weight="semibold" tone="white">
+        {label}
+      </AppText>
     </Touchable>
   );
 }

@@ -46,8 +46,9 @@ export const COLORS = { light: selectColors(0), dark: selectColors(1) };
 
 export const GRADIENTS = {
   brand: ['#053F3A', '#0F766E', '#189586'],
-  amber: ['#B45309', '#D97706'],
-  blue: ['#1D4ED8', '#3B82F6'],
-  green: ['#047857', '#059669'],
-  violet: ['#6D28D9', '#8B5CF6'],
+  // The tiles end at the lightest shade on which white text has a contrast of 4.5.
+  amber: ['#9F4409', '#BD5B08'],
+  blue: ['#1D4ED8', '#3170EC'],
+  green: ['#046C4E', '#058760'],
+  violet: ['#6D28D9', '#8756F3'],
 };
