@@ -18,6 +18,7 @@ import {
   openOrdersTab,
   scrollUntilVisible,
 } from './support/orderScreens';
+import { emulatePhone, SMALL_PHONE } from './support/phone';
 
 async function cancelOrder(page) {
   await page.getByRole('button', { name: 'Cancel order' }).click();
@@ -49,6 +50,21 @@ test('opens the filtered list from a count tile', async ({ openApp }) => {
 
   await expect(getOrderCards(page)).toContainText([order.code]);
   await expect(getOrderCards(page)).toHaveCount(1);
+});
+
+test('scrolls the selected status into view on a small phone', async ({
+  openApp,
+}) => {
+  const client = await createClient();
+  await createOrder(client);
+  const page = await openApp(client.email);
+  await emulatePhone(page, SMALL_PHONE);
+
+  await page.getByRole('button', { name: 'Delivered, 0' }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Delivered', exact: true }),
+  ).toBeInViewport({ ratio: 1 });
 });
 
 test('filters by status', async ({ openApp }) => {
