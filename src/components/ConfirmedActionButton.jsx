@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { Button } from './Button';
-import { useToast } from '../context/ToastContext';
 import { useIsOffline } from '../hooks/useIsOffline';
-import { useMutationRunner } from '../hooks/useMutationRunner';
-import { ConfirmSheet } from './ConfirmSheet';
+import { Button } from './Button';
+import { ConfirmedActionSheet } from './ConfirmedActionSheet';
 
 /**
- * Runs `mutation` with `argument` after a destructive confirmation, and is disabled offline.
+ * Opens a ConfirmedActionSheet for `mutation` and `argument`, and is disabled offline.
  * Other props go to Button.
  * @param {object} props
  * @param {{label: string, title: string, message: string, confirmLabel: string, successMessage: string}} props.texts
@@ -14,21 +12,11 @@ import { ConfirmSheet } from './ConfirmSheet';
 export function ConfirmedActionButton({
   mutation,
   argument,
-  texts,
+  texts: { label, ...sheetTexts },
   ...buttonProps
 }) {
-  const { label, successMessage, ...sheetTexts } = texts;
-  const { showToast } = useToast();
   const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [runMutation, { isLoading }] = useMutationRunner(mutation, {
-    onSuccess() {
-      setIsSheetVisible(false);
-      showToast({ tone: 'success', message: successMessage });
-    },
-    onError: () => setIsSheetVisible(false),
-  });
-
   return (
     <>
       <Button
@@ -37,11 +25,10 @@ export function ConfirmedActionButton({
         onPress={() => setIsSheetVisible(true)}
         {...buttonProps}
       />
-      <ConfirmSheet
+      <ConfirmedActionSheet
         isVisible={isSheetVisible}
-        isDestructive
-        isLoading={isLoading}
-        onConfirm={() => runMutation(argument)}
+        mutation={mutation}
+        argument={argument}
         onClose={() => setIsSheetVisible(false)}
         {...sheetTexts}
       />
