@@ -1,4 +1,9 @@
-import { formatCount, joinDetails, matchesSearch } from '../../src/utils/text';
+import {
+  formatCount,
+  joinDetails,
+  matchesSearch,
+  preventCodeBreaks,
+} from '../../src/utils/text';
 
 it.each([
   [0, '0 samples'],
@@ -21,5 +26,11 @@ it.each([
 ])('matches the query "%s": %s', (query, expected) => {
   expect(matchesSearch(query, 'Johne’s ELISA', undefined, 'Sérologie')).toBe(
     expected,
+  );
+});
+
+it('replaces the hyphens of an order code only', () => {
+  expect(preventCodeBreaks('ZL-2027-000123 (Stow-on-the-Wold)')).toBe(
+    'ZL\u20112027\u2011000123 (Stow-on-the-Wold)',
   );
 });

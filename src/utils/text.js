@@ -22,3 +22,10 @@ export function matchesSearch(query, ...fields) {
     .split(/\s+/)
     .every(word => searchableText.includes(word));
 }
+
+/** Gives each order code in `text` non-breaking hyphens, so that a code stays on one line. */
+export function preventCodeBreaks(text) {
+  return text.replace(/\b[A-Z]+-\d{4}-\d{6,}/g, code =>
+    code.replace(/-/g, '\u2011'),
+  );
+}

@@ -16,7 +16,9 @@ import {
 import { liveEventReceived } from '../../../src/api/liveEvents';
 import { orderSubmissionApi } from '../../../src/api/orderSubmissionApi';
 
-const { id, body, orderId, orderCode } = SAMPLES_NOTIFICATION;
+const { id, orderId, orderCode } = SAMPLES_NOTIFICATION;
+const TOAST_TEXT =
+  'Samples of ZL\u20112027\u2011000123 from Millbrook Dairy are at the lab.';
 const SUBMITTED_ORDER = {
   id: orderId,
   code: orderCode,
@@ -74,7 +76,7 @@ it('requests the permission after an order is sent', async () => {
 it('shows a toast that opens the order in the foreground', async () => {
   await startApp({ api, user: CLIENT });
   await receiveNotification();
-  expect(screen.getByText(body)).toBeOnTheScreen();
+  expect(screen.getByText(TOAST_TEXT)).toBeOnTheScreen();
   await pressControl('View');
   expect(api.getRequests(`GET /orders/${orderId}`)).toHaveLength(1);
 });
@@ -82,7 +84,7 @@ it('shows a toast that opens the order in the foreground', async () => {
 it('shows no toast when alerts are off', async () => {
   await startApp({ api, user: { ...CLIENT, alertsEnabled: false } });
   await receiveNotification();
-  expect(screen.queryByText(body)).not.toBeOnTheScreen();
+  expect(screen.queryByText(TOAST_TEXT)).not.toBeOnTheScreen();
 });
 
 it.each([

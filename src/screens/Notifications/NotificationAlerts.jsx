@@ -10,6 +10,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { preventCodeBreaks } from '../../utils/text';
 import { useOpenNotification } from './useOpenNotification';
 
 function usePushRegistration(pushService) {
@@ -94,7 +95,7 @@ export function NotificationAlerts() {
     return pushService.onMessage(async message => {
       if (AppState.currentState === 'active') {
         showToast({
-          message: message.body,
+          message: preventCodeBreaks(message.body),
           action: { label: 'View', onPress: () => openNotification(message) },
         });
       } else if ((await pushService.permissionState()) === 'granted') {

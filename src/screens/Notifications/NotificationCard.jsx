@@ -10,6 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
+import { preventCodeBreaks } from '../../utils/text';
 
 const APPEARANCES = {
   approval_needed: { icon: UserCheck, tone: 'violet' },
@@ -40,7 +41,9 @@ export function NotificationCard({ notification, onOpen, onShare }) {
               <View style={tw`mt-1.5 h-2.5 w-2.5 rounded-full bg-primary`} />
             )}
           </View>
-          <AppText tone={read ? 'muted' : 'ink'}>{body}</AppText>
+          <AppText tone={read ? 'muted' : 'ink'}>
+            {preventCodeBreaks(body)}
+          </AppText>
           <AppText variant="caption" tone="muted">
             {time}
           </AppText>
