@@ -6,6 +6,7 @@ import {
   getAnimalField,
   openWizard,
   pressButton,
+  sendWithLostResponse,
   typeAnimals,
 } from './support/newOrder';
 
@@ -18,21 +19,6 @@ function expectOrderSent(page) {
   return expect(
     page.getByRole('heading', { name: 'Order sent' }),
   ).toBeVisible();
-}
-
-/** Sends an order that the server stores, and drops the response. */
-async function sendWithLostResponse(page) {
-  expectRequestFailure(page, 'network');
-  await page.route(
-    '**/api/orders',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await pressButton(page, 'Send order');
-  await expect(page.getByText('Could not reach the lab')).toBeVisible();
 }
 
 let client;
@@ -106,7 +92,7 @@ test('offers a second order when a sent draft was edited', async () => {
   expectRequestFailure(page, 409);
 
   await pressButton(page, 'Retry');
-  await expect(page.getByText(/already sent as ZL-/)).toBeVisible();
+  await expect(page.getByText(/already sent as ZL\u2011/)).toBeVisible();
   await pressButton(page, 'Send as a second order');
 
   await expectOrderSent(page);

@@ -33,7 +33,7 @@ test('links a veterinarian by invitation and unlinks them', async ({
   ).toContainText('Pending');
 
   const vetPage = await openApp(vet.email);
-  await pressButton(vetPage, /^Morgan Dairy invited you/);
+  await pressButton(vetPage, 'View invitation');
   await pressButton(vetPage, 'Accept');
   await expect(
     vetPage.getByRole('button', { name: /^Oak Farm/ }),

@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+import { expectRequestFailure } from './pageErrors';
+
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -43,4 +46,19 @@ export async function continueToReview(page) {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Tomorrow');
   await pressButton(page, 'Continue');
+}
+
+/** Sends an order that the server stores, and drops the response. */
+export async function sendWithLostResponse(page) {
+  expectRequestFailure(page, 'network');
+  await page.route(
+    '**/api/orders',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await pressButton(page, 'Send order');
+  await expect(page.getByText('Could not reach the lab')).toBeVisible();
 }

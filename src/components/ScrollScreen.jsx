@@ -22,7 +22,7 @@ export function ScrollScreen({
     <KeyboardAwareScrollView
       bottomOffset={bottomOffset}
       keyboardShouldPersistTaps="handled"
-      style={[tw`flex-1 bg-background`, style]}
+      style={[tw`flex-1`, style]}
       contentContainerStyle={[
         tw`grow gap-3 p-4`,
         { paddingBottom: insets.bottom + 16 },

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { CLIENT, VET } from '../../../dev/testing/accountFixtures';
 import {
   enterText,
@@ -48,4 +49,16 @@ it('keeps the draft when the lab is unreachable', async () => {
   await pressControl('Send order');
   expect(screen.getByText('Could not reach the lab')).toBeOnTheScreen();
   expect(screen.getByText(/Daisy/)).toBeOnTheScreen();
+});
+
+it('asks for a new dispatch date when that of a resumed draft has passed', async () => {
+  await fillWizard(CLIENT);
+  await pressControl('Edit dispatch');
+  await pressControl('Close');
+  await pressControl('Keep draft');
+  jest.setSystemTime(addDays(new Date(), 2));
+  await pressControl('Home', 'tab');
+  await pressControl(/^Continue your order/);
+  expect(screen.getByText(/^That day has passed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });

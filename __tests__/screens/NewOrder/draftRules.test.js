@@ -1,11 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { removeIncompatibleChoices } from '../../../src/screens/NewOrder/catalogueFilters';
+import { mapFieldErrors } from '../../../src/screens/NewOrder/orderRequest';
+import { buildSampleRows } from '../../../src/screens/NewOrder/sampleRows';
 import {
   commitAnimalInput,
   validateSamples,
-} from '../../../src/screens/NewOrder/draftValidation';
-import { mapFieldErrors } from '../../../src/screens/NewOrder/orderRequest';
-import { buildSampleRows } from '../../../src/screens/NewOrder/sampleRows';
+} from '../../../src/screens/NewOrder/sampleThunks';
 import {
   fieldChanged,
   orderDraftSlice,

@@ -1,9 +1,9 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { commitAnimalInput } from '../../../src/screens/NewOrder/draftValidation';
 import { buildOrderRequest } from '../../../src/screens/NewOrder/orderRequest';
 import {
   addAnimals,
   addScannedAnimal,
+  commitAnimalInput,
   removeSample,
   restoreSample,
 } from '../../../src/screens/NewOrder/sampleThunks';

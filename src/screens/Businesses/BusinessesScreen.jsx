@@ -1,6 +1,7 @@
 import { combineQueries } from '../../api/combineQueries';
 import { useListFarmsQuery } from '../../api/farmsApi';
 import { groupLinks, useListVetLinksQuery } from '../../api/vetLinksApi';
+import { NoFarmsState } from '../../components/NoFarmsState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { InvitationCard } from './InvitationCard';
 import { LinkedBusinessCard } from './LinkedBusinessCard';
-import { NoBusinessesState } from './NoBusinessesState';
 
 export function BusinessesScreen() {
   const query = combineQueries(useListVetLinksQuery(), useListFarmsQuery());
@@ -19,7 +19,7 @@ export function BusinessesScreen() {
     const { activeLinks, invitations } = groupLinks(links);
     return (
       <ScrollScreen {...pullToRefresh}>
-        {links.length === 0 && <NoBusinessesState />}
+        {links.length === 0 && <NoFarmsState />}
         {invitations.length > 0 && <SectionHeader title="Invitations" />}
         {invitations.map(link => (
           <InvitationCard key={link.id} link={link} />

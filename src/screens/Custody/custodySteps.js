@@ -9,9 +9,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { formatDateTime } from '../../utils/dates';
+import { formatRole } from '../../utils/labels';
 import { joinDetails } from '../../utils/text';
 
-const ROLE_LABELS = { client: 'Client', vet: 'Veterinarian', lab: 'Lab' };
 const STEPS_BY_TYPE = {
   created: { label: 'Ordered', icon: ClipboardList },
   approved: { label: 'Approved', icon: Check },
@@ -40,7 +40,7 @@ export function buildCustodySteps(events) {
     ...STEPS_BY_TYPE[event.type],
     ...(event.type === 'published' &&
       index > publicationIndex && { label: 'Amended report published' }),
-    actor: joinDetails(event.actorName, ROLE_LABELS[event.actorRole]),
+    actor: joinDetails(event.actorName, formatRole(event.actorRole)),
     time: formatDateTime(event.createdAt),
     note:
       event.entryCount > 1

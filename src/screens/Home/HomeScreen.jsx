@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }) {
     const { activeLinks, invitations } = groupLinks(links);
     return (
       <ScrollScreen {...pullToRefresh}>
-        {!isClient && invitations.length > 0 && (
+        {!isClient && !hasNoFarms && invitations.length > 0 && (
           <InvitationPrompt invitations={invitations} />
         )}
         <DraftCard farms={farms} />

@@ -10,7 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { buildErrorKey, fieldChanged } from '../../store/orderDraftSlice';
 import { joinDetails } from '../../utils/text';
 import { AnimalSources } from './AnimalSources';
-import { commitAnimalInput } from './draftValidation';
+import { commitAnimalInput } from './sampleThunks';
 import { useDraftField } from './useDraftField';
 
 function formatHint(lastRow) {

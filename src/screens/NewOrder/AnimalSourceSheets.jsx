@@ -4,8 +4,8 @@ import { formatCount } from '../../utils/text';
 import { AnimalImportSheet } from './animalImport/AnimalImportSheet';
 import { AnimalRangeSheet } from './animalImport/AnimalRangeSheet';
 import { AnimalScanSheet } from './AnimalScanSheet';
-import { MAX_SAMPLE_COUNT } from './draftValidation';
 import { RecentAnimalsSheet } from './RecentAnimalsSheet';
+import { MAX_SAMPLE_COUNT } from './sampleRules';
 import { addAnimals } from './sampleThunks';
 import { useDraftField } from './useDraftField';
 

@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { vOrderRequest } from '../../api/generated/schemas';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { getLengthLimits } from '../../api/formSchemas';
+import { vOrderRequest } from '../../api/generated/schemas';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -40,6 +40,8 @@ export function DispatchStep({
   const notes = useDraftField('notes');
   const errors = useDraftField('errors');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A draft can be resumed after its date.
+  const hasDatePassed = dispatchDate < earliestDate;
   const labToday = parseDate(earliestDate);
   const quickDates = QUICK_DAY_OFFSETS.map(offset =>
     formatIsoDate(addDays(labToday, offset)),
@@ -95,12 +97,20 @@ export function DispatchStep({
           />
         </Card>
       </ScrollScreen>
-      <ActionBar>
-        <Button label="Continue" onPress={handleContinue} />
+      <ActionBar
+        note={
+          hasDatePassed && 'That day has passed. Choose a new dispatch date.'
+        }
+      >
+        <Button
+          label="Continue"
+          isDisabled={hasDatePassed}
+          onPress={handleContinue}
+        />
       </ActionBar>
       {isPickerOpen && (
         <DatePicker
-          value={dispatchDate < earliestDate ? earliestDate : dispatchDate}
+          value={hasDatePassed ? earliestDate : dispatchDate}
           minimumDate={earliestDate}
           maximumDate={latestDate}
           onSelect={selectDate}

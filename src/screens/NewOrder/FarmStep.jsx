@@ -1,12 +1,11 @@
-import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/FieldError';
+import { NoFarmsState } from '../../components/NoFarmsState';
 import { PickerList } from '../../components/PickerList';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -47,11 +46,7 @@ export function FarmStep({ farms }) {
   if (farms.length === 0) {
     return (
       <ScrollScreen>
-        <EmptyState
-          icon={Warehouse}
-          title="No farm to order for"
-          message="Ask your client to invite you. Their farms appear here once you accept."
-        />
+        <NoFarmsState />
       </ScrollScreen>
     );
   }

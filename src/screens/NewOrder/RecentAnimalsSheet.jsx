@@ -12,13 +12,14 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { SelectionMark } from '../../components/SelectionMark';
+import { Skeleton } from '../../components/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { selectActiveGroup } from '../../store/orderDraftSlice';
 import { formatShortDate } from '../../utils/dates';
 import { formatSpecies } from '../../utils/labels';
 import { formatCount, joinDetails } from '../../utils/text';
-import { MAX_ANIMAL_REF_LENGTH } from './draftValidation';
+import { MAX_ANIMAL_REF_LENGTH } from './sampleRules';
 import { useDraftField } from './useDraftField';
 
 const EMPTY_STATE = {
@@ -32,6 +33,26 @@ const NO_MATCH_STATE = {
   title: 'No animal matches',
   message: 'Check the ID, or type it in as a new animal.',
 };
+const SKELETON_ROW_COUNT = 6;
+
+function AnimalSkeleton() {
+  const { tw } = useTheme();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={tw`gap-7 px-1`}
+    >
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} style={tw`gap-2`}>
+          <Skeleton style={tw`w-2/5`} />
+          <Skeleton style={tw`h-3 w-3/5`} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** Calls `onAdd` with the animals in the order of selection. Those in `rows` cannot be selected. */
 export function RecentAnimalsSheet({ rows, onAdd, onClose }) {
@@ -110,6 +131,7 @@ export function RecentAnimalsSheet({ rows, onAdd, onClose }) {
       <View style={tw`-mx-5 h-105 shrink`}>
         <PagedList
           query={query}
+          skeleton={<AnimalSkeleton />}
           renderItem={renderAnimal}
           keyExtractor={animal => animal.animalId}
           ItemSeparatorComponent={Divider}

@@ -14,7 +14,8 @@ import {
   selectDraft,
 } from '../../store/orderDraftSlice';
 import { listAnalysisOptions } from './catalogueFilters';
-import { NO_ANALYSIS_MESSAGE, parseAnimalRef } from './draftValidation';
+import { NO_ANALYSIS_MESSAGE } from './draftValidation';
+import { parseAnimalRef } from './sampleRules';
 
 /** Edits the animal ID and the analyses of `row`, a sample of the active group. */
 export function SampleEditSheet({ row, analyses, onClose }) {

@@ -24,8 +24,8 @@ import { GroupSettings } from './GroupSettings';
 import { OrderTotals } from './OrderTotals';
 import { SampleEditSheet } from './SampleEditSheet';
 import { SampleRow } from './SampleRow';
-import { commitAnimalInput, validateSamples } from './draftValidation';
 import { buildSampleRows } from './sampleRows';
+import { commitAnimalInput, validateSamples } from './sampleThunks';
 import { useDraftField } from './useDraftField';
 
 function renderScrollComponent(scrollProps) {

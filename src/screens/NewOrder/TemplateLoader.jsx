@@ -28,6 +28,10 @@ export function TemplateLoader({
   const sampleCount = useDraftField('samples').length;
   const hasContent = useSelector(selectHasDraftContent);
   const [isConfirmed, setIsConfirmed] = useState(!hasContent);
+  const draftDescription =
+    sampleCount > 0
+      ? `an unsent order with ${formatCount(sampleCount, 'sample')}`
+      : 'an unsent order';
 
   useEffect(() => {
     if (isConfirmed && !isFetching) {
@@ -45,7 +49,7 @@ export function TemplateLoader({
         isDestructive
         isVisible={!isConfirmed}
         title="Replace your draft?"
-        message={`You have an unsent order with ${formatCount(sampleCount, 'sample')}. Ordering again replaces it.`}
+        message={`You have ${draftDescription}. Ordering again replaces it.`}
         confirmLabel="Replace draft"
         cancelLabel="Continue my draft"
         onConfirm={() => setIsConfirmed(true)}

@@ -1,4 +1,4 @@
-import { normalizeAnimalRef } from './animalImport/animalRefRules';
+import { normalizeAnimalRef } from './sampleRules';
 
 export function formatTubeLabel(sampleIndex) {
   return `S${sampleIndex + 1}`;

@@ -1,4 +1,6 @@
 import {
+  errorsFound,
+  fieldChanged,
   getActiveGroup,
   sampleRemoved,
   sampleRestored,
@@ -6,8 +8,47 @@ import {
   selectDraft,
   STEP,
 } from '../../store/orderDraftSlice';
-import { findCapacityError, parseAnimalRef } from './draftValidation';
+import { findGroupErrors } from './draftValidation';
 import { buildSampleRows } from './sampleRows';
+import { findCapacityError, parseAnimalRef } from './sampleRules';
+
+/** Thunk that moves the typed text into the samples. Returns false when it is refused, which keeps the text. */
+export function commitAnimalInput() {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState());
+    if (draft.animalInput.trim() === '') {
+      return true;
+    }
+    const { animalRef, error } = parseAnimalRef(draft.animalInput);
+    const capacityError = findCapacityError(draft, 1);
+    const message = capacityError
+      ? `${capacityError} Clear this field to continue.`
+      : error;
+    if (message) {
+      dispatch(
+        errorsFound([{ step: STEP.samples, key: 'animalInput', message }]),
+      );
+      return false;
+    }
+    dispatch(samplesAdded([{ animalRef }]));
+    dispatch(fieldChanged({ field: 'animalInput', value: '' }));
+    return true;
+  };
+}
+
+/** Thunk that adds the typed text and records the errors of the samples step. Returns whether there are none. */
+export function validateSamples() {
+  return (dispatch, getState) => {
+    if (!dispatch(commitAnimalInput())) {
+      return false;
+    }
+    const errors = findGroupErrors(selectDraft(getState()));
+    if (errors.length > 0) {
+      dispatch(errorsFound(errors));
+    }
+    return errors.length === 0;
+  };
+}
 
 /** Thunk that adds all of `animals` or none. Returns the refusal's message, or null. */
 export function addAnimals(animals) {

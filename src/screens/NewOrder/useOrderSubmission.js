@@ -8,6 +8,7 @@ import {
   idempotencyKeyRenewed,
   selectDraft,
 } from '../../store/orderDraftSlice';
+import { preventCodeBreaks } from '../../utils/text';
 import { buildOrderRequest, mapFieldErrors } from './orderRequest';
 
 /** Submits the draft. Render `<ConfirmSheet {...conflictSheetProps} />`. No failure changes the draft's content. */
@@ -24,7 +25,7 @@ export function useOrderSubmission({ onSuccess }) {
 
   function handleError(error) {
     if (error.code === 'order_already_submitted') {
-      setConflictReason(error.reason);
+      setConflictReason(preventCodeBreaks(error.reason));
       return true;
     }
     const fields = isAccessDenied(error)

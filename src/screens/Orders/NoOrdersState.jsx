@@ -1,11 +1,11 @@
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { EmptyState } from '../../components/EmptyState';
-import { NoBusinessesState } from '../Businesses/NoBusinessesState';
+import { NoFarmsState } from '../../components/NoFarmsState';
 
 /** @param {{hasNoFarms: boolean, children?: import('react').ReactNode}} props `children` is shown only to a user who can order. */
 export function NoOrdersState({ hasNoFarms, children }) {
   if (hasNoFarms) {
-    return <NoBusinessesState />;
+    return <NoFarmsState />;
   }
   return (
     <EmptyState

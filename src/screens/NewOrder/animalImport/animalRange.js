@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { findCapacityCause, findRefusalCause } from './animalRefRules';
+import { findCapacityCause, findRefusalCause } from '../sampleRules';
 
 export const MAX_DIGIT_COUNT = 15;
 

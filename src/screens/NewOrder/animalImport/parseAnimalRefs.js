@@ -1,5 +1,5 @@
 import { TableError } from '../../../utils/readTable';
-import { findRefusalCause, normalizeAnimalRef } from './animalRefRules';
+import { findRefusalCause, normalizeAnimalRef } from '../sampleRules';
 import { readLayouts } from './readLayouts';
 import {
   countFilledCells,

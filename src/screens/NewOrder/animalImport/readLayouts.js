@@ -1,5 +1,5 @@
 import { readTable } from '../../../utils/readTable';
-import { isScientificNotation } from './animalRefRules';
+import { isScientificNotation } from '../sampleRules';
 import {
   countFilledCells,
   countNamedHeaderRows,

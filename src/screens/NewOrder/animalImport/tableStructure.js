@@ -1,4 +1,4 @@
-import { isScientificNotation, normalizeAnimalRef } from './animalRefRules';
+import { isScientificNotation, normalizeAnimalRef } from '../sampleRules';
 
 // The header patterns match a cell without its spaces and punctuation.
 const ID_HEADER =
