@@ -4,6 +4,7 @@ import {
   createVet,
   expect,
   linkVet,
+  receiveSamples,
   test,
 } from '../support';
 import {
@@ -43,4 +44,21 @@ test('permission denied', async ({ openApp, capture }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await capture(page, { height: 1050 });
+});
+
+test('vet empty', async ({ openApp, capture }) => {
+  const page = await openApp((await createVet()).email);
+  await openInbox(page);
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await capture(page);
+});
+
+test('toast', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client);
+  const page = await openApp(client.email);
+  await expect(page.getByText('Latest reports')).toBeVisible();
+  await receiveSamples(order);
+  await expect(page.getByText('are at the lab')).toBeVisible();
+  await capture(page);
 });

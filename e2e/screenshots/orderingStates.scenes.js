@@ -20,11 +20,19 @@ import {
   openOrder,
   openOrdersTab,
 } from '../support/orderScreens';
+import { captureFailedRefresh } from '../support/requestStates';
 import { fillSearch } from '../support/search';
 
 // `getPathPrefix` returns the path of the request that the screen waits for.
 const SCREENS = [
   { name: 'home', getPathPrefix: () => '/home' },
+  { name: 'vet home', role: 'vet', getPathPrefix: () => '/home' },
+  {
+    name: 'vet orders',
+    role: 'vet',
+    getPathPrefix: () => '/orders',
+    openScreen: openOrdersTab,
+  },
   { name: 'orders', getPathPrefix: () => '/orders', openScreen: openOrdersTab },
   {
     name: 'order',
@@ -108,6 +116,7 @@ for (const { name, role = 'client', getPathPrefix, openScreen } of SCREENS) {
     await expect(getSkeleton(page)).toBeHidden();
     // The preview fetches each font on first use, which fails offline.
     await page.evaluate(() => document.fonts.ready);
+    await captureFailedRefresh(page, capture, name);
     await setOffline(page, true);
     await capture(page, { name: `${name} offline` });
   });

@@ -1,15 +1,19 @@
 import {
+  blockLiveEvents,
   buildSamples,
   createClient,
   createOrder,
   createVet,
   expect,
+  expectRequestFailure,
   finaliseSamples,
+  linkVet,
   receiveSamples,
   signIn,
   test,
   TEST_LOGINS,
 } from '../support';
+import { createLinkedAccounts } from '../support/approvalScreens';
 import {
   getOrderCards,
   openOrder,
@@ -90,5 +94,65 @@ test('detail-delivered', async ({ openApp, capture }) => {
   const order = await createOrder(client, { status: 'delivered' });
   const page = await openApp(client.email);
   await openOrder(page, order);
+  await capture(page);
+});
+
+test('list-farm-no-match', async ({ openApp, capture }) => {
+  const client = await createClient();
+  await createOrder(client);
+  await client.api.post('/farms', { name: 'Hill Barn', species: ['sheep'] });
+  const page = await openApp(client.email);
+  await openOrdersTab(page);
+  await page.getByRole('button', { name: 'Filter by farm' }).click();
+  await page.getByRole('radio', { name: 'Hill Barn' }).click();
+  await expect(page.getByText('No matching orders')).toBeVisible();
+  await capture(page);
+});
+
+test('vet-awaiting-approval', async ({ openApp, capture }) => {
+  const { client, vet } = await createLinkedAccounts();
+  await createOrder(client, { vet, status: 'awaiting_approval' });
+  const page = await openApp(vet.email);
+  await page.getByRole('button', { name: 'Awaiting approval, 1' }).click();
+  await expect(getOrderCards(page)).toBeVisible();
+  await capture(page, { name: 'vet-list-awaiting-approval' });
+  await getOrderCards(page).click();
+  await expect(page.getByRole('list', { name: 'Timeline' })).toBeVisible();
+  await capture(page, { name: 'vet-detail-awaiting-approval' });
+});
+
+test('vet-detail-rejected', async ({ openApp, capture }) => {
+  const { client, vet } = await createLinkedAccounts();
+  const order = await createOrder(client, {
+    vet,
+    status: 'rejected',
+    rejectReason: 'These two were tested last week, before they were sold.',
+  });
+  const page = await openApp(vet.email);
+  await openOrder(page, order);
+  await capture(page);
+});
+
+test('vet-detail-not-shared', async ({ openApp, capture }) => {
+  const { client, vet } = await createLinkedAccounts();
+  const order = await createOrder(client, { vet, status: 'in_progress' });
+  await finaliseSamples(order, order.samples.slice(0, 1));
+  const page = await openApp(vet.email);
+  await openOrder(page, order);
+  await expect(page.getByText('has not shared')).toBeVisible();
+  await capture(page);
+});
+
+test('vet-detail-not-available', async ({ openApp, capture }) => {
+  const [client, vet] = await Promise.all([createClient(), createVet()]);
+  const link = await linkVet(client, vet);
+  await createOrder(client);
+  const page = await openApp(vet.email, { beforeLoad: blockLiveEvents });
+  await openOrdersTab(page);
+  await expect(getOrderCards(page)).toBeVisible();
+  await client.api.delete(`/vet-links/${link.id}`);
+  expectRequestFailure(page, 404);
+  await getOrderCards(page).click();
+  await expect(page.getByText('Not available')).toBeVisible();
   await capture(page);
 });

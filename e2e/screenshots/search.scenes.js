@@ -1,4 +1,10 @@
-import { expect, setOffline, test, TEST_LOGINS } from '../support';
+import {
+  expect,
+  holdRequests,
+  setOffline,
+  test,
+  TEST_LOGINS,
+} from '../support';
 import { pressButton } from '../support/labScreens';
 import { createSearchFixture, fillSearch } from '../support/search';
 
@@ -31,5 +37,16 @@ test('lab', async ({ openApp, capture }) => {
   await capture(page, { name: 'lab-start' });
   await fillSearch(page, 'orders', '0412');
   await expect(page.getByText('Matches UK').first()).toBeVisible();
+  await capture(page);
+});
+
+test('loading', async ({ openApp, capture }) => {
+  const page = await openApp(TEST_LOGINS.client);
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await holdRequests(page, '/search/orders');
+  await fillSearch(page, 'orders', 'Daisy');
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading', exact: true }),
+  ).toBeVisible();
   await capture(page);
 });
