@@ -62,6 +62,17 @@ def test_edit_report_with_unstorable_text_names_each_field(lab, orders, value):
     assert read_invalid_paths(comments_response) == ["comments"]
 
 
+@pytest.mark.parametrize("name", ["Mill\nbrook", "Mill\u2028brook", "Millbrook\x1c"])
+def test_name_with_a_line_separator_is_422(client, name):
+    assert read_invalid_paths(client.put("/me", {"displayName": name})) == ["displayName"]
+
+
+def test_request_code_for_an_address_with_an_encoded_word_is_422(anonymous):
+    body = {"email": "=?utf-8?q?marta?=@example.com"}
+
+    assert read_invalid_paths(anonymous.post("/auth/code/request", body)) == ["email"]
+
+
 def test_look_up_code_with_nul_is_422(lab):
     assert read_invalid_paths(lab.get("/lab/lookup", code="ZL\x00")) == ["code"]
 

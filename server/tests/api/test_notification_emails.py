@@ -86,3 +86,14 @@ def test_inbox_fills_with_both_switches_off(client, vet, outbox):
     outbox.deliver_all()
 
     assert list_notification_types(client) == ["approval_needed"]
+
+
+def test_encoded_word_in_a_business_name_adds_no_header(factory, outbox, mailbox):
+    client = factory.create_client("=?utf-8?q?Hi=0AReply-To:_thief@example.com=0A=0A?=")
+    client.invite_vet("tom@example.com")
+
+    outbox.deliver_all()
+
+    [mail] = mailbox.messages
+    assert mail["Reply-To"] is None
+    assert mail["Subject"].endswith("=0A=0A?= invites you as their veterinarian")

@@ -35,6 +35,11 @@ def render_html(settings: Settings, paragraphs: Sequence[str]) -> str:
     )
 
 
+def sanitise_subject(subject: str) -> str:
+    """EmailMessage decodes an RFC 2047 word, "=?…?=", and writes its line breaks as new headers."""
+    return " ".join(subject.split()).replace("=?", "= ?")
+
+
 async def send_mail(
     settings: Settings, *, recipient: str, subject: str, paragraphs: Sequence[str]
 ) -> None:
@@ -42,7 +47,7 @@ async def send_mail(
     message["From"] = settings.mail_from
     # An SMTP server without SMTPUTF8 accepts an international domain only as Punycode.
     message["To"] = validate_email(recipient, check_deliverability=False).ascii_email
-    message["Subject"] = subject
+    message["Subject"] = sanitise_subject(subject)
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_from)[1].partition("@")[2])
     message.set_content("\n\n".join(paragraphs))

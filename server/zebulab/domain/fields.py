@@ -6,6 +6,8 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
+INVALID_EMAIL_MESSAGE = "Enter an e-mail address such as name@farm.com."
+
 
 class CamelModel(BaseModel):
     model_config = ConfigDict(
@@ -25,16 +27,19 @@ def reject_nul(text: str) -> str:
 
 
 def reject_line_breaks(text: str) -> str:
-    if len(text.splitlines()) > 1:
+    if "".join(text.splitlines()) != text:
         raise ValueError("Write this on one line.")
     return reject_nul(text)
 
 
 def normalise_email(address: str) -> str:
+    # In a mail header, "=?" starts an RFC 2047 word, which decodes to another address.
+    if "=?" in address:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
     try:
         email = validate_email(address, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
-        raise ValueError("Enter an e-mail address such as name@farm.com.") from None
+        raise ValueError(INVALID_EMAIL_MESSAGE) from None
     return email.normalized.lower()
 
 
