@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 
 import pytest
@@ -78,6 +79,30 @@ def test_image_with_too_many_pixels_is_refused(size, image_format, options):
         convert_image(content, max_edge=100)
 
 
+def test_large_jpeg_with_one_scan_per_component_is_refused():
+    interleaved = encode_image(Image.new("RGB", (4200, 4200)), "JPEG")
+    single_component_header = b"\xff\xda\x00\x08\x01\x01\x00\x00\x3f\x00"
+    content = re.sub(rb"(?s)\xff\xda.{12}", single_component_header, interleaved, count=1)
+
+    with pytest.raises(ImageTooLargeError):
+        convert_image(content, max_edge=100)
+
+
+def test_scan_header_inside_a_comment_is_ignored():
+    comment = b"\xff\xda\x00\x08\x01"
+    content = encode_image(Image.new("RGB", (4200, 4200)), "JPEG", comment=comment)
+
+    assert convert_and_open(content).size == (100, 100)
+
+
+@pytest.mark.parametrize(("mode", "edge"), [("RGB", 3700), ("CMYK", 3200)])
+def test_large_progressive_jpeg_without_subsampling_is_refused(mode, edge):
+    content = encode_image(Image.new(mode, (edge, edge)), "JPEG", progressive=True, subsampling=0)
+
+    with pytest.raises(ImageTooLargeError):
+        convert_image(content, max_edge=100)
+
+
 @pytest.mark.parametrize(
     ("size", "is_progressive", "expected_size"),
     [
@@ -88,6 +113,6 @@ def test_image_with_too_many_pixels_is_refused(size, image_format, options):
     ids=["16_megapixels", "24_megapixels", "48_megapixels"],
 )
 def test_phone_photo_is_accepted(size, is_progressive, expected_size):
-    content = encode_image(Image.new("L", size), "JPEG", progressive=is_progressive)
+    content = encode_image(Image.new("RGB", size), "JPEG", progressive=is_progressive)
 
     assert Image.open(BytesIO(convert_image(content, max_edge=3000))).size == expected_size

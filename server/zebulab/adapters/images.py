@@ -1,8 +1,10 @@
 """Re-encodes uploaded images, so that only pixels reach their readers."""
 
+import re
 from io import BytesIO
 
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -11,7 +13,13 @@ MAX_SOURCE_PIXELS = 64_000_000
 MAX_DECODED_PIXELS = 17_000_000
 # The WebP decoder holds four copies of the image.
 MAX_WEBP_PIXELS = 9_000_000
+# A JPEG with several scans buffers 2 bytes per sample at full size, whatever the decoding scale.
+MAX_BUFFERED_JPEG_SAMPLES = 39_000_000
 JPEG_QUALITY = 88
+
+# The JPEG markers that a 2-byte segment length follows.
+SEGMENT_MARKER_PATTERN = re.compile(rb"\xff[\xc0-\xcf\xda-\xfe]")
+START_OF_SCAN_MARKER = b"\xff\xda"
 
 
 class InvalidImageError(Exception):
@@ -27,11 +35,34 @@ def check_pixel_count(image: Image.Image, max_pixels: int) -> None:
         raise ImageTooLargeError(f"image size {image.size} exceeds max_pixels={max_pixels}")
 
 
-def get_max_source_pixels(image: Image.Image) -> int:
+def count_first_scan_components(jpeg: bytes) -> int:
+    """Read the header of the first scan, which Pillow skips."""
+    offset = 0
+    while marker := SEGMENT_MARKER_PATTERN.search(jpeg, offset):
+        start = marker.end()
+        if marker[0] == START_OF_SCAN_MARKER:
+            return int.from_bytes(jpeg[start + 2 : start + 3])
+        offset = start + int.from_bytes(jpeg[start : start + 2])
+    return 0
+
+
+def has_multiple_scans(image: JpegImageFile, content: bytes) -> bool:
+    return "progressive" in image.info or count_first_scan_components(content) < image.layers
+
+
+def compute_samples_per_pixel(image: JpegImageFile) -> float:
+    """Return 3 for RGB, or 1.5 when its two chroma components have half the resolution."""
+    block_counts = [max(horizontal * vertical, 1) for _, horizontal, vertical, _ in image.layer]
+    return sum(block_counts) / max(block_counts)
+
+
+def get_max_source_pixels(image: Image.Image, content: bytes) -> int:
     if image.format == "WEBP":
         return MAX_WEBP_PIXELS
-    # A progressive JPEG buffers its coefficients at full size, whatever the decoding scale.
-    return MAX_DECODED_PIXELS if image.info.get("progressive") else MAX_SOURCE_PIXELS
+    if isinstance(image, JpegImageFile) and has_multiple_scans(image, content):
+        max_buffered_pixels = int(MAX_BUFFERED_JPEG_SAMPLES / compute_samples_per_pixel(image))
+        return min(max_buffered_pixels, MAX_DECODED_PIXELS)
+    return MAX_SOURCE_PIXELS
 
 
 def reduce_decoding_scale(image: Image.Image, max_edge: int) -> None:
@@ -43,7 +74,7 @@ def reduce_decoding_scale(image: Image.Image, max_edge: int) -> None:
 
 def decode_image(content: bytes, *, max_edge: int) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    check_pixel_count(image, get_max_source_pixels(image))
+    check_pixel_count(image, get_max_source_pixels(image, content))
     reduce_decoding_scale(image, max_edge)
     check_pixel_count(image, MAX_DECODED_PIXELS)
     if image.mode == "I;16":
