@@ -36,7 +36,7 @@ def test_match_official_tag_ignores_case_and_spaces(client):
 def test_match_official_tag_of_another_farm_is_another_animal(client):
     animal_id = create_animal_id(client, animalRef=TAG)
 
-    assert create_animal_id(client, client.create_farm(), animalRef=TAG) != animal_id
+    assert create_animal_id(client, client.create_farm(name="Oak Farm"), animalRef=TAG) != animal_id
 
 
 def test_match_official_tag_of_another_species_is_another_animal(client):

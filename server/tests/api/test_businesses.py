@@ -1,4 +1,5 @@
 from tests.support.bodies import build_farm
+from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_values, read_body, read_error, read_invalid_paths
 
 
@@ -45,6 +46,19 @@ def test_create_farm_before_business_is_refused(factory):
     client = factory.create_user("client", "Ana Ruiz")
 
     assert read_error(client.post("/farms", build_farm())) == (409, "business_required")
+
+
+def test_create_the_same_farm_twice_at_once_adds_one_farm(client):
+    first, second = run_concurrently(*[lambda: client.create_farm(name="Oak Farm")] * 2)
+
+    assert first == second
+    assert get_values(client.list_items("/farms"), "name") == ["Hill Farm", "Oak Farm"]
+
+
+def test_create_farm_with_the_same_name_and_another_reg_code_adds_a_farm(client):
+    client.create_farm(regCode="12/345")
+
+    assert sorted(get_values(client.list_items("/farms"), "regCode")) == ["", "12/345"]
 
 
 def test_update_farm_changes_its_fields(client):

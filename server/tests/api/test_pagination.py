@@ -21,7 +21,7 @@ def test_list_orders_after_an_insertion_repeats_no_row(client):
 
 
 def test_list_orders_by_farm(client):
-    farm = client.create_farm()
+    farm = client.create_farm(name="Oak Farm")
     order = client.create_order(farmId=farm["id"])
     client.create_order()
 
@@ -39,7 +39,7 @@ def test_list_reports_pages_latest_first_across_equal_times(client, orders, cloc
 
 
 def test_list_farms_with_equal_names_skips_no_row(client):
-    farms = [client.farm, *(client.create_farm(name='Łąka "A" \\') for _ in range(3))]
+    farms = [client.farm, *(client.create_farm(name='Łąka "A" \\', regCode=code) for code in "123")]
 
     items = client.list_items("/farms", limit=1)
 

@@ -18,6 +18,7 @@ from zebulab.schemas.businesses import (
 )
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.services.access import Actor, is_business_visible
+from zebulab.services.accounts import lock_active_user
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect, fetch_row
 
@@ -115,10 +116,15 @@ def build_farm_values(request: FarmRequest) -> dict[str, Any]:
 
 
 async def create_farm(session: AsyncSession, *, actor: Actor, request: FarmRequest) -> FarmSummary:
+    """Return the business's identical farm if it has one, so that a retry is idempotent."""
+    await lock_active_user(session, user_id=actor.id)
     business = await get_own_business(session, actor=actor)
-    values = {"id": uuid4(), "business_id": business.id, **build_farm_values(request)}
-    await session.execute(insert(Farm).values(values))
-    return FarmSummary(**values, business_name=business.name)
+    values = {"business_id": business.id, **build_farm_values(request)}
+    farm_id = await session.scalar(select(Farm.id).filter_by(**values).limit(1))
+    if farm_id is None:
+        farm_id = uuid4()
+        await session.execute(insert(Farm).values(id=farm_id, **values))
+    return FarmSummary(**values, id=farm_id, business_name=business.name)
 
 
 async def update_farm(
