@@ -1,12 +1,14 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
 from pypdf import PdfReader
 from report_factories import ORDER_CODE, build_report, build_result, build_sample
 
+from zebulab.adapters.pdf.escapes import ESCAPE_LEGEND
 from zebulab.adapters.pdf.report import build_report_pdf
 from zebulab.domain.herd_summaries import build_herd_summary
 from zebulab.domain.histograms import HerdResult
@@ -157,6 +159,42 @@ def test_untested_analyte_shows_its_reason(sample_count, text):
 
 def test_combining_accent_is_composed():
     assert "Żółta" in extract_text(build_report(farm_name="Z\u0307o\u0301łta"))
+
+
+@in_both_layouts
+def test_animal_id_outside_the_font_is_printed_as_code_points(sample_count):
+    text = extract_text(build_report(samples=build_samples(sample_count, animal_ref="牛 12")))
+
+    assert text.count("[U+725B] 12") == sample_count
+
+
+@pytest.mark.parametrize(("animal_ref", "has_legend"), [("牛", True), ("Bruno", False)])
+def test_legend_is_printed_only_with_a_code_point(animal_ref, has_legend):
+    text = extract_text(build_report(samples=[build_sample(animal_ref=animal_ref)]))
+
+    assert (ESCAPE_LEGEND in text) == has_legend
+
+
+def test_details_taller_than_a_page_continue_on_the_next():
+    names = dict.fromkeys(["business_name", "farm_name", "ordered_by_name"], "牛" * 80)
+
+    first_page, second_page, *_ = extract_page_texts(build_report(**names))
+
+    assert ("Client" in first_page, "Ordered by" in second_page) == (True, True)
+
+
+def test_attachments_are_listed_by_name():
+    attachment = {
+        "id": uuid4(),
+        "file_name": "Blood smear.jpg",
+        "media_type": "image/jpeg",
+        "byte_count": 5000,
+        "revision_number": 1,
+    }
+
+    text = extract_text(build_report(attachments=[attachment]))
+
+    assert "Attachments, to open in the app Blood smear.jpg" in text
 
 
 def test_every_page_is_numbered():

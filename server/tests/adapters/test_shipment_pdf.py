@@ -105,6 +105,10 @@ def test_label_prints_the_whole_animal_id(animal_ref):
     assert label_text.replace(" ", "") == f"S1{animal_ref}{ORDER_CODE}-S1".replace(" ", "")
 
 
+def test_label_prints_an_animal_id_outside_the_font_as_code_points():
+    assert extract_page_texts(build_pdf(["牛 12"]))[-1] == f"S1 [U+725B] 12 {ORDER_CODE}-S1"
+
+
 @pytest.mark.parametrize("animal_ref", ["UK 123456 700412", "982 000123456789"])
 def test_label_prints_an_official_id_on_one_line(animal_ref):
     assert len(tube_labels.build_animal_row(animal_ref).lines) == 1

@@ -8,6 +8,7 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from zebulab.domain.enums import ResultType
+from zebulab.domain.wording import format_slug
 from zebulab.schemas.reports import ReportDetail
 from zebulab.schemas.samples import ResultDetail, SampleDetail
 
@@ -53,10 +54,6 @@ def escape_text(text: str) -> str:
     if CONVERTIBLE_PATTERN.fullmatch(text) and not SHORT_INTEGER_PATTERN.fullmatch(text):
         return f"'{text}"
     return FORMULA_START_PATTERN.sub(r"\1'", text)
-
-
-def format_slug(slug: str) -> str:
-    return slug.replace("_", " ").capitalize().replace("Edta", "EDTA")
 
 
 def format_iso_date(time: datetime | None, time_zone: ZoneInfo) -> str:

@@ -1,5 +1,8 @@
 """The differences between an amended report and its previous revision."""
 
+from itertools import groupby
+from operator import attrgetter
+
 from zebulab.adapters.pdf import styles
 from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
 from zebulab.adapters.pdf.result_cells import build_table_heading, layout_flag
@@ -32,14 +35,18 @@ def build_changes_table(report: ReportDetail) -> list[Row]:
     heading = build_table_heading(layout_text(title, FULL_WIDTH, styles.HEADING))
     headers = [heading, COLUMN_HEADER]
     rows = [*headers]
-    for change in report.changes:
-        row = Row(layout_change(change), border_colour=styles.BORDER_COLOUR, headers=headers)
-        rows += split_row(row, headers)
+    for _, changes in groupby(report.changes, attrgetter("sample_index")):
+        for index, change in enumerate(changes):
+            lines = layout_change(change, has_animal_ref=index == 0)
+            row = Row(lines, border_colour=styles.BORDER_COLOUR, headers=headers)
+            rows += split_row(row, headers)
     return rows
 
 
-def layout_change(change: ReportChange) -> list[Line]:
-    subject = f"S{change.sample_index} · {change.animal_ref}" if change.sample_index else "Report"
+def layout_change(change: ReportChange, *, has_animal_ref: bool) -> list[Line]:
+    subject = f"S{change.sample_index}" if change.sample_index else "Report"
+    if change.animal_ref and has_animal_ref:
+        subject += f" · {change.animal_ref}"
     return join_columns(
         layout_text(subject, SAMPLE_COLUMN, styles.CELL),
         layout_text(change.label, LABEL_COLUMN, styles.CELL),

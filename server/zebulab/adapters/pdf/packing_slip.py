@@ -1,9 +1,22 @@
-"""The rows of a packing slip. It prints no result."""
+"""The packing slip. It prints no result."""
+
+from functools import partial
+
+from reportlab.pdfgen.canvas import Canvas
 
 from zebulab.adapters.pdf import styles
-from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET, LOGO_SIZE
-from zebulab.adapters.pdf.labels import format_date, format_sample_kind
-from zebulab.adapters.pdf.report_sections import build_note, layout_fields
+from zebulab.adapters.pdf.blocks import build_note, layout_fields
+from zebulab.adapters.pdf.descriptions import format_date, format_sample_kind
+from zebulab.adapters.pdf.document import (
+    CONTENT_RIGHT,
+    CONTENT_TOP,
+    FULL_WIDTH,
+    INSET,
+    MARGIN,
+    draw_pages,
+)
+from zebulab.adapters.pdf.logo import LOGO_SIZE, draw_logo
+from zebulab.adapters.pdf.qr_code import draw_qr_code
 from zebulab.adapters.pdf.rows import Row, split_row
 from zebulab.adapters.pdf.text import Column, join_columns, layout_text
 from zebulab.adapters.pdf.tube_labels import SHEET_DESCRIPTION
@@ -32,6 +45,22 @@ INSTRUCTIONS = (
 )
 
 
+def draw_packing_slip(canvas: Canvas, order: OrderDetail, lab_name: str, lab_address: str) -> None:
+    draw_pages(
+        canvas,
+        build_slip_body(order, lab_name, lab_address),
+        header=[build_slip_header(order)],
+        draw_header_graphics=partial(draw_logo_and_qr_code, order_code=order.code),
+        footer_text=f"{order.business_name} · {order.farm_name}",
+    )
+
+
+def draw_logo_and_qr_code(canvas: Canvas, order_code: str) -> None:
+    draw_logo(canvas, left=MARGIN, top=CONTENT_TOP - 12)
+    qr_left = MARGIN + CONTENT_RIGHT - QR_SIZE
+    draw_qr_code(canvas, order_code, left=qr_left, top=CONTENT_TOP, size=QR_SIZE)
+
+
 def build_slip_header(order: OrderDetail) -> Row:
     """Leave room for the logo at the left and for the QR code at the right."""
     title_style = styles.TITLE._replace(colour=styles.PRIMARY.foreground)
@@ -42,7 +71,7 @@ def build_slip_header(order: OrderDetail) -> Row:
 
 
 def build_slip_body(order: OrderDetail, lab_name: str, lab_address: str) -> list[Row]:
-    rows = [build_addresses(order, lab_name, lab_address)]
+    rows = split_row(build_addresses(order, lab_name, lab_address), [])
     if warning := STATUS_WARNINGS.get(order.status):
         rows += build_note(f"Order {order.status.replace('_', ' ')}", warning, styles.AMBER)
     if order.notes:

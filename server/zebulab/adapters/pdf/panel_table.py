@@ -3,8 +3,8 @@
 from zoneinfo import ZoneInfo
 
 from zebulab.adapters.pdf import styles
+from zebulab.adapters.pdf.descriptions import describe_samples
 from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
-from zebulab.adapters.pdf.labels import describe_samples
 from zebulab.adapters.pdf.result_cells import (
     ResultColumns,
     build_column_header,

@@ -1,13 +1,14 @@
 """The parts of a report around its result tables."""
 
-from dataclasses import replace
 from zoneinfo import ZoneInfo
 
 from zebulab.adapters.pdf import styles
-from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET, LOGO_SIZE
-from zebulab.adapters.pdf.labels import format_date, format_receipt_dates, format_timestamp
+from zebulab.adapters.pdf.blocks import build_callout, build_note, layout_fields
+from zebulab.adapters.pdf.descriptions import format_date, format_receipt_dates, format_timestamp
+from zebulab.adapters.pdf.document import CONTENT_RIGHT, FULL_WIDTH, INSET
+from zebulab.adapters.pdf.logo import LOGO_SIZE
 from zebulab.adapters.pdf.rows import Row, split_row
-from zebulab.adapters.pdf.text import Column, Line, join_columns, layout_text
+from zebulab.adapters.pdf.text import Column, join_columns, layout_text
 from zebulab.domain.enums import ReportStatus
 from zebulab.domain.wording import format_count
 from zebulab.schemas.reports import ReportDetail
@@ -39,7 +40,7 @@ def build_letterhead(report: ReportDetail, lab_name: str, lab_address: str) -> l
     return rows
 
 
-def build_details(report: ReportDetail, time_zone: ZoneInfo) -> Row:
+def build_details(report: ReportDetail, time_zone: ZoneInfo) -> list[Row]:
     is_published = report.status == ReportStatus.PUBLISHED
     client_fields = {
         "Client": report.business_name,
@@ -58,21 +59,7 @@ def build_details(report: ReportDetail, time_zone: ZoneInfo) -> Row:
         layout_fields(client_fields, Column(INSET, 300)),
         layout_fields(date_fields, Column(316, CONTENT_RIGHT)),
     )
-    return Row(lines, line_height=14, margin_top=10)
-
-
-def layout_fields(fields: dict[str, str], column: Column) -> list[Line]:
-    """Lay out each label beside its value. Empty values are omitted."""
-    value_column = column._replace(left=column.left + 66)
-    lines = []
-    for label, value in fields.items():
-        if value:
-            lines += join_columns(
-                layout_text(label, column, styles.MUTED),
-                layout_text(value, value_column, styles.BODY),
-            )
-    # One cell_key keeps the fields of this column together in copied text.
-    return [[span._replace(cell_key=column) for span in line] for line in lines]
+    return split_row(Row(lines, line_height=14, margin_top=10), [])
 
 
 def build_finding(report: ReportDetail) -> list[Row]:
@@ -84,22 +71,11 @@ def build_finding(report: ReportDetail) -> list[Row]:
     return build_callout("Finding", lines + layout_text(scope, FULL_WIDTH, styles.CELL), tone)
 
 
-def build_note(title: str, text: str, tone: styles.Tone) -> list[Row]:
-    return build_callout(title, layout_text(text, FULL_WIDTH, styles.BODY), tone)
-
-
-def build_callout(title: str, lines: list[Line], tone: styles.Tone) -> list[Row]:
-    style = styles.BOLD_CELL._replace(colour=tone.foreground)
-    heading = Row(
-        layout_text(title, FULL_WIDTH, style),
-        margin_top=10,
-        padding_top=6,
-        background=tone.background,
-        keep_with_next=True,
-    )
-    continued = replace(heading, lines=layout_text(f"{title} (continued)", FULL_WIDTH, style))
-    body = Row(lines, line_height=14, padding_top=0, padding_bottom=6, background=tone.background)
-    return [heading, *split_row(body, [continued])]
+def build_attachment_list(report: ReportDetail) -> list[Row]:
+    if not report.attachments:
+        return []
+    file_names = "\n".join(attachment.file_name for attachment in report.attachments)
+    return build_note("Attachments, to open in the app", file_names, styles.GREY)
 
 
 def build_sign_off(report: ReportDetail, time_zone: ZoneInfo) -> Row:

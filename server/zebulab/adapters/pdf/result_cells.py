@@ -65,8 +65,9 @@ def layout_result(result: ResultDetail, columns: ResultColumns) -> list[Line]:
     value_style = styles.BOLD_CELL
     if result.flag and result.flag not in UNREMARKABLE_FLAGS:
         value_style = value_style._replace(colour=FLAG_TONES[result.flag].foreground)
+    value_column = columns.value if result.unit else Column(columns.value.left, columns.unit.right)
     return join_columns(
-        layout_text(result.value, columns.value, value_style),
+        layout_text(result.value, value_column, value_style),
         layout_text(result.unit, columns.unit, styles.MUTED),
         layout_text(result.reference_text, columns.reference, styles.MUTED),
         layout_flag(result.flag, columns.flag) if result.flag else [],

@@ -4,7 +4,6 @@ reportlab's Paragraph is not used: it parses its text as markup, and is several 
 """
 
 import re
-import unicodedata
 from collections.abc import Iterator
 from functools import lru_cache
 from itertools import chain, zip_longest
@@ -12,6 +11,7 @@ from typing import NamedTuple
 
 from reportlab.pdfbase.pdfmetrics import stringWidth
 
+from zebulab.adapters.pdf.escapes import ESCAPE_OR_CHARACTER_PATTERN, escape_unprintable_characters
 from zebulab.adapters.pdf.styles import TextStyle
 
 BLANK_LINES_PATTERN = re.compile(r"\n\s*\n")
@@ -55,8 +55,7 @@ def join_columns(*columns: list[Line]) -> list[Line]:
 @lru_cache(maxsize=512)
 def wrap_text(text: str, font: str, size: float, max_width: float) -> list[tuple[str, float]]:
     """Return each line with its width. Consecutive blank lines become one."""
-    # Glyphs are not shaped, so a combining accent must be composed with its letter.
-    text = BLANK_LINES_PATTERN.sub("\n\n", unicodedata.normalize("NFC", text))
+    text = BLANK_LINES_PATTERN.sub("\n\n", escape_unprintable_characters(text))
     return [
         (line, stringWidth(line, font, size))
         for paragraph in text.splitlines()
@@ -66,13 +65,24 @@ def wrap_text(text: str, font: str, size: float, max_width: float) -> list[tuple
 
 def wrap_paragraph(paragraph: str, font: str, size: float, max_width: float) -> Iterator[str]:
     """Break at the last space that fits, or inside a word that is wider than `max_width`."""
-    line, line_width = "", 0.0
-    for character in " ".join(paragraph.split()):
-        line += character
-        line_width += stringWidth(character, font, size)
-        if line_width > max_width:
-            head, space, tail = line.rpartition(" ")
-            yield head if space else line[:-1]
-            line = tail if space else character
-            line_width = stringWidth(line, font, size)
+    line = ""
+    for word in paragraph.split():
+        extended_line = f"{line} {word}".lstrip()
+        if stringWidth(extended_line, font, size) <= max_width:
+            line = extended_line
+            continue
+        if line:
+            yield line
+        *full_lines, line = split_word(word, font, size, max_width)
+        yield from full_lines
     yield line
+
+
+def split_word(word: str, font: str, size: float, max_width: float) -> list[str]:
+    """Split `word` into parts that fit `max_width`, and never inside an escape."""
+    parts = [""]
+    for unit in ESCAPE_OR_CHARACTER_PATTERN.findall(word):
+        if parts[-1] and stringWidth(parts[-1] + unit, font, size) > max_width:
+            parts.append("")
+        parts[-1] += unit
+    return parts

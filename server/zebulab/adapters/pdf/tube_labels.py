@@ -32,7 +32,7 @@ CODE_STYLE = styles.CODE._replace(size=8)
 TUBE_NUMBER_STYLE = styles.TITLE._replace(size=12)
 ANIMAL_MAX_HEIGHT = 34
 # (font size, maximum line count). A smaller font is preferred to a line break inside an ID.
-ANIMAL_LAYOUTS = [(9, 1), (8, 1), (7, 1), (7, 4), (6, 5), (5, 6)]
+ANIMAL_LAYOUTS = [(9, 1), (7, 1), (7, 4), (6, 5), (5, 6)]
 OVERFLOW_TEXT = "Animal ID: see packing slip"
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
+from zebulab.domain.wording import format_slug
 from zebulab.schemas.samples import SampleDetail
 
 
@@ -24,8 +25,7 @@ def format_receipt_dates(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -
 
 
 def format_sample_kind(sample: SampleDetail) -> str:
-    sample_type = sample.sample_type.replace("_", " ").capitalize().replace("Edta", "EDTA")
-    return f"{sample.species.capitalize()} · {sample_type}"
+    return f"{format_slug(sample.species)} · {format_slug(sample.sample_type)}"
 
 
 def describe_samples(samples: Sequence[SampleDetail], time_zone: ZoneInfo) -> str:
