@@ -9,6 +9,7 @@ import {
   openCatalogue,
   saveOverlappingBands,
   toggleAnalyte,
+  updateAnalysis,
 } from './support/catalogueScreens';
 import { pressButton } from './support/labScreens';
 
@@ -99,4 +100,29 @@ test('a moved analyte keeps its own edited ranges', async ({ openApp }) => {
     first,
     ...others,
   ]);
+});
+
+test('a stale save leaves a colleague’s corrected range in place', async ({
+  openApp,
+}) => {
+  const analysis = await copyAnalysis('SCC');
+  const page = await openApp(TEST_LOGINS.lab);
+  expectRequestFailure(page, 409);
+  await openCatalogue(page);
+  await openAnalysis(page, analysis.code);
+  await getInput(page, 'Turnaround in working days').fill('9');
+  analysis.analytes[0].referenceRanges[0].high = 300;
+  await updateAnalysis(analysis);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('to 300');
+
+  await pressButton(page, 'Keep saved version');
+  await getInput(page, 'Turnaround in working days').fill('9');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Analysis saved')).toBeVisible();
+  expect(await getAnalysis(analysis.code)).toMatchObject({
+    turnaroundDays: 9,
+    analytes: analysis.analytes,
+  });
 });

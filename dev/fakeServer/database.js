@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import seedCatalogue from '../seed/catalogue.json';
-import { requireFound } from './responses';
+import { requireFound, throwIfRefused } from './responses';
 
 export function createDatabase(link) {
   const analysis = seedCatalogue.analyses.find(({ code }) => code === 'BVD-AB');
   return {
     link,
-    analyses: [{ ...analysis, active: true }],
+    analyses: [{ ...analysis, active: true, version: randomUUID() }],
     /** Newest first. Each order holds its samples and its report. */
     orders: [],
     /** The most recently created or published item is first. */
@@ -48,4 +49,11 @@ export function listReadableOrders(database, user) {
   return listVisibleOrders(database, user).filter(
     order => order.report.publishedAt && hasResultAccess(database, user, order),
   );
+}
+
+/** Applies `changes` to an analysis or a news item. A stale `version` is refused with `errorCode`. */
+export function updateVersioned(record, { version, ...changes }, errorCode) {
+  const isStale = version && version !== record.version;
+  throwIfRefused(errorCode, isStale && 'A colleague has changed this.');
+  return Object.assign(record, changes, { version: randomUUID() });
 }

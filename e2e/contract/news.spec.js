@@ -19,6 +19,18 @@ describeBothServers(() => {
     await expectRefusal(client.get(`/news/${id}`), 404, 'not_found');
   });
 
+  test('a stale save of a news item is refused', async ({
+    workflow: { lab },
+  }) => {
+    const { id, version } = await lab.post('/lab/news', ITEM);
+    await lab.put(`/lab/news/${id}`, { ...ITEM, body: 'Corrected', version });
+    await expectRefusal(
+      lab.put(`/lab/news/${id}`, { ...ITEM, version }),
+      409,
+      'news_item_changed',
+    );
+  });
+
   test('a news item without text cannot be published', async ({ workflow }) => {
     const { id } = await workflow.lab.post('/lab/news', ITEM);
     await workflow.lab.put(`/lab/news/${id}`, { ...ITEM, body: '' });

@@ -25,6 +25,11 @@ export async function copyAnalysis(sourceCode) {
   });
 }
 
+export async function updateAnalysis(analysis) {
+  const { api } = await signIn(TEST_LOGINS.lab);
+  return api.put(`/lab/catalogue/${analysis.code}`, analysis);
+}
+
 export async function openCatalogue(page) {
   await page.getByRole('tab', { name: 'Manage' }).click();
   await page.getByRole('button', { name: /^Catalogue/ }).click();

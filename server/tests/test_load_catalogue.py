@@ -1,4 +1,5 @@
 import json
+from unittest.mock import ANY
 
 import pytest
 
@@ -26,7 +27,7 @@ def load_file(database, database_url, monkeypatch, tmp_path):
 def test_load_catalogue_creates_analysis(load_file, lab, encoding):
     load_file(DOCUMENT, encoding)
 
-    assert lab.get_json("/lab/catalogue/NEW") == NEW_ANALYSIS
+    assert lab.get_json("/lab/catalogue/NEW") == NEW_ANALYSIS | {"version": ANY}
 
 
 def test_load_catalogue_with_one_invalid_analysis_loads_nothing(load_file, lab):

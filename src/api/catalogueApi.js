@@ -1,8 +1,5 @@
 import { baseApi } from './baseApi';
-import {
-  vAnalysisDefinitionOutput,
-  vPageAnalysisSummary,
-} from './generated/schemas';
+import { vPageAnalysisSummary, vSavedAnalysis } from './generated/schemas';
 import { buildWholeListQuery } from './pagination';
 
 export const catalogueApi = baseApi.injectEndpoints({
@@ -12,16 +9,16 @@ export const catalogueApi = baseApi.injectEndpoints({
       responseSchema: vPageAnalysisSummary,
       providesTags: ['Catalogue'],
     }),
-    getAnalysis: build.query({
+    getLabAnalysis: build.query({
       query: code => ({ url: `/lab/catalogue/${code}` }),
-      responseSchema: vAnalysisDefinitionOutput,
+      responseSchema: vSavedAnalysis,
       providesTags: ['Catalogue'],
       // The editor copies the first response, which must not come from an earlier visit.
       keepUnusedDataFor: 0,
     }),
     createAnalysis: build.mutation({
       query: data => ({ url: '/lab/catalogue', method: 'POST', data }),
-      responseSchema: vAnalysisDefinitionOutput,
+      responseSchema: vSavedAnalysis,
       invalidatesTags: ['Catalogue'],
     }),
     updateAnalysis: build.mutation({
@@ -30,7 +27,7 @@ export const catalogueApi = baseApi.injectEndpoints({
         method: 'PUT',
         data,
       }),
-      responseSchema: vAnalysisDefinitionOutput,
+      responseSchema: vSavedAnalysis,
       // The result forms of open orders list the analytes.
       invalidatesTags: ['Catalogue', 'Order'],
     }),
@@ -39,7 +36,8 @@ export const catalogueApi = baseApi.injectEndpoints({
 
 export const {
   useListAnalysesQuery,
-  useGetAnalysisQuery,
+  useGetLabAnalysisQuery,
+  useLazyGetLabAnalysisQuery,
   useCreateAnalysisMutation,
   useUpdateAnalysisMutation,
 } = catalogueApi;

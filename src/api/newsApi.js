@@ -1,12 +1,16 @@
 import { baseApi } from './baseApi';
-import { vNewsDetail, vPageNewsSummary } from './generated/schemas';
+import {
+  vLabNewsDetail,
+  vNewsDetail,
+  vPageNewsSummary,
+} from './generated/schemas';
 import { buildPagedQuery } from './pagination';
 import { uploadFile } from './uploads';
 
 const TAGS = ['News'];
 
 function buildItemMutation(query) {
-  return { query, responseSchema: vNewsDetail, invalidatesTags: TAGS };
+  return { query, responseSchema: vLabNewsDetail, invalidatesTags: TAGS };
 }
 
 export const newsApi = baseApi.injectEndpoints({
@@ -33,8 +37,8 @@ export const newsApi = baseApi.injectEndpoints({
     }),
     getLabNewsItem: build.query({
       query: newsItemId => `/lab/news/${newsItemId}`,
-      responseSchema: vNewsDetail,
-      // Editing a cached copy would overwrite newer text.
+      responseSchema: vLabNewsDetail,
+      // The editor copies the first response, which must not come from an earlier visit.
       keepUnusedDataFor: 0,
     }),
     saveNewsItem: build.mutation(
@@ -59,7 +63,7 @@ export const newsApi = baseApi.injectEndpoints({
     uploadNewsImage: build.mutation({
       queryFn: ({ newsItemId, file }, api) =>
         uploadFile({ url: `/lab/news/${newsItemId}/image`, file }, api),
-      responseSchema: vNewsDetail,
+      responseSchema: vLabNewsDetail,
       invalidatesTags: TAGS,
     }),
     removeNewsImage: build.mutation(
@@ -84,6 +88,7 @@ export const {
   useGetNewsItemQuery,
   useListLabNewsInfiniteQuery,
   useGetLabNewsItemQuery,
+  useLazyGetLabNewsItemQuery,
   useSaveNewsItemMutation,
   usePublishNewsItemMutation,
   useUnpublishNewsItemMutation,

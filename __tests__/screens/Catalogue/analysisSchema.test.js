@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import * as v from 'valibot';
 import catalogue from '../../../dev/seed/catalogue.json';
-import { vAnalysisDefinitionInput } from '../../../src/api/generated/schemas';
+import { vAnalysisDefinition } from '../../../src/api/generated/schemas';
 import { analysisSchema } from '../../../src/screens/Catalogue/analysisSchema';
 import {
   buildFormValues,
@@ -41,7 +41,7 @@ test.each(ANALYSES)(
     const request = v.parse(analysisSchema, buildFormValues(analysis));
 
     expect(applyDefaults(request)).toEqual(analysis);
-    expect(v.is(vAnalysisDefinitionInput, applyDefaults(request))).toBe(true);
+    expect(v.is(vAnalysisDefinition, applyDefaults(request))).toBe(true);
   },
 );
 

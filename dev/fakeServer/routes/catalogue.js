@@ -1,4 +1,5 @@
-import { findAnalysis } from '../database';
+import { randomUUID } from 'node:crypto';
+import { findAnalysis, updateVersioned } from '../database';
 import { Refusal, requireFound } from '../responses';
 
 function listAnalyses({ database, user }) {
@@ -17,8 +18,9 @@ function createAnalysis({ database, body }) {
     const reason = `Another analysis already has the code ${body.code}.`;
     throw new Refusal(409, 'analysis_exists', reason);
   }
-  database.analyses.push(body);
-  return body;
+  const analysis = { ...body, version: randomUUID() };
+  database.analyses.push(analysis);
+  return analysis;
 }
 
 export const CATALOGUE_ROUTES = {
@@ -26,5 +28,5 @@ export const CATALOGUE_ROUTES = {
   'POST /lab/catalogue': createAnalysis,
   'GET /lab/catalogue/{code}': getAnalysis,
   'PUT /lab/catalogue/{code}': context =>
-    Object.assign(getAnalysis(context), context.body),
+    updateVersioned(getAnalysis(context), context.body, 'analysis_changed'),
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getTimestamp } from '../database';
+import { getTimestamp, updateVersioned } from '../database';
 import { buildFieldRefusal, requireFound } from '../responses';
 
 function listPublishedItems(database) {
@@ -14,7 +14,12 @@ function getItem(items, id) {
 }
 
 function createDraft({ database, body }) {
-  const item = { ...body, id: randomUUID(), createdAt: getTimestamp() };
+  const item = {
+    ...body,
+    id: randomUUID(),
+    version: randomUUID(),
+    createdAt: getTimestamp(),
+  };
   database.newsItems.unshift(item);
   return item;
 }
@@ -42,7 +47,7 @@ export const NEWS_ROUTES = {
   'POST /lab/news': createDraft,
   'GET /lab/news/{id}': ({ database, id }) => getItem(database.newsItems, id),
   'PUT /lab/news/{id}': ({ database, id, body }) =>
-    Object.assign(getItem(database.newsItems, id), body),
+    updateVersioned(getItem(database.newsItems, id), body, 'news_item_changed'),
   'POST /lab/news/{id}/publish': publishItem,
   'POST /lab/news/{id}/unpublish': ({ database, id }) =>
     Object.assign(getItem(database.newsItems, id), { publishedAt: null }),

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.bodies import build_entry, build_sample
+from tests.support.concurrency import run_concurrently
 from tests.support.data import CATALOGUE
 from tests.support.responses import get_values, read_body, read_error, read_invalid_paths
 from zebulab.schemas.live_events import LiveEventType
@@ -12,9 +13,13 @@ MILK_SAMPLE = {"species": "cattle", "sampleType": "milk", "analysisCodes": ["SCC
 CELL_COUNT = {"analysisCode": "SCC", "analyteCode": "SCC", "value": "250"}
 
 
+def get_definition(lab, path):
+    return {key: value for key, value in lab.get_json(path).items() if key != "version"}
+
+
 @pytest.fixture
 def analysis(lab):
-    return lab.get_json(PATH)
+    return get_definition(lab, PATH)
 
 
 def raise_cell_count_limit(lab):
@@ -28,14 +33,14 @@ def test_create_analysis_stores_its_definition(lab, analysis):
 
     read_body(lab.post("/lab/catalogue", definition))
 
-    assert lab.get_json("/lab/catalogue/NEW") == definition
+    assert get_definition(lab, "/lab/catalogue/NEW") == definition
 
 
 def test_create_analysis_with_existing_code_overwrites_nothing(lab, analysis):
     response = lab.post("/lab/catalogue", analysis | {"name": "Other"})
 
     assert read_error(response) == (409, "analysis_exists")
-    assert lab.get_json(PATH) == analysis
+    assert get_definition(lab, PATH) == analysis
 
 
 def test_create_invalid_analysis_stores_nothing(lab, analysis):
@@ -60,7 +65,49 @@ def test_update_analysis_stores_analyte_order(lab):
     analysis = lab.get_json("/lab/catalogue/FELV-FIV")
     analysis["analytes"].reverse()
 
-    assert read_body(lab.put("/lab/catalogue/FELV-FIV", analysis)) == analysis
+    updated = read_body(lab.put("/lab/catalogue/FELV-FIV", analysis))
+
+    assert updated["analytes"] == analysis["analytes"]
+
+
+def test_stale_update_keeps_the_corrected_range(lab):
+    stale_analysis = lab.get_json("/lab/catalogue/SCC")
+    raise_cell_count_limit(lab)
+
+    response = lab.put("/lab/catalogue/SCC", stale_analysis | {"name": "Cell count"})
+
+    assert read_error(response) == (409, "analysis_changed")
+    assert lab.get_json("/lab/catalogue/SCC")["analytes"][0]["referenceRanges"][0]["high"] == 300
+
+
+def test_concurrent_updates_of_one_version_accept_one(lab):
+    saved = lab.get_json(PATH)
+
+    responses = run_concurrently(
+        lambda: lab.put(PATH, saved | {"name": "First"}),
+        lambda: lab.put(PATH, saved | {"name": "Second"}),
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_update_returns_the_version_for_the_next_update(lab):
+    updated = read_body(lab.put(PATH, lab.get_json(PATH) | {"name": "First"}))
+
+    assert read_body(lab.put(PATH, updated | {"name": "Second"}))["name"] == "Second"
+
+
+def test_retry_of_successful_update_is_accepted(lab):
+    update = lab.get_json(PATH) | {"name": "Renamed"}
+    updated = read_body(lab.put(PATH, update))
+
+    assert read_body(lab.put(PATH, update)) == updated
+
+
+def test_update_without_version_replaces_any_version(lab, analysis):
+    read_body(lab.put(PATH, analysis | {"name": "First"}))
+
+    assert read_body(lab.put(PATH, analysis | {"name": "Second"}))["name"] == "Second"
 
 
 def test_update_analysis_deactivates_omitted_analyte(lab, analysis):

@@ -14,7 +14,7 @@ from tests.support.news import (
     publish_item,
     upload_image,
 )
-from tests.support.responses import get_values, read_body, read_invalid_paths
+from tests.support.responses import get_values, read_body, read_error, read_invalid_paths
 from zebulab.models.files import StoredFile
 
 
@@ -56,7 +56,44 @@ def test_update_published_item_reaches_readers(lab, client):
 
     read_body(lab.put(f"/lab/news/{item['id']}", NEWS_TEXT | {"body": "Corrected"}))
 
+    del item["version"]
     assert client.get_json(f"/news/{item['id']}") == item | {"body": "Corrected"}
+
+
+def update_body(lab, item, body):
+    update = {"title": item["title"], "body": body, "version": item["version"]}
+    return lab.put(f"/lab/news/{item['id']}", update)
+
+
+def test_stale_update_keeps_the_newer_text(lab):
+    stale_item = create_draft(lab)
+    read_body(update_body(lab, stale_item, "Corrected"))
+
+    response = update_body(lab, stale_item, "Outdated")
+
+    assert read_error(response) == (409, "news_item_changed")
+    assert lab.get_json(f"/lab/news/{stale_item['id']}")["body"] == "Corrected"
+
+
+def test_update_returns_the_version_for_the_next_update(lab):
+    updated = read_body(update_body(lab, create_draft(lab), "First"))
+
+    assert read_body(update_body(lab, updated, "Second"))["body"] == "Second"
+
+
+def test_retry_of_successful_update_is_accepted(lab):
+    draft = create_draft(lab)
+    updated = read_body(update_body(lab, draft, "Corrected"))
+
+    assert read_body(update_body(lab, draft, "Corrected")) == updated
+
+
+def test_image_and_publication_keep_the_version(lab):
+    draft = create_draft(lab)
+
+    read_body(upload_image(lab, draft))
+
+    assert publish_item(lab, draft)["version"] == draft["version"]
 
 
 @pytest.mark.parametrize(

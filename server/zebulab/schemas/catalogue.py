@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import Field, field_validator
 
 from zebulab.domain.analytes import AnalyteDefinition
@@ -32,3 +34,13 @@ class AnalysisSummary(CamelModel):
 
 class AnalysisDefinition(AnalysisSummary):
     analytes: list[AnalyteDefinition] = Field(min_length=1, max_length=MAX_ANALYTE_COUNT)
+
+
+class SavedAnalysis(AnalysisDefinition):
+    version: UUID
+
+
+class AnalysisUpdate(AnalysisDefinition):
+    version: UUID | None = Field(
+        default=None, description="The version being replaced; null replaces any."
+    )

@@ -14,6 +14,12 @@ class NewsItemRequest(CamelModel):
     body: Annotated[str, limit_length(0, 10_000), MultiLine]
 
 
+class NewsItemUpdate(NewsItemRequest):
+    version: UUID | None = Field(
+        default=None, description="The version being replaced; null replaces any."
+    )
+
+
 class NewsSummary(CamelModel):
     id: UUID
     title: str
@@ -24,6 +30,10 @@ class NewsSummary(CamelModel):
 
 class NewsDetail(NewsSummary):
     body: str = Field(description="Markdown.")
+
+
+class LabNewsDetail(NewsDetail):
+    version: UUID = Field(description="Changes with the title and the body.")
 
 
 class NewsImageQuery(CamelModel):

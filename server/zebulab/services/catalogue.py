@@ -7,9 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zebulab.domain.analyte_validation import find_violations
 from zebulab.domain.analytes import AnalyteDefinition
 from zebulab.domain.enums import Role
+from zebulab.domain.versions import compute_version, is_stale_save
 from zebulab.errors import ConflictError, InvalidFieldsError
 from zebulab.models.catalogue import Analysis, Analyte
-from zebulab.schemas.catalogue import MAX_ANALYTE_COUNT, AnalysisDefinition, AnalysisSummary
+from zebulab.schemas.catalogue import (
+    MAX_ANALYTE_COUNT,
+    AnalysisDefinition,
+    AnalysisSummary,
+    AnalysisUpdate,
+    SavedAnalysis,
+)
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.schemas.live_events import LiveEventType
 from zebulab.services.access import Actor
@@ -31,6 +38,10 @@ SELECT_ANALYTES_BY_ANALYSIS = (
     select(*Analyte.__table__.columns)
     .where(Analyte.analysis_code == any_(bindparam("codes")))
     .order_by(Analyte.position)
+)
+# FOR NO KEY UPDATE, which does not block rows that reference the analysis.
+LOCK_ANALYSIS = (
+    select(Analysis.code).where(Analysis.code == bindparam("code")).with_for_update(key_share=True)
 )
 ANALYSES_BY_NAME = Keyset(Analysis.name, Analysis.code)
 
@@ -62,12 +73,13 @@ async def load_analytes(session: AsyncSession, *, codes: Collection[str]) -> Ana
     return analytes
 
 
-async def get_analysis(session: AsyncSession, *, code: str) -> AnalysisDefinition:
+async def get_analysis(session: AsyncSession, *, code: str) -> SavedAnalysis:
     row = await fetch_row(
         session, SELECT_ANALYSES_BY_CODE, {"codes": [code]}, object_name="analysis"
     )
     analytes = await load_analytes(session, codes=[code])
-    return AnalysisDefinition(**row, analytes=analytes[code])
+    definition = AnalysisDefinition(**row, analytes=analytes[code])
+    return SavedAnalysis(**dict(definition), version=compute_version(definition))
 
 
 async def create_analysis(session: AsyncSession, *, definition: AnalysisDefinition) -> None:
@@ -82,13 +94,16 @@ async def create_analysis(session: AsyncSession, *, definition: AnalysisDefiniti
     await save_analysis(session, definition=definition)
 
 
-async def update_analysis(
-    session: AsyncSession, *, code: str, definition: AnalysisDefinition
-) -> None:
-    await fetch_row(session, SELECT_ANALYSES_BY_CODE, {"codes": [code]}, object_name="analysis")
-    if definition.code != code:
+async def update_analysis(session: AsyncSession, *, code: str, update: AnalysisUpdate) -> None:
+    await session.execute(LOCK_ANALYSIS, {"code": code})
+    stored = await get_analysis(session, code=code)
+    if update.code != code:
         raise InvalidFieldsError({"code": "The code of an analysis cannot be changed."})
-    await save_analysis(session, definition=definition)
+    if is_stale_save(version=update.version, stored_version=stored.version, content=update):
+        raise ConflictError(
+            "analysis_changed", "A colleague changed this analysis while you were editing it."
+        )
+    await save_analysis(session, definition=update)
 
 
 async def save_analysis(session: AsyncSession, *, definition: AnalysisDefinition) -> None:
@@ -119,4 +134,4 @@ async def save_analysis(session: AsyncSession, *, definition: AnalysisDefinition
 
 
 def build_analysis_row(definition: AnalysisDefinition) -> Row:
-    return definition.model_dump(by_alias=False, exclude={"analytes"})
+    return definition.model_dump(by_alias=False, exclude={"analytes", "version"})

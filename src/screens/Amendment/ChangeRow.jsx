@@ -30,7 +30,7 @@ export function ChangeRow({ change, numberOfLines }) {
     <View accessible style={tw`gap-1`}>
       <View>
         <AppText weight="semibold">{label}</AppText>
-        {sampleIndex !== null && (
+        {Boolean(sampleIndex) && (
           <AppText variant="caption" tone="muted">
             {joinDetails(`S${sampleIndex}`, animalRef)}
           </AppText>

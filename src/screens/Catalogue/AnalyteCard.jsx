@@ -13,8 +13,9 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
 import { joinDetails } from '../../utils/text';
-import { AnalyteFields, RESULT_TYPE_OPTIONS } from './AnalyteFields';
+import { AnalyteFields } from './AnalyteFields';
 import { findErrorMessage } from './formValues';
+import { formatResultType } from './resultTypes';
 
 /** A collapsible analyte editor. `onMoveUp` and `onMoveDown` are undefined at the list's ends. */
 export function AnalyteCard({
@@ -44,8 +45,7 @@ export function AnalyteCard({
       <ListRow
         title={title}
         subtitle={joinDetails(
-          RESULT_TYPE_OPTIONS.find(({ value }) => value === analyte.resultType)
-            .label,
+          formatResultType(analyte.resultType),
           analyte.resultType === 'numeric' && analyte.unit,
           !analyte.isRequired && 'Optional',
         )}

@@ -4,12 +4,8 @@ import { FormField } from '../../components/FormField';
 import { useTheme } from '../../context/ThemeContext';
 import { BandList, OptionList, RangeList } from './analyteFieldArrays';
 import { BoundFields, ChoiceField, CodeField, SwitchField } from './fields';
+import { RESULT_TYPE_OPTIONS } from './resultTypes';
 
-export const RESULT_TYPE_OPTIONS = [
-  { value: 'numeric', label: 'Number' },
-  { value: 'choice', label: 'Choice' },
-  { value: 'text', label: 'Text' },
-];
 const FLAG_SOURCE_OPTIONS = [
   { value: 'referenceRanges', label: 'Ranges per species' },
   { value: 'bands', label: 'Bands' },

@@ -23,7 +23,7 @@ import {
   formatSpecies,
 } from '../../utils/labels';
 import { joinDetails, matchesSearch } from '../../utils/text';
-import { formatTurnaround } from '../NewOrder/catalogueFilters';
+import { formatTurnaround } from '../../utils/turnaround';
 
 function filterAnalyses(analyses, searchText) {
   return analyses.filter(analysis =>

@@ -1,4 +1,4 @@
-// Parses typed text into an AnalysisDefinition. The server checks the rules between fields.
+// Parses typed text into an AnalysisUpdate. The server checks the rules between fields.
 import * as v from 'valibot';
 import {
   buildListSchema,
@@ -6,7 +6,7 @@ import {
   buildRequiredTextSchema,
 } from '../../api/formSchemas';
 import {
-  vAnalysisDefinitionInput,
+  vAnalysisDefinition,
   vAnalyteDefinitionInput,
   vFlag,
   vResultOptionInput,
@@ -18,7 +18,7 @@ import { buildSlug } from './formValues';
 const DECIMAL_PATTERN = /^([+-]?(\d+|\d*[.,]\d+))?$/;
 const THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
-const analysisFields = vAnalysisDefinitionInput.entries;
+const analysisFields = vAnalysisDefinition.entries;
 const analyteFields = vAnalyteDefinitionInput.entries;
 
 const codeSchema = v.pipe(
@@ -121,6 +121,7 @@ function buildFieldsSchema({ newCategory, newSampleType }) {
       'Enter the name of the analysis.',
     ),
     code: codeSchema,
+    version: v.optional(v.string()),
     turnaroundDays: integerSchema,
     active: v.boolean(),
     category: v.pipe(

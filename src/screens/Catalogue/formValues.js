@@ -58,7 +58,7 @@ function buildAnalyteValues(analyte) {
   };
 }
 
-/** Converts an AnalysisDefinition to form values. `analysisSchema` is the inverse. */
+/** Converts a SavedAnalysis to form values. `analysisSchema` is the inverse. */
 export function buildFormValues(analysis) {
   return {
     ...EMPTY_ANALYSIS,

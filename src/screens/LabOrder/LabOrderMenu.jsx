@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { usePrintLabels } from '../../hooks/usePrintLabels';
-import { isOrderStopped } from '../OrderDetail/sampleStatus';
+import { isOrderStopped } from '../../utils/orderStatus';
 
 export function LabOrderMenu({ order }) {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { getLengthLimits } from '../../api/formSchemas';
 import { vNewsItemRequest } from '../../api/generated/schemas';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormField } from '../../components/FormField';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useTheme } from '../../context/ThemeContext';
+import { SaveConflictSheet } from '../Manage/SaveConflictSheet';
 import { Article } from '../News/Article';
 import { NewsEditorBar } from './NewsEditorBar';
 import { NewsImageField } from './NewsImageField';
@@ -22,7 +24,7 @@ const MAX_BODY_LENGTH = getLengthLimits(
 export function NewsEditor({ initialItem }) {
   const { tw } = useTheme();
   const editor = useNewsEditor(initialItem);
-  const { item, form, text, isPreviewing, setIsPreviewing } = editor;
+  const { item, form, text, savedCopy, isPreviewing, setIsPreviewing } = editor;
 
   return (
     <Screen>
@@ -79,6 +81,12 @@ export function NewsEditor({ initialItem }) {
       )}
       <NewsEditorBar editor={editor} />
       <ConfirmSheet {...editor.discardSheetProps} />
+      {savedCopy && (
+        <SaveConflictSheet {...editor.conflictSheetProps}>
+          <AppText weight="semibold">{savedCopy.title}</AppText>
+          <AppText>{savedCopy.body}</AppText>
+        </SaveConflictSheet>
+      )}
     </Screen>
   );
 }

@@ -8,9 +8,11 @@ import {
   buildRequiredTextSchema,
 } from '../../api/formSchemas';
 import { vNewsItemRequest } from '../../api/generated/schemas';
+import { useLazyGetLabNewsItemQuery } from '../../api/newsApi';
 import { useToast } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { useSaveConflict } from '../Manage/useSaveConflict';
 import { useNewsItemChanges } from './useNewsItemChanges';
 
 const { entries } = vNewsItemRequest;
@@ -28,15 +30,19 @@ const OUTCOMES = {
   removeImage: { message: 'Image removed' },
 };
 
-/** `runAction` takes `{ name, file }`, where `name` is a key of OUTCOMES. */
+function getFormValues(item) {
+  return { title: item?.title ?? '', body: item?.body ?? '' };
+}
+
+/** `runAction` takes `{ name, file, version }`: a key of OUTCOMES, an image to upload, a version to replace. */
 export function useNewsEditor(initialItem) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { item, savedText, isTextChanged, changes } =
+  const { item, isTextChanged, adoptItem, changes } =
     useNewsItemChanges(initialItem);
   const form = useForm({
     resolver: valibotResolver(draftSchema),
-    defaultValues: savedText,
+    defaultValues: getFormValues(initialItem),
   });
   const text = useWatch({ control: form.control });
   const hasUnsavedChanges = isTextChanged(text);
@@ -44,6 +50,11 @@ export function useNewsEditor(initialItem) {
     useDiscardGuard(hasUnsavedChanges);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [pendingAction, setPendingAction] = useState(null);
+  const [fetchItem] = useLazyGetLabNewsItemQuery();
+  const { savedCopy, handleError, closeConflict } = useSaveConflict(
+    'news_item_changed',
+    () => fetchItem(item.id),
+  );
 
   const [sendAction] = useMutationRunner(
     [action => changes[action.name](action)],
@@ -55,6 +66,7 @@ export function useNewsEditor(initialItem) {
           navigation.goBack();
         }
       },
+      onError: handleError,
       onRetry: runAction,
     },
   );
@@ -75,7 +87,7 @@ export function useNewsEditor(initialItem) {
     return validText;
   }
 
-  async function runAction({ name, file }) {
+  async function runAction({ name, file, version }) {
     if (pendingAction) {
       return;
     }
@@ -84,10 +96,19 @@ export function useNewsEditor(initialItem) {
     const isBodyRequired = name === 'publish' || Boolean(item?.publishedAt);
     const validText = isSavingText && (await validateText({ isBodyRequired }));
     if (validText || !isSavingText) {
-      await sendAction({ name, file, text: validText });
+      await sendAction({ name, file, version, text: validText });
     }
     setPendingAction(null);
   }
+
+  const conflictSheetProps = {
+    onKeep() {
+      adoptItem(savedCopy);
+      form.reset(getFormValues(savedCopy));
+    },
+    onReplace: () => runAction({ name: 'save', version: savedCopy.version }),
+    onClose: closeConflict,
+  };
 
   return {
     item,
@@ -95,6 +116,8 @@ export function useNewsEditor(initialItem) {
     text,
     hasUnsavedChanges,
     discardSheetProps,
+    savedCopy,
+    conflictSheetProps,
     isPreviewing,
     setIsPreviewing,
     pendingAction,

@@ -10,8 +10,8 @@ import {
 
 const EMPTY_TEXT = { title: '', body: '' };
 
-function getText(item) {
-  return item ? { title: item.title, body: item.body } : EMPTY_TEXT;
+function getText({ title, body, version }) {
+  return { title, body, version };
 }
 
 /**
@@ -20,7 +20,10 @@ function getText(item) {
  */
 export function useNewsItemChanges(initialItem) {
   const [item, setItem] = useState(initialItem);
-  const [savedText, setSavedText] = useState(getText(initialItem));
+  // The text that the edit started from. `item` may already hold a colleague's newer text.
+  const [savedText, setSavedText] = useState(
+    getText(initialItem ?? EMPTY_TEXT),
+  );
   const [saveItem] = useSaveNewsItemMutation();
   const [publishItem] = usePublishNewsItemMutation();
   const [unpublishItem] = useUnpublishNewsItemMutation();
@@ -30,6 +33,11 @@ export function useNewsItemChanges(initialItem) {
 
   function isTextChanged({ title, body }) {
     return title.trim() !== savedText.title || body.trim() !== savedText.body;
+  }
+
+  function adoptItem(savedItem) {
+    setItem(savedItem);
+    setSavedText(getText(savedItem));
   }
 
   async function trackResult(request) {
@@ -44,21 +52,21 @@ export function useNewsItemChanges(initialItem) {
     return result;
   }
 
-  async function saveText(text) {
+  async function saveText(text, version = savedText.version) {
     if (item && !isTextChanged(text)) {
       return { data: item };
     }
     const result = await trackResult(
-      saveItem({ newsItemId: item?.id, ...text }),
+      saveItem({ newsItemId: item?.id, ...text, version }),
     );
     if (result.data) {
-      setSavedText(text);
+      adoptItem(result.data);
     }
     return result;
   }
 
   const changes = {
-    save: ({ text }) => saveText(text),
+    save: ({ text, version }) => saveText(text, version),
     async publish({ text }) {
       const saved = await saveText(text);
       return saved.error ? saved : trackResult(publishItem(saved.data.id));
@@ -74,5 +82,5 @@ export function useNewsItemChanges(initialItem) {
     delete: () => trackResult(deleteItem(item.id)),
   };
 
-  return { item, savedText, isTextChanged, changes };
+  return { item, isTextChanged, adoptItem, changes };
 }

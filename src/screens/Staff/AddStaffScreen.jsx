@@ -5,9 +5,9 @@ import * as v from 'valibot';
 import { buildRequiredTextSchema } from '../../api/formSchemas';
 import { vStaffRequest } from '../../api/generated/schemas';
 import { useAddStaffMemberMutation } from '../../api/staffApi';
+import { EditorScreen } from '../../components/EditorScreen';
 import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
-import { EditorScreen } from '../Business/EditorScreen';
 
 // The server checks the address's syntax.
 const staffSchema = v.object({

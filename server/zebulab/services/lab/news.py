@@ -5,16 +5,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.adapters.images import (
-    JPEG_MEDIA_TYPE,
-)
+from zebulab.adapters.images import JPEG_MEDIA_TYPE
 from zebulab.clock import get_now
-from zebulab.errors import InvalidFieldsError
+from zebulab.domain.versions import compute_version, is_stale_save
+from zebulab.errors import ConflictError, InvalidFieldsError
 from zebulab.models.files import StoredFile
 from zebulab.models.news import NewsItem
 from zebulab.schemas.common import Page, PageQuery
 from zebulab.schemas.live_events import LiveEventType
-from zebulab.schemas.news import NewsDetail, NewsItemRequest, NewsSummary
+from zebulab.schemas.news import LabNewsDetail, NewsItemRequest, NewsItemUpdate, NewsSummary
 from zebulab.services.lab.images import convert_uploaded_image
 from zebulab.services.news import ALL_SUMMARIES, sign_image_url
 from zebulab.services.pagination import Keyset, fetch_page
@@ -32,6 +31,10 @@ def sign_draft_image(settings: Settings, item: NewsSummary) -> None:
         item.image_url = sign_image_url(settings, item.image_url)
 
 
+def compute_text_version(title: str, body: str) -> UUID:
+    return compute_version(NewsItemRequest.model_construct(title=title, body=body))
+
+
 async def list_items(
     session: AsyncSession, *, settings: Settings, query: PageQuery
 ) -> Page[NewsSummary]:
@@ -43,9 +46,10 @@ async def list_items(
     return page
 
 
-async def get_item(session: AsyncSession, *, settings: Settings, item_id: UUID) -> NewsDetail:
+async def get_item(session: AsyncSession, *, settings: Settings, item_id: UUID) -> LabNewsDetail:
     statement = ALL_SUMMARIES.add_columns(NewsItem.body).where(NewsItem.id == item_id)
-    item = NewsDetail(**await fetch_row(session, statement, {}, object_name="news item"))
+    row = await fetch_row(session, statement, {}, object_name="news item")
+    item = LabNewsDetail(**row, version=compute_text_version(row["title"], row["body"]))
     sign_draft_image(settings, item)
     return item
 
@@ -72,8 +76,13 @@ async def create_draft(session: AsyncSession, *, request: NewsItemRequest) -> UU
     return item.id
 
 
-async def update_item(session: AsyncSession, *, item_id: UUID, request: NewsItemRequest) -> None:
+async def update_item(session: AsyncSession, *, item_id: UUID, request: NewsItemUpdate) -> None:
     item = await lock_item(session, item_id)
+    stored_version = compute_text_version(item.title, item.body)
+    if is_stale_save(version=request.version, stored_version=stored_version, content=request):
+        raise ConflictError(
+            "news_item_changed", "A colleague changed this news item while you were editing it."
+        )
     if item.published_at:
         require_body(request.body)
     item.title, item.body = request.title, request.body

@@ -1,0 +1,39 @@
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useTheme } from '../../context/ThemeContext';
+
+/** `children` show what the colleague saved. Either choice also calls `onClose`. */
+export function SaveConflictSheet({ onKeep, onReplace, onClose, children }) {
+  const { tw } = useTheme();
+
+  function closeAndRun(action) {
+    onClose();
+    action();
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title="A colleague saved changes first"
+      message="Yours are not saved. Keep theirs and edit again, or replace theirs with yours."
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label="Keep saved version"
+            onPress={() => closeAndRun(onKeep)}
+          />
+          <Button
+            label="Replace with mine"
+            variant="secondary"
+            tone="red"
+            onPress={() => closeAndRun(onReplace)}
+          />
+        </>
+      }
+    >
+      <Card style={tw`gap-3`}>{children}</Card>
+    </BottomSheet>
+  );
+}
