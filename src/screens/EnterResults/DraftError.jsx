@@ -37,11 +37,13 @@ export function DraftError({ cell, isEditable, draftStore }) {
             <Button
               label="Keep saved value"
               variant="link"
+              style={tw`min-h-12`}
               onPress={() => draftStore.discardCell(cell)}
             />
             <Button
               label="Replace with mine"
               variant="link"
+              style={tw`min-h-12`}
               onPress={handleReplace}
             />
           </View>
@@ -51,7 +53,7 @@ export function DraftError({ cell, isEditable, draftStore }) {
         <Button
           label="Retry"
           variant="link"
-          style={tw`self-start`}
+          style={tw`min-h-12 self-start`}
           onPress={() => draftStore.saveAll()}
         />
       )}

@@ -8,13 +8,14 @@ const MAX_VALUE_LENGTH = 500;
 const NUMBER_WIDTH = 92;
 const WORD_WIDTH = 136;
 
+// The decimal keypads lack "<", ">" and the minus. Android's password layout has a number row.
+const NUMERIC_KEYBOARD_TYPES = {
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+};
+
 // No selectTextOnFocus: a selection applied after the first keystroke turns "3.1" into ".1".
 const NUMERIC_PROPS = {
-  // The decimal keypads lack "<", ">" and the minus. Android's password layout has a number row.
-  keyboardType: Platform.select({
-    ios: 'numbers-and-punctuation',
-    android: 'visible-password',
-  }),
   autoCorrect: false,
   autoCapitalize: 'none',
   autoComplete: 'off',
@@ -58,7 +59,10 @@ export function ResultInput({ cell, onBlur, ...inputProps }) {
         },
       ]}
       {...(isNumeric
-        ? NUMERIC_PROPS
+        ? {
+            ...NUMERIC_PROPS,
+            keyboardType: NUMERIC_KEYBOARD_TYPES[Platform.OS],
+          }
         : { multiline: true, textAlignVertical: 'top' })}
       {...inputProps}
     />

@@ -4,7 +4,22 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
-import { describeSample } from '../LabOrder/labSamples';
+import { formatSampleType, formatSpecies } from '../../utils/labels';
+import { joinDetails } from '../../utils/text';
+
+// A longer ID takes the header's full width, where it needs fewer lines.
+const MAX_INLINE_ANIMAL_REF_LENGTH = 20;
+
+function HeaderText(textProps) {
+  const { tw } = useTheme();
+  return (
+    <AppText
+      maxFontSizeMultiplier={1.4}
+      style={tw`text-center`}
+      {...textProps}
+    />
+  );
+}
 
 export function SampleSwitcher({
   samples,
@@ -13,7 +28,8 @@ export function SampleSwitcher({
   onSelect,
 }) {
   const { tw } = useTheme();
-  const sample = samples[currentIndex];
+  const { animalRef, species, sampleType, code } = samples[currentIndex];
+  const isLongAnimalRef = animalRef.length > MAX_INLINE_ANIMAL_REF_LENGTH;
 
   function renderButton(label, icon, targetSample) {
     return (
@@ -29,28 +45,30 @@ export function SampleSwitcher({
   }
 
   return (
-    <View style={tw`flex-row items-center gap-2`}>
-      {renderButton('Previous sample', ChevronLeft, samples[currentIndex - 1])}
-      <View style={tw`flex-1`}>
-        <AppText
-          weight="semibold"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
-          style={tw`text-center`}
-        >
-          {describeSample(sample)}
-        </AppText>
-        <AppText
-          variant="caption"
-          tone="muted"
-          isMono
-          maxFontSizeMultiplier={1.4}
-          style={tw`text-center`}
-        >
-          {sample.code}
-        </AppText>
+    <View style={tw`gap-1`}>
+      {isLongAnimalRef && (
+        <HeaderText weight="semibold">{animalRef}</HeaderText>
+      )}
+      <View style={tw`flex-row items-center gap-2`}>
+        {renderButton(
+          'Previous sample',
+          ChevronLeft,
+          samples[currentIndex - 1],
+        )}
+        <View style={tw`flex-1`}>
+          <HeaderText weight="semibold">
+            {joinDetails(
+              !isLongAnimalRef && animalRef,
+              formatSpecies(species),
+              formatSampleType(sampleType),
+            )}
+          </HeaderText>
+          <HeaderText variant="caption" tone="muted" isMono>
+            {code}
+          </HeaderText>
+        </View>
+        {renderButton('Next sample', ChevronRight, samples[currentIndex + 1])}
       </View>
-      {renderButton('Next sample', ChevronRight, samples[currentIndex + 1])}
     </View>
   );
 }

@@ -1,16 +1,4 @@
-import { formatSampleType, formatSpecies } from '../../utils/labels';
-import { joinDetails } from '../../utils/text';
-
 export const OPEN_STATUSES = ['received', 'processing'];
-
-/** "Bruno · Dog · Serum" */
-export function describeSample({ animalRef, species, sampleType }) {
-  return joinDetails(
-    animalRef,
-    formatSpecies(species),
-    formatSampleType(sampleType),
-  );
-}
 
 /** Returns the first sample that takes results after `samples[currentIndex]`, wrapping around. */
 export function findNextOpenSample(samples, currentIndex = -1) {

@@ -1,32 +1,22 @@
-import Newspaper from 'lucide-react-native/icons/newspaper';
 import Plus from 'lucide-react-native/icons/plus';
 import { useListLabNewsInfiniteQuery } from '../../api/newsApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { NewsCard } from '../News/NewsCard';
+import { NewsList } from '../News/NewsList';
 import { NewsStatusBadge } from './NewsStatusBadge';
 
 export function NewsAdminScreen({ navigation }) {
   const query = useListLabNewsInfiniteQuery();
-  useRefetchOnFocus(query.refetch);
 
   return (
     <Screen>
       <ScreenHeader title="News" />
-      <PagedList
+      <NewsList
         query={query}
-        empty={
-          <EmptyState
-            icon={Newspaper}
-            title="No news yet"
-            message="Write the first item to tell clients and veterinarians about a new service or an update."
-          />
-        }
+        emptyMessage="Write the first item to tell clients and veterinarians about a new service or an update."
         renderItem={({ item }) => (
           <NewsCard
             item={item}

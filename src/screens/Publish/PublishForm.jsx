@@ -72,17 +72,21 @@ export function PublishForm({ order, preview }) {
     runAfterSave(() => navigation.navigate(routeName, params));
   }
 
-  const isEmptyAmendment =
-    order.amendmentReason !== null &&
-    preview.changes.length === 0 &&
-    !autosave.hasUnsavedChanges;
-  const refusal =
-    order.publishRefusal ??
-    (isEmptyAmendment
-      ? 'Nothing differs from the published report yet.'
-      : null) ??
-    (isOffline ? 'Publishing needs a connection.' : null) ??
-    (upload.isUploading ? 'Wait for the file to finish uploading.' : null);
+  function getRefusal() {
+    if (order.publishRefusal) {
+      return order.publishRefusal;
+    }
+    const hasChanges = preview.changes.length > 0 || autosave.hasUnsavedChanges;
+    if (order.amendmentReason && !hasChanges) {
+      return 'Nothing differs from the published report yet.';
+    }
+    if (isOffline) {
+      return 'Publishing needs a connection.';
+    }
+    return upload.isUploading ? 'Wait for the file to finish uploading.' : null;
+  }
+
+  const refusal = getRefusal();
   return (
     <>
       <ScrollScreen>

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
@@ -24,7 +23,6 @@ export function ReceiveScreen({ navigation, route }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollRef = useRef(null);
   const [selection, setSelection] = useState(null);
@@ -56,7 +54,6 @@ export function ReceiveScreen({ navigation, route }) {
 
   return (
     <Screen style={[tw`bg-night`, { paddingTop: insets.top }]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <ScrollScreen ref={scrollRef} contentContainerStyle={tw`gap-0 p-0`}>
         <ScannerView
           title="Receive"
@@ -69,7 +66,7 @@ export function ReceiveScreen({ navigation, route }) {
           ]}
         />
         <View
-          style={tw`-mt-6 grow gap-3 rounded-t-3xl bg-background px-4 pt-4`}
+          style={tw`-mx-px -mt-6 grow gap-3 rounded-t-3xl border border-b-0 border-border bg-background px-4 pt-4`}
         >
           <CodeField onScan={enqueueCode} onMatch={handleMatch} />
           <View style={tw`-mx-4 -my-1.5`}>
