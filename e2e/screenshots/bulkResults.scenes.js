@@ -3,7 +3,11 @@ import {
   createPartlyReceivedOrder,
   openAnalyteList,
 } from '../support/bulkResults';
-import { pressButton, typeValues } from '../support/labScreens';
+import {
+  openFirstAnalysis,
+  pressButton,
+  typeValues,
+} from '../support/labScreens';
 
 test('list', async ({ openApp, capture }) => {
   const order = await createPartlyReceivedOrder(24, {
@@ -36,11 +40,7 @@ test('analyses', async ({ openApp, capture }) => {
   await expect(page.getByText(/samples? in \d+ order/).first()).toBeVisible();
   await capture(page);
 
-  await page
-    .getByRole('button', { name: /samples? in \d+ order/ })
-    .first()
-    .click();
-  await expect(page.getByText('Orders waiting')).toBeVisible();
+  await openFirstAnalysis(page);
   await expect(page.getByRole('button', { name: /ZL-/ }).first()).toBeVisible();
   await capture(page, { name: 'analysis-orders' });
 });

@@ -9,7 +9,6 @@ import {
   TEST_LOGINS,
 } from '../support';
 import {
-  lookUpCode,
   METABOLIC_PROFILE,
   openLabOrder,
   openSampleSheet,
@@ -76,38 +75,4 @@ test('enter results', async ({ openApp, capture }) => {
   await typeValues(page, 'Ct', ['x']);
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, { name: 'invalid-value' });
-});
-
-test('long names', async ({ openApp, capture }) => {
-  const client = await createClient({
-    displayName: 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz',
-    businessName:
-      'Northumberland and Borders Pedigree Livestock Partnership Co',
-    farm: {
-      name: 'Llanfairpwllgwyngyll Upper Valley Heifer Rearing Unit Number',
-    },
-  });
-  const order = await createOrder(client, {
-    status: 'in_progress',
-    samples: buildSamples(2, {
-      animalRef: 'Glenmuir Highland Princess Rosalind the Third UK123456700388',
-    }),
-  });
-  const page = await openApp(TEST_LOGINS.lab);
-  await lookUpCode(page, order.samples[0].code);
-  await expect(page.getByText('Undo receipt')).toBeVisible();
-  await capture(page, { name: 'long-names-receive' });
-
-  await page.getByRole('button', { name: client.farm.name }).click();
-  await expect(page.getByText('Ordered by')).toBeVisible();
-  await capture(page, { name: 'long-names-order' });
-
-  await pressButton(page, 'Enter as a list');
-  await expect(page.getByText('0 of 2 saved')).toBeVisible();
-  await capture(page, { name: 'long-names-list' });
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Enter results');
-  await expect(page.getByText('0 of 1 saved')).toBeVisible();
-  await capture(page, { name: 'long-names-results' });
 });

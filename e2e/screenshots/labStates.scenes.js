@@ -1,21 +1,33 @@
-import { TOKEN_KEY } from '../../dev/preview/services/tokenStore';
 import {
   blockLiveEvents,
   createClient,
   createOrder,
   expect,
+  setOffline,
   test,
   TEST_LOGINS,
 } from '../support';
 import { openStaff, openTab } from '../support/accountScreens';
+import { openPublishScreen } from '../support/attachments';
 import { openAnalysis, openCatalogue } from '../support/catalogueScreens';
-import { openLabOrder, pressButton } from '../support/labScreens';
 import {
-  captureLoadStates,
-  captureOffline,
+  openFirstAnalysis,
+  openLabOrder,
+  pressButton,
+} from '../support/labScreens';
+import {
   respondWithEmptyList,
+  restartWithoutCache,
 } from '../support/labStates';
+import { openNewsAdmin } from '../support/news';
+import {
+  captureFailedRefresh,
+  captureOffline,
+  interceptRequests,
+  replaceResponse,
+} from '../support/requestStates';
 import { pasteLines } from '../support/resultImport';
+import { fillSearch } from '../support/search';
 
 const openLabApp = openApp =>
   openApp(TEST_LOGINS.lab, { beforeLoad: blockLiveEvents });
@@ -29,19 +41,23 @@ async function openReceivedOrder(openApp) {
   return page;
 }
 
-/** Restarts the app without its saved queries. */
-async function restartWithoutCache(page) {
-  await page.addInitScript(tokenKey => {
-    const token = localStorage.getItem(tokenKey);
-    localStorage.clear();
-    localStorage.setItem(tokenKey, token);
-  }, TOKEN_KEY);
-  await page.reload();
+/** Captures the loading and error states of the screen that `openScreen` opens, then loads it. */
+async function captureLoadStates(
+  page,
+  capture,
+  { name, pathPrefix, openScreen },
+) {
+  const captureRequestStates = await interceptRequests(page, pathPrefix);
+  await openScreen();
+  await captureRequestStates(capture, name);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
 }
 
-/** Captures the loading, error and offline states of a screen. */
+/** Like `captureLoadStates`, then the content after a failed refresh and while offline. */
 async function captureStates(page, capture, screen) {
   await captureLoadStates(page, capture, screen);
+  await captureFailedRefresh(page, capture, screen.name);
   await captureOffline(page, capture, screen.name);
 }
 
@@ -138,5 +154,78 @@ test('staff', async ({ openApp, capture }) => {
     name: 'staff',
     pathPrefix: '/lab/staff',
     openScreen: () => openStaff(page),
+  });
+});
+
+test('by analysis', async ({ openApp, capture }) => {
+  const page = await openLabApp(openApp);
+  await openTab(page, 'Worklist');
+  await captureStates(page, capture, {
+    name: 'by analysis',
+    pathPrefix: '/lab/worklist/analyses',
+    openScreen: () => pressButton(page, 'Show by analysis'),
+  });
+  await captureStates(page, capture, {
+    name: 'orders waiting',
+    pathPrefix: '/lab/worklist',
+    openScreen: () => openFirstAnalysis(page),
+  });
+});
+
+test('nothing waiting', async ({ openApp, capture }) => {
+  const page = await openApp(TEST_LOGINS.lab, {
+    beforeLoad: newPage => respondWithEmptyList(newPage, '/lab/worklist'),
+  });
+  const emptyTitle = page.getByText('Nothing to test').last();
+  await openTab(page, 'Worklist');
+  await pressButton(page, 'Show by analysis');
+  await openFirstAnalysis(page);
+  await expect(emptyTitle).toBeVisible();
+  await capture(page, { name: 'orders waiting empty' });
+
+  await replaceResponse(page, '**/lab/worklist/analyses', { analyses: [] });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Show by order');
+  await pressButton(page, 'Show by analysis');
+  await expect(emptyTitle).toBeVisible();
+  await capture(page, { name: 'by analysis empty' });
+});
+
+test('search', async ({ openApp, capture }) => {
+  const page = await openLabApp(openApp);
+  await pressButton(page, 'Search orders');
+  await captureLoadStates(page, capture, {
+    name: 'search',
+    pathPrefix: '/search',
+    openScreen: () => fillSearch(page, 'orders', 'Zanzibar'),
+  });
+  await expect(page.getByText('No orders match')).toBeVisible();
+  await capture(page, { name: 'search no match' });
+
+  await setOffline(page, true);
+  await fillSearch(page, 'orders', 'Daisy');
+  await expect(page.getByText('Search needs a connection')).toBeVisible();
+  await capture(page, { name: 'search offline' });
+});
+
+// Publish has loaded the preview, so this screen has no loading or error state.
+test('report preview', async ({ openApp, capture }) => {
+  const { labPage: page } = await openPublishScreen(openApp);
+  await page.getByRole('button', { name: /^Preview report/ }).click();
+  await expect(page.getByRole('button', { name: 'View PDF' })).toBeVisible();
+  await captureFailedRefresh(page, capture, 'report preview');
+  await captureOffline(page, capture, 'report preview');
+});
+
+test('news', async ({ openApp, capture }) => {
+  const page = await openNewsAdmin(openApp, { beforeLoad: blockLiveEvents });
+  const card = page.getByRole('button', { name: /^Packing/ });
+  await expect(card).toBeVisible();
+  await captureFailedRefresh(page, capture, 'news');
+  await captureOffline(page, capture, 'news');
+  await captureLoadStates(page, capture, {
+    name: 'news editor',
+    pathPrefix: '/lab/news/',
+    openScreen: () => card.click(),
   });
 });

@@ -9,7 +9,8 @@ import {
   test,
   TEST_LOGINS,
 } from '../support';
-import { pressButton } from '../support/labScreens';
+import { lookUpCode, pressButton } from '../support/labScreens';
+import { captureInFlight } from '../support/requestStates';
 import { openReceiveTab, scanCode, setCameraStatus } from '../support/scanner';
 
 const MISSING_INDEXES = [9, 23, 24];
@@ -71,4 +72,24 @@ test('offline', async ({ openApp, capture }) => {
   await scanCode(page, 'ZL-2020-999999-S1');
   await expect(page.getByText('Not confirmed', { exact: true })).toBeVisible();
   await capture(page);
+});
+
+test('box', async ({ openApp, capture }) => {
+  const client = await createClient();
+  const order = await createOrder(client);
+  const cancelledOrder = await createOrder(client, { status: 'cancelled' });
+  const page = await openApp(TEST_LOGINS.lab);
+  await lookUpCode(page, order.code);
+  await hideScanField(page);
+  await captureInFlight(page, capture, {
+    name: 'receiving',
+    pathPrefix: `/lab/orders/${order.id}/receive`,
+    startAction: () => pressButton(page, 'Receive all 2'),
+  });
+  await expect(page.getByText('2 samples received')).toBeVisible();
+  await capture(page, { name: 'received' });
+
+  await lookUpCode(page, cancelledOrder.code);
+  await expect(page.getByRole('alert')).toContainText(client.business.name);
+  await capture(page, { name: 'receipt refused' });
 });

@@ -34,6 +34,15 @@ export async function openSampleSheet(page, order, sampleIndex = 1) {
   await expect(page.getByText(/of \d+ saved/).first()).toBeVisible();
 }
 
+/** Starts on the worklist by analysis. */
+export async function openFirstAnalysis(page) {
+  await page
+    .getByRole('button', { name: /samples? in \d+ order/ })
+    .first()
+    .click();
+  await expect(page.getByText('Orders waiting')).toBeVisible();
+}
+
 /** Types `values` down the fields, from `firstAnalyteName`, with Enter after each. */
 export async function typeValues(page, firstAnalyteName, values) {
   await getResultInput(page, firstAnalyteName).click();
