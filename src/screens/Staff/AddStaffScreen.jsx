@@ -28,6 +28,14 @@ export function AddStaffScreen() {
   });
   const addMutation = useAddStaffMemberMutation();
 
+  function handleError(error) {
+    const isEmailTaken = error.code === 'account_exists';
+    if (isEmailTaken) {
+      form.setError('email', { type: 'server', message: error.reason });
+    }
+    return isEmailTaken;
+  }
+
   return (
     <EditorScreen
       title="Add colleague"
@@ -35,6 +43,7 @@ export function AddStaffScreen() {
       lastFieldName="email"
       mutation={addMutation}
       successMessage="Colleague added"
+      onError={handleError}
     >
       <Notice message="Staff see every order and result, so check the address. Your colleague gets an e-mail that explains how to sign in." />
       <FormField
