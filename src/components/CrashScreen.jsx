@@ -2,9 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useContext, useEffect } from 'react';
-import { StatusBar } from 'react-native';
 import { useServices } from '../context/ServicesContext';
-import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -18,7 +16,6 @@ const TITLE = 'This screen stopped working';
  * @param {{onRetry: () => void}} props
  */
 export function CrashScreen({ onRetry }) {
-  const { isDark } = useTheme();
   const { splashScreen } = useServices();
   const navigation = useContext(NavigationContext);
   useAnnouncement(TITLE);
@@ -30,9 +27,6 @@ export function CrashScreen({ onRetry }) {
 
   return (
     <Screen>
-      {!navigation && (
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      )}
       <ScreenHeader
         title="Zebu Lab"
         leading={navigation?.canGoBack() ? 'back' : 'none'}
