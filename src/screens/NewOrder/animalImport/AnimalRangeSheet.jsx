@@ -17,8 +17,8 @@ import {
 const DEFAULT_VALUES = { name: '', first: '1', last: '' };
 
 function formatPreview(animalRefs) {
-  return animalRefs.length > 3
-    ? `${animalRefs[0]}, ${animalRefs[1]} … ${animalRefs[animalRefs.length - 1]}`
+  return animalRefs.length > 2
+    ? `${animalRefs[0]} to ${animalRefs[animalRefs.length - 1]}`
     : animalRefs.join(', ');
 }
 
