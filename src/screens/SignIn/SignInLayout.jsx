@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Gradient } from '../../components/Gradient';
@@ -13,7 +12,6 @@ import { BrandHero } from './BrandHero';
 export function SignInLayout({ title, message, children }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen>
@@ -26,7 +24,6 @@ export function SignInLayout({ title, message, children }) {
         style={tw`bg-card`}
         contentContainerStyle={tw`gap-0 px-0 py-0`}
       >
-        {isFocused && <StatusBar barStyle="light-content" />}
         <BrandHero />
         <View
           style={[
