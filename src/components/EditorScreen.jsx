@@ -11,7 +11,7 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollScreen } from './ScrollScreen';
 
-/** A form screen that saves through `mutation` and then goes back. */
+/** A form screen that saves through `mutation` and then goes back. `buildArgument` and `onError` go to `useFormSubmit`. */
 export function EditorScreen({
   title,
   form,
@@ -19,6 +19,7 @@ export function EditorScreen({
   mutation,
   buildArgument,
   successMessage,
+  onError,
   children,
 }) {
   const navigation = useNavigation();
@@ -30,6 +31,7 @@ export function EditorScreen({
   const scrollRef = useScrollToLastField(form, lastFieldName);
   const [submitForm, { isLoading }] = useFormSubmit(form, mutation, {
     buildArgument,
+    onError,
     onSuccess() {
       showToast({ tone: 'success', message: successMessage });
       allowLeaving();

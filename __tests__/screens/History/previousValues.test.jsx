@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import {
-  BUSINESS,
-  buildPage,
-  CLIENT,
-  FARM,
-} from '../../../dev/testing/accountFixtures';
-import { pressControl, startApp } from '../../../dev/testing/appDriver';
+import { BUSINESS } from '../../../dev/testing/accountFixtures';
+import { pressControl } from '../../../dev/testing/appDriver';
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import {
   ANIMAL_ID,
   buildNumericResult,
   buildSource,
 } from '../../../dev/testing/historyFixtures';
+import { openReportsTab } from '../../../dev/testing/reportDriver';
 import {
   buildReport,
   buildReportSample,
@@ -27,17 +23,12 @@ async function openReport({
 }) {
   const sample = buildReportSample(1, { animalId });
   const report = buildReport({ samples: [sample], status });
-  const api = new FakeApi()
-    .respond('GET /farms', buildPage([FARM]))
-    .respond('GET /reports', buildPage([report]))
-    .respond(`GET /reports/${REPORT_ID}`, report)
-    .respond(PREVIOUS_ROUTE, {
-      businessId: BUSINESS.id,
-      orderId: report.orderId,
-      items: [{ ...previous, ...buildSource(0), sampleId: sample.id }],
-    });
-  await startApp({ api, user: CLIENT });
-  await pressControl('Reports', 'tab');
+  const api = new FakeApi().respond(PREVIOUS_ROUTE, {
+    businessId: BUSINESS.id,
+    orderId: report.orderId,
+    items: [{ ...previous, ...buildSource(0), sampleId: sample.id }],
+  });
+  await openReportsTab(report, api);
   await pressControl(/Bruno/);
   return api;
 }

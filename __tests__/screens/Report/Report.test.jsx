@@ -1,16 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildPage, CLIENT, FARM } from '../../../dev/testing/accountFixtures';
-import {
-  flushRequests,
-  pressControl,
-  startApp,
-} from '../../../dev/testing/appDriver';
-import { FakeApi } from '../../../dev/testing/FakeApi';
+import { FARM } from '../../../dev/testing/accountFixtures';
+import { flushRequests, pressControl } from '../../../dev/testing/appDriver';
+import { openReportsTab } from '../../../dev/testing/reportDriver';
 import {
   buildReport,
   buildReportSample,
   buildResult,
-  REPORT_ID,
 } from '../../../dev/testing/reportFixtures';
 
 const HIGH_UREA = buildResult({
@@ -28,18 +23,8 @@ const UNTESTED_RESULT = buildResult({
   notTestedReason: 'Haemolysed',
 });
 
-async function openReports(report = buildReport()) {
-  const api = new FakeApi()
-    .respond('GET /farms', buildPage([FARM]))
-    .respond('GET /reports', buildPage([report]))
-    .respond(`GET /reports/${REPORT_ID}`, report);
-  const services = await startApp({ api, user: CLIENT });
-  await pressControl('Reports', 'tab');
-  return { api, services };
-}
-
 async function openReport(samples) {
-  const context = await openReports(buildReport({ samples }));
+  const context = await openReportsTab(buildReport({ samples }));
   await pressControl(/Bruno/);
   return context;
 }
@@ -70,7 +55,7 @@ const buildAnalyteSummary = (name, flag) => ({
 
 async function openHerdSummary(...analytes) {
   const herdSummaries = [{ analysisCode: 'KIDNEY', sampleCount: 2, analytes }];
-  await openReports(buildReport({ samples: buildHerd(2), herdSummaries }));
+  await openReportsTab(buildReport({ samples: buildHerd(2), herdSummaries }));
   await pressControl(/Bruno/);
 }
 
@@ -82,7 +67,7 @@ async function exportResults() {
 
 describe('Reports', () => {
   it('requests the reports of the selected farm', async () => {
-    const { api } = await openReports();
+    const { api } = await openReportsTab(buildReport());
     await pressControl(/Filter by farm/);
     fireEvent.press(screen.getByText(FARM.name));
     await flushRequests();

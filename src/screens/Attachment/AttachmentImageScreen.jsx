@@ -51,7 +51,7 @@ export function AttachmentImageScreen({ route }) {
   const { title, ...fileRequest } = route.params;
   const skeleton = (
     <View accessible role="progressbar" aria-label="Loading">
-      <Skeleton style={tw`h-80`} />
+      <Skeleton style={tw`h-80 rounded-2xl`} />
     </View>
   );
   return (

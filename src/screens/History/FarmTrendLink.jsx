@@ -23,7 +23,7 @@ export function FarmTrendLink({ report, analysisCode, style }) {
   return (
     <ListRow
       title="Farm trend"
-      subtitle="Positive samples, report by report"
+      subtitle="Positives over time"
       icon={ChartColumn}
       style={style}
       onPress={() =>

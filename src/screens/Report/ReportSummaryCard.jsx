@@ -89,16 +89,6 @@ export function ReportSummaryCard({
           style={tw`self-start`}
         />
       )}
-      {summary && (
-        <>
-          <HerdSummary summary={summary} />
-          <FarmTrendLink
-            report={report}
-            analysisCode={summary.analysisCode}
-            style={tw`-my-2`}
-          />
-        </>
-      )}
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" tone="muted" isMono selectable>
           {code}
@@ -109,6 +99,16 @@ export function ReportSummaryCard({
           </AppText>
         )}
       </View>
+      {summary && (
+        <>
+          <HerdSummary summary={summary} />
+          <FarmTrendLink
+            report={report}
+            analysisCode={summary.analysisCode}
+            style={tw`-my-2`}
+          />
+        </>
+      )}
     </Card>
   );
 }
