@@ -1,6 +1,6 @@
 // Checks autolinking and runs codegen for both platforms. Neither needs an SDK.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import {
   existsSync,
   mkdtempSync,
@@ -18,7 +18,17 @@ function readManifest(directory) {
 }
 
 function runReactNative(...commandArguments) {
-  return execFileSync('react-native', commandArguments, { encoding: 'utf8' });
+  const { error, status, stdout, stderr } = spawnSync(
+    'react-native',
+    commandArguments,
+    { encoding: 'utf8' },
+  );
+  assert.ifError(error);
+  assert(
+    status === 0,
+    `react-native ${commandArguments.join(' ')} exited with status ${status}:\n${stdout}${stderr}`,
+  );
+  return { stdout, stderr };
 }
 
 function listNativeLibraries() {
@@ -43,12 +53,17 @@ function checkAutolinking(config, platform, libraries) {
 function checkCodegen(platform, specNames) {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'zebulab-codegen-'));
   try {
-    runReactNative(
+    const { stderr } = runReactNative(
       'codegen',
       '--platform',
       platform,
       '--outputPath',
       outputDirectory,
+    );
+    // For a library without spec files, codegen only warns, and writes empty output.
+    assert(
+      !stderr.includes('No modules to process'),
+      `Codegen on ${platform} found no spec file in the codegenConfig.jsSrcsDir of a library`,
     );
     const outputPaths = readdirSync(outputDirectory, { recursive: true });
     const missingNames = specNames.filter(
@@ -68,7 +83,7 @@ const libraries = listNativeLibraries();
 const specNames = libraries.flatMap(
   library => library.codegenConfig?.name ?? [],
 );
-const config = JSON.parse(runReactNative('config'));
+const config = JSON.parse(runReactNative('config').stdout);
 assert.equal(config.project.android.applicationId, APPLICATION_ID);
 
 for (const platform of ['android', 'ios']) {
