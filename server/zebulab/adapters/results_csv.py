@@ -36,14 +36,17 @@ COLUMN_NAMES = (
 NOT_TESTED = "Not tested"
 
 NUMBER_PATTERN = re.compile(r"-?\d+(\.\d+)?")
-# A spreadsheet whose list separator is the semicolon also starts a cell after each one.
-FORMULA_START_PATTERN = re.compile(r"(^|;)(?=[\s\"]*[=+\-@])")
+# A spreadsheet that expects another separator than the comma ignores the quotes, and starts a
+# cell after each such separator or line break.
+FORMULA_START_PATTERN = re.compile(r"(^|[;\t\r\n])(?=[\s\"]*[=+\-@])")
+WEEKDAY = r"(mon|tue|wed|thu|fri|sat|sun)"
 MONTH = (
     r"(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|t?ember|ober)?"
 )
 # Text that a spreadsheet converts to a number, amount, date, time or boolean.
 CONVERTIBLE_PATTERN = re.compile(
-    rf"true|false|(?=.*\d)([\d\s.,:/%()$£€+-]|e(?=[+-]?\d)(?<=\de)|{MONTH}|[ap]m)+", re.IGNORECASE
+    rf"true|false|(?=.*\d)([\d\s.,:/%()$£€+-]|(?<=\d)[et](?=[+-]?\d)|{MONTH}|{WEEKDAY}|[ap]m)+",
+    re.IGNORECASE,
 )
 # Converted too, but displayed unchanged.
 SHORT_INTEGER_PATTERN = re.compile(r"[1-9]\d{0,7}")
@@ -97,7 +100,8 @@ def render_results_csv(report: ReportDetail, time_zone: ZoneInfo) -> bytes:
         "Farm": escape_text(report.farm_name),
     }
     buffer = io.StringIO()
-    writer = csv.DictWriter(buffer, COLUMN_NAMES)
+    # LibreOffice also splits an unquoted cell at a semicolon or a tab.
+    writer = csv.DictWriter(buffer, COLUMN_NAMES, quoting=csv.QUOTE_ALL)
     writer.writeheader()
     for sample in report.samples:
         sample_cells: CsvRow = {
