@@ -120,6 +120,24 @@ describe('connection', () => {
     expect(getSocket().isClosed).toBe(false);
   });
 
+  test('replaces a ready socket that stops receiving', async () => {
+    await advanceTime(57000);
+
+    expect(FakeWebSocket.instances).toMatchObject([
+      { isClosed: true },
+      { isClosed: false },
+    ]);
+  });
+
+  test('keeps a socket that receives heartbeats', async () => {
+    for (let index = 0; index < 5; index += 1) {
+      await advanceTime(25000);
+      getSocket().emitEvent({ type: 'heartbeat' });
+    }
+
+    expect(FakeWebSocket.instances).toMatchObject([{ isClosed: false }]);
+  });
+
   test('reconnects at once on foreground', () => {
     emitAppStates('background', 'active');
 
@@ -176,6 +194,7 @@ describe('invalidation', () => {
     [{ type: 'notification_created' }, ['notifications']],
     [{ type: 'catalogue_changed' }, ['catalogue']],
     [{ type: 'ready' }, Object.keys(TAGS)],
+    [{ type: 'heartbeat' }, []],
     [{ type: 'unknown_type' }, []],
   ])('%j refetches %j', async (event, expectedNames) => {
     getSocket().emitEvent(event);

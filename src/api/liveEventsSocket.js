@@ -4,6 +4,8 @@ import { vLiveEvent } from './generated/schemas';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const READY_TIMEOUT_MS = 15000;
+// The server sends a heartbeat every 25 seconds. React Native hides protocol-level pings.
+const IDLE_TIMEOUT_MS = 60000;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30000;
 
@@ -45,14 +47,20 @@ export function openEventSocket({ apiUrl, token, onEvent, onUnauthenticated }) {
     failureCount += 1;
   }
 
+  /** A half-open connection never closes by itself. */
+  function restartTimeout(timeoutMs) {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(scheduleReconnect, timeoutMs);
+  }
+
   function handleMessage({ data }) {
+    restartTimeout(IDLE_TIMEOUT_MS);
     // A newer server may send event types that this version does not know.
     const { success, output: event } = v.safeParse(vMessage, data);
     if (!success) {
       return;
     }
     if (event.type === 'ready') {
-      clearTimeout(timeoutId);
       failureCount = 0;
     }
     onEvent(event);
@@ -73,7 +81,7 @@ export function openEventSocket({ apiUrl, token, onEvent, onUnauthenticated }) {
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
-    timeoutId = setTimeout(scheduleReconnect, READY_TIMEOUT_MS);
+    restartTimeout(READY_TIMEOUT_MS);
   }
 
   reconnect();
