@@ -23,7 +23,7 @@ const BARREL_IMPORTS = [
 
 function restrictImports(files, directories) {
   const pattern = {
-    regex: `^(\\.\\.?/)+(${directories.join('|')})(/|$)`,
+    regex: `^(\\.\\.?/)+(src/)?(${directories.join('|')})(/|$)`,
     message: `${files} must not import from: ${directories.join(', ')}.`,
   };
   return {
@@ -37,7 +37,7 @@ function restrictImports(files, directories) {
   };
 }
 
-const TOOLING_DIRECTORIES = ['dev', 'e2e', 'scripts'];
+const TOOLING_DIRECTORIES = ['__tests__', 'dev', 'e2e', 'scripts'];
 
 module.exports = [
   {
@@ -72,6 +72,7 @@ module.exports = [
     layer.map(directory =>
       restrictImports(`src/${directory}/**/*.{js,jsx}`, [
         ...TOOLING_DIRECTORIES,
+        'App',
         'native',
         ...LAYERS.slice(0, index).flat(),
       ]),
@@ -81,6 +82,13 @@ module.exports = [
     files: ['src/**/*.{js,jsx}'],
     rules: {
       'no-restricted-globals': ['error', 'document', 'localStorage', 'window'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportExpression, CallExpression[callee.name='require']",
+          message: 'Use a static import, which no-restricted-imports checks.',
+        },
+      ],
     },
   },
   {
