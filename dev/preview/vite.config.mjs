@@ -1,5 +1,5 @@
 import { transformAsync } from '@babel/core';
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 import { DEV_PORTS } from '../environment.js';
 
 const extensions = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
@@ -48,10 +48,26 @@ function createProxy(prefix, port) {
   };
 }
 
-export function createViteConfig(ports) {
+/** A closing tab resets its WebSocket, which Vite's proxy would log as an error. */
+function createPreviewLogger(logLevel) {
+  const logger = createLogger(logLevel, { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    const isClosedSocket =
+      message.includes('ws proxy') &&
+      ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+    if (!isClosedSocket) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
+export function createViteConfig(ports, logLevel = 'info') {
   return defineConfig({
     root: import.meta.dirname,
-    clearScreen: false,
+    logLevel,
+    customLogger: createPreviewLogger(logLevel),
     plugins: [workletsPlugin, phoneFramePlugin],
     define: { global: 'globalThis', __DEV__: true },
     resolve: {

@@ -54,10 +54,9 @@ function runRedis() {
 async function serveApp() {
   // React's development build reports warnings, which fail the tests.
   process.env.NODE_ENV = 'development';
-  const config = mergeConfig(createViteConfig(PORTS), {
+  const config = mergeConfig(createViteConfig(PORTS, 'error'), {
     configFile: false,
     mode: 'development',
-    logLevel: 'error',
     build: { outDir: path.join(OUTPUT_DIRECTORY, 'app'), emptyOutDir: true },
   });
   await build(config);
