@@ -1,11 +1,13 @@
-import { findWithdrawnReports } from '../../src/store/withdrawnReports';
+import {
+  findUnlistedReports,
+  findWithdrawnReports,
+} from '../../src/store/withdrawnReports';
 
-const buildHome = days => ({
-  latestReports: days.map(day => ({
-    id: day,
-    publishedAt: `2027-01-0${day}T10:00:00Z`,
-  })),
+const buildSummary = day => ({
+  id: day,
+  publishedAt: `2027-01-0${day}T10:00:00Z`,
 });
+const buildHome = days => ({ latestReports: days.map(buildSummary) });
 
 it.each([
   ['was displaced by a newer one', [3, 2, 1], [4, 3, 2], []],
@@ -18,4 +20,17 @@ it.each([
     buildHome(days),
   );
   expect(reports.map(report => report.id)).toEqual(expectedIds);
+});
+
+it.each([
+  ['newer than the last listed one', { id: 4 }, true],
+  ['older than the loaded pages', { id: 1 }, false],
+  ['listed', { id: 3 }, false],
+  ['still a draft', { id: 4, status: 'draft' }, false],
+])('classifies a saved report that is %s', (_name, fields, isExpected) => {
+  const report = { ...buildSummary(fields.id), status: 'published', ...fields };
+  const page = { items: [5, 3, 2].map(buildSummary), nextCursor: 'next' };
+  expect(findUnlistedReports([report], {}, { pages: [page] })).toEqual(
+    isExpected ? [report] : [],
+  );
 });

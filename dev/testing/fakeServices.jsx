@@ -54,17 +54,29 @@ export class FakeFileStorage {
   exportedFiles = [];
   /** The outcome of `downloadFile`. An Error makes it reject. */
   downloadResponse = { status: 200, errorBody: null };
+  downloadRelease = null;
+
+  /** Delays the outcome that each download had at its start. Returns a function that releases them. */
+  holdDownloads() {
+    let releaseDownloads;
+    this.downloadRelease = new Promise(resolve => {
+      releaseDownloads = resolve;
+    });
+    return releaseDownloads;
+  }
 
   downloadFile = async request => {
+    const response = this.downloadResponse;
     this.downloadRequests.push(request);
-    if (this.downloadResponse instanceof Error) {
-      throw this.downloadResponse;
+    await this.downloadRelease;
+    if (response instanceof Error) {
+      throw response;
     }
-    if (this.downloadResponse.status !== 200) {
-      return { ...this.downloadResponse, uri: null };
+    if (response.status !== 200) {
+      return { ...response, uri: null };
     }
     this.paths.add(request.path);
-    return { ...this.downloadResponse, uri: await this.findFile(request.path) };
+    return { ...response, uri: await this.findFile(request.path) };
   };
 
   findFile = async path => (this.paths.has(path) ? `file:///${path}` : null);

@@ -3,11 +3,7 @@ import * as v from 'valibot';
 import { buildAuthHeaders } from './apiClient';
 import { baseApi } from './baseApi';
 import { runInSession } from './baseQuery';
-import {
-  buildApiError,
-  SESSION_ENDED_ERROR,
-  UNREACHABLE_ERROR,
-} from './errors';
+import { buildApiError, UNREACHABLE_ERROR } from './errors';
 
 const errorBodySchema = v.fallback(v.pipe(v.string(), v.parseJson()), null);
 
@@ -28,21 +24,20 @@ async function requestFile({ url, path }, token, { config, fileStorage }) {
   }
 }
 
-async function loadFile({ url, path, isImmutable }, api) {
-  const { fileStorage } = api.extra;
+async function findOrRequestFile(request, token, extra) {
+  const { path, isImmutable } = request;
+  const uri = isImmutable && (await extra.fileStorage.findFile(path));
+  return uri ? { data: { path, uri } } : requestFile(request, token, extra);
+}
 
-  const result = await runInSession(api, async token => {
-    const uri = isImmutable && (await fileStorage.findFile(path));
-    return uri
-      ? { data: { path, uri } }
-      : requestFile({ url, path }, token, api.extra);
+async function loadFile(request, api) {
+  const result = await runInSession(api, token => {
+    const download = () => findOrRequestFile(request, token, api.extra);
+    const { offlineCache } = api.extra;
+    return offlineCache.runDownload(request.path, download);
   });
-
-  // A download can finish after the end of its session has emptied the storage.
-  if (result.error === SESSION_ENDED_ERROR) {
-    await fileStorage.deletePath(path);
-  }
-  return result;
+  // The file was deleted during its download, so the server decides on access again.
+  return result.isDeleted ? loadFile(request, api) : result;
 }
 
 export const filesApi = baseApi.injectEndpoints({

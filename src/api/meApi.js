@@ -46,6 +46,10 @@ export const meApi = baseApi.injectEndpoints({
   }),
 });
 
+const selectProfileQuery = meApi.endpoints.getProfile.select();
+
+export const selectProfile = state => selectProfileQuery(state).data;
+
 export const {
   useGetProfileQuery,
   useUpdateProfileMutation,

@@ -31,6 +31,8 @@ export class OfflineCache {
   entries = new Map();
   /** Least recently used first. */
   filePaths = new Set();
+  /** The running downloads, as `{ path, isDeleted }`. */
+  downloads = new Set();
   pendingOperation = Promise.resolve();
 
   constructor({ keyValueStore, fileStorage }) {
@@ -52,9 +54,9 @@ export class OfflineCache {
           this.keyValueStore.getItem(this.buildStorageKey(key)),
         ),
       );
-      index.cacheKeys.forEach((key, position) => {
-        if (values[position] !== null) {
-          this.entries.set(key, createEntry(values[position]));
+      index.cacheKeys.forEach((key, keyIndex) => {
+        if (values[keyIndex] !== null) {
+          this.entries.set(key, createEntry(values[keyIndex]));
         }
       });
     } catch (error) {
@@ -114,6 +116,30 @@ export class OfflineCache {
     this.writeIndex();
   }
 
+  /**
+   * Runs `download`, which stores the file `path`, and tracks that file.
+   * Resolves to its result, or to `{ isDeleted: true }`, leaving no file, if
+   * `path` is deleted in the meantime.
+   *
+   * @param {string} path
+   * @param {() => Promise<{ data?: object, error?: object }>} download
+   */
+  async runDownload(path, download) {
+    const state = { path, isDeleted: false };
+    this.downloads.add(state);
+    // `download` must not find, or lose, a file whose deletion is still queued.
+    await this.pendingOperation;
+    const result = await download().finally(() => this.downloads.delete(state));
+    if (state.isDeleted) {
+      await this.enqueueOperation(() => this.fileStorage.deletePath(path));
+      return { isDeleted: true };
+    }
+    if (result.data) {
+      this.trackFile(path);
+    }
+    return result;
+  }
+
   /** Records the use of a downloaded file, and deletes those beyond `MAX_FILE_COUNT`. */
   trackFile(path) {
     this.filePaths.delete(path);
@@ -124,6 +150,7 @@ export class OfflineCache {
 
   /** @param {(path: string) => boolean} predicate */
   deleteFiles(predicate) {
+    this.markDownloadsDeleted(predicate);
     for (const path of [...this.filePaths].filter(predicate)) {
       this.filePaths.delete(path);
       this.enqueueOperation(() => this.fileStorage.deletePath(path));
@@ -142,6 +169,7 @@ export class OfflineCache {
     this.userId = null;
     this.entries.clear();
     this.filePaths.clear();
+    this.markDownloadsDeleted(() => true);
     this.enqueueOperation(async () => {
       const keys = await this.keyValueStore.getAllKeys();
       await Promise.all(
@@ -152,6 +180,12 @@ export class OfflineCache {
     });
     const fileDeletion = this.fileStorage.deletePath('');
     return this.enqueueOperation(() => fileDeletion);
+  }
+
+  markDownloadsDeleted(predicate) {
+    for (const download of this.downloads) {
+      download.isDeleted ||= predicate(download.path);
+    }
   }
 
   findKeysToEvict() {

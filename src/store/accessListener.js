@@ -7,27 +7,30 @@ import {
 import { baseApi } from '../api/baseApi';
 import { isAccessDenied } from '../api/errors';
 import { farmsApi } from '../api/farmsApi';
+import { filesApi } from '../api/filesApi';
 import { homeApi } from '../api/homeApi';
 import { liveEventReceived } from '../api/liveEvents';
-import { meApi } from '../api/meApi';
+import { selectProfile } from '../api/meApi';
 import { ordersApi } from '../api/ordersApi';
 import { reportsApi } from '../api/reportsApi';
-import {
-  queryDataDeleted,
-  selectProvidedTags,
-  selectQueries,
-} from './queryCache';
-import { findWithdrawnReports } from './withdrawnReports';
+import { vetLinksApi } from '../api/vetLinksApi';
+import { purgeEntries, purgeFiles } from './cachePurge';
+import { queryDataDeleted, selectQueries } from './queryCache';
+import { findUnlistedReports, findWithdrawnReports } from './withdrawnReports';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
-const REPORT_KEY_PATTERN = /^getReport\("(.+)"\)$/;
 const RESULT_FIELD_PATTERN = /"(flag|headline|positiveCount)":/;
 
-const selectProfileQuery = meApi.endpoints.getProfile.select();
+const selectIsVet = state => selectProfile(state)?.role === 'vet';
 
 function matchOrderResults(orderId) {
   return (_cacheKey, json) =>
     json.includes(orderId) && RESULT_FIELD_PATTERN.test(json);
+}
+
+function matchProvisionalResults(businessId) {
+  return (_cacheKey, json) =>
+    json.includes(businessId) && json.includes('"provisional":true');
 }
 
 // Notifications and counts cover a business without naming it.
@@ -43,70 +46,80 @@ function getRequestedId(argument) {
   return text?.match(UUID_PATTERN)?.pop();
 }
 
+function getCacheKey(action) {
+  return action.meta.arg.queryCacheKey;
+}
+
+function getPreviousQuery(action, { getOriginalState }) {
+  return selectQueries(getOriginalState())[getCacheKey(action)];
+}
+
+/** The `businessId`s of the matching items that the response of `action` has lost. */
+function findLostBusinessIds(action, listenerApi, matchesItem = () => true) {
+  const listBusinessIds = (items = []) =>
+    items.filter(matchesItem).map(item => item.businessId);
+  const previousData = getPreviousQuery(action, listenerApi)?.data;
+  const businessIds = listBusinessIds(action.payload.items);
+  return [...new Set(listBusinessIds(previousData?.items))].filter(
+    businessId => !businessIds.includes(businessId),
+  );
+}
+
+function purgeObject(id, sourceKey) {
+  return dispatch => {
+    dispatch(purgeFiles(path => path.includes(id)));
+    dispatch(purgeEntries((key, json) => (key + json).includes(id), sourceKey));
+  };
+}
+
+function purgeReports(reports, sourceKey) {
+  return dispatch => {
+    for (const { id, orderId } of reports) {
+      dispatch(purgeObject(id, sourceKey));
+      dispatch(purgeEntries(matchOrderResults(orderId), sourceKey));
+    }
+  };
+}
+
+function isRefusal(action) {
+  return isRejectedWithValue(action) && isAccessDenied(action.payload);
+}
+
 /** Deletes cached data and files, in memory and in storage, that the user may no longer see. */
 export function createAccessMiddleware(offlineCache) {
   const { middleware, startListening } = createListenerMiddleware();
 
-  function deleteFilesOf(identifier) {
-    offlineCache.deleteFiles(path => path.includes(identifier));
-  }
-
-  /** Deletes the matching entries except that of `action`, and reloads the mounted ones. */
-  function purgeEntries(action, { dispatch, getState }, matchesEntry) {
-    const predicate = (cacheKey, json) =>
-      cacheKey !== action.meta.arg.queryCacheKey &&
-      matchesEntry(cacheKey, json);
-
-    const storedKeys = offlineCache.findKeys(predicate);
-    offlineCache.deleteEntries(storedKeys);
-    storedKeys
-      .flatMap(cacheKey => cacheKey.match(REPORT_KEY_PATTERN)?.[1] ?? [])
-      .forEach(deleteFilesOf);
-
-    const loadedKeys = Object.entries(selectQueries(getState()))
-      .filter(([key, { data }]) => data && predicate(key, JSON.stringify(data)))
-      .map(([key]) => key);
-    if (loadedKeys.length > 0) {
-      const tags = loadedKeys.flatMap(key =>
-        selectProvidedTags(getState(), key),
-      );
-      dispatch(queryDataDeleted(loadedKeys));
-      dispatch(baseApi.util.invalidateTags(tags));
-    }
-  }
-
-  function purgeObject(action, listenerApi, id) {
-    deleteFilesOf(id);
-    purgeEntries(action, listenerApi, (key, json) => (key + json).includes(id));
-  }
-
-  function getPreviousQuery({ meta }, { getOriginalState }) {
-    return selectQueries(getOriginalState())[meta.arg.queryCacheKey];
-  }
-
   startListening({
-    predicate: action =>
-      isRejectedWithValue(action) &&
-      action.meta.arg.type === 'query' &&
-      isAccessDenied(action.payload),
+    predicate: action => isRefusal(action) && action.meta.arg.type === 'query',
     effect(action, listenerApi) {
-      const { originalArgs, queryCacheKey } = action.meta.arg;
+      const { dispatch } = listenerApi;
+      const cacheKey = getCacheKey(action);
       const previousQuery = getPreviousQuery(action, listenerApi);
-      const orderId = offlineCache.getData(queryCacheKey)?.orderId;
-      offlineCache.deleteEntries([queryCacheKey]);
+      const orderId = offlineCache.getData(cacheKey)?.orderId;
+      offlineCache.deleteEntries([cacheKey]);
       if (previousQuery) {
-        listenerApi.dispatch(queryDataDeleted([queryCacheKey]));
+        dispatch(queryDataDeleted([cacheKey]));
       }
       // The reload after a purge can repeat this request, and must not purge again.
       if (previousQuery?.error && isAccessDenied(previousQuery.error)) {
         return;
       }
-      const id = getRequestedId(originalArgs);
+      const id = getRequestedId(action.meta.arg.originalArgs);
       if (id) {
-        purgeObject(action, listenerApi, id);
+        dispatch(purgeObject(id, cacheKey));
       }
       if (orderId) {
-        purgeEntries(action, listenerApi, matchOrderResults(orderId));
+        dispatch(purgeEntries(matchOrderResults(orderId), cacheKey));
+      }
+    },
+  });
+
+  startListening({
+    matcher: filesApi.endpoints.downloadFile.matchRejected,
+    effect(action, { dispatch }) {
+      const id = getRequestedId(action.meta.arg.originalArgs);
+      if (id && isRefusal(action)) {
+        dispatch(purgeObject(id));
       }
     },
   });
@@ -114,13 +127,28 @@ export function createAccessMiddleware(offlineCache) {
   startListening({
     matcher: farmsApi.endpoints.listFarms.matchFulfilled,
     effect(action, listenerApi) {
-      const previousFarms =
-        getPreviousQuery(action, listenerApi)?.data?.items ?? [];
-      const removedIds = new Set(previousFarms.map(farm => farm.businessId));
-      action.payload.items.forEach(farm => removedIds.delete(farm.businessId));
-      for (const businessId of removedIds) {
+      for (const businessId of findLostBusinessIds(action, listenerApi)) {
         offlineCache.deleteDirectory(businessId);
-        purgeEntries(action, listenerApi, matchBusiness(businessId));
+        listenerApi.dispatch(
+          purgeEntries(matchBusiness(businessId), getCacheKey(action)),
+        );
+      }
+    },
+  });
+
+  // Auto-share covers provisional results, and no order event follows its removal.
+  startListening({
+    matcher: vetLinksApi.endpoints.listVetLinks.matchFulfilled,
+    effect(action, listenerApi) {
+      const { dispatch, getState } = listenerApi;
+      if (selectIsVet(getState())) {
+        findLostBusinessIds(
+          action,
+          listenerApi,
+          link => link.autoShare,
+        ).forEach(businessId =>
+          dispatch(purgeEntries(matchProvisionalResults(businessId))),
+        );
       }
     },
   });
@@ -132,12 +160,27 @@ export function createAccessMiddleware(offlineCache) {
     ),
     effect(action, listenerApi) {
       const previousData = getPreviousQuery(action, listenerApi)?.data;
-      const reports = previousData
-        ? findWithdrawnReports(previousData, action.payload)
-        : [];
-      for (const { id, orderId } of reports) {
-        purgeObject(action, listenerApi, id);
-        purgeEntries(action, listenerApi, matchOrderResults(orderId));
+      if (previousData) {
+        const reports = findWithdrawnReports(previousData, action.payload);
+        listenerApi.dispatch(purgeReports(reports, getCacheKey(action)));
+      }
+    },
+  });
+
+  // A report that was opened from a notification or a search was in no saved list.
+  startListening({
+    matcher: reportsApi.endpoints.listReports.matchFulfilled,
+    effect(action, { dispatch, getState }) {
+      if (selectIsVet(getState())) {
+        const savedReports = offlineCache
+          .findKeys(cacheKey => cacheKey.startsWith('getReport('))
+          .map(cacheKey => offlineCache.getData(cacheKey));
+        const reports = findUnlistedReports(
+          savedReports,
+          action.meta.arg.originalArgs,
+          action.payload,
+        );
+        dispatch(purgeReports(reports, getCacheKey(action)));
       }
     },
   });
@@ -145,20 +188,25 @@ export function createAccessMiddleware(offlineCache) {
   // The saved PDF of an earlier revision does not say that it is superseded.
   startListening({
     matcher: reportsApi.endpoints.getReport.matchFulfilled,
-    effect({ payload: { id, revisionNumber } }) {
+    effect({ payload: { id, revisionNumber } }, { dispatch }) {
       for (let number = 1; number < revisionNumber; number += 1) {
-        deleteFilesOf(`/reports/${id}/${number}/`);
+        dispatch(
+          purgeFiles(path => path.includes(`/reports/${id}/${number}/`)),
+        );
       }
     },
   });
 
   startListening({
     matcher: ordersApi.endpoints.getOrder.matchFulfilled,
-    effect(action, listenerApi) {
+    effect(action, { dispatch }) {
       const { id, code, hasResultAccess } = action.payload;
       if (!hasResultAccess) {
-        deleteFilesOf(code);
-        purgeEntries(action, listenerApi, matchOrderResults(id));
+        // The order's labels hold no results, and are outside `/reports/`.
+        dispatch(
+          purgeFiles(path => path.includes('/reports/') && path.includes(code)),
+        );
+        dispatch(purgeEntries(matchOrderResults(id), getCacheKey(action)));
       }
     },
   });
@@ -169,7 +217,7 @@ export function createAccessMiddleware(offlineCache) {
     effect({ payload: { type, orderId } }, { dispatch, getState }) {
       if (
         type === 'order_changed' &&
-        selectProfileQuery(getState()).data?.role === 'vet' &&
+        selectIsVet(getState()) &&
         offlineCache.findKeys(matchOrderResults(orderId)).length > 0
       ) {
         dispatch(baseApi.util.prefetch('getOrder', orderId, { force: true }));

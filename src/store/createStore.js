@@ -35,7 +35,7 @@ const rootReducer = combineSlices(
 );
 
 /**
- * Thunks and endpoints receive `services` and `apiClient` as their extra argument.
+ * Thunks and endpoints receive `services`, `apiClient` and `offlineCache` as their extra argument.
  *
  * @param {import('../context/ServicesContext').Services} services
  */
@@ -51,7 +51,7 @@ export function createStore(services) {
     reducer: rememberReducer(rootReducer),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...services, apiClient } },
+        thunk: { extraArgument: { ...services, apiClient, offlineCache } },
         // Both development checks traverse the whole query cache on each action.
         immutableCheck: false,
         serializableCheck: false,

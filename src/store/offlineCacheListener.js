@@ -1,21 +1,16 @@
-import { createListenerMiddleware, isAnyOf, isPending } from '@reduxjs/toolkit';
+import { createListenerMiddleware, isPending } from '@reduxjs/toolkit';
 
 import { baseApi } from '../api/baseApi';
-import { filesApi } from '../api/filesApi';
-import { meApi } from '../api/meApi';
+import { selectProfile } from '../api/meApi';
 import { selectQueries } from './queryCache';
+import { SAVED_ENDPOINT_NAMES } from './savedEndpoints';
 import { userIdentified } from './sessionSlice';
 
-// Searches, look-ups, files, previews, and the lab's forms, which must not start from outdated values.
-const TRANSIENT_ENDPOINT_PATTERN =
-  /^(search|lookUp|getLab(?!Order$))|(File|Sheet|Grid|Preview)$/;
-
-const selectProfileQuery = meApi.endpoints.getProfile.select();
-const selectUserId = state => selectProfileQuery(state).data?.id;
+const selectUserId = state => selectProfile(state)?.id;
 
 function isPersistable({ endpointName, originalArgs }) {
   const isSearch = typeof originalArgs === 'object' && originalArgs?.search;
-  return !TRANSIENT_ENDPOINT_PATTERN.test(endpointName) && !isSearch;
+  return SAVED_ENDPOINT_NAMES.has(endpointName) && !isSearch;
 }
 
 /** Saves each response, and gives a query its saved data while its request runs. */
@@ -43,7 +38,10 @@ export function createOfflineCacheMiddleware(offlineCache) {
   });
 
   startListening({
-    predicate: action => isPending(action) && action.meta.arg?.type === 'query',
+    predicate: action =>
+      isPending(action) &&
+      action.meta.arg?.type === 'query' &&
+      isPersistable(action.meta.arg),
     effect({ meta }, { dispatch, getState }) {
       const { endpointName, originalArgs: arg, queryCacheKey } = meta.arg;
       if (selectQueries(getState())[queryCacheKey]?.data !== undefined) {
@@ -58,14 +56,6 @@ export function createOfflineCacheMiddleware(offlineCache) {
         );
       }
     },
-  });
-
-  startListening({
-    matcher: isAnyOf(
-      filesApi.endpoints.getFile.matchFulfilled,
-      filesApi.endpoints.downloadFile.matchFulfilled,
-    ),
-    effect: ({ payload }) => offlineCache.trackFile(payload.path),
   });
 
   return middleware;

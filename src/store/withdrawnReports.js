@@ -1,3 +1,5 @@
+import { ALL_FARMS_SCOPE, isFarmInScope } from './farmScopeSlice';
+
 /** Returns `{ reports, isComplete }` for the data of `listReports` or `getHomeSummary`. */
 function readReportList(data) {
   return data.pages
@@ -8,6 +10,12 @@ function readReportList(data) {
     : { reports: data.latestReports, isComplete: false };
 }
 
+/** True when `report` sorts after the last of the newest-first `reports`. */
+function isBeyondList(report, reports) {
+  const lastReport = reports[reports.length - 1];
+  return new Date(report.publishedAt) <= new Date(lastReport.publishedAt);
+}
+
 /** Returns the reports that left a newest-first list without being displaced by newer ones. */
 export function findWithdrawnReports(previousData, data) {
   const { reports: previousReports } = readReportList(previousData);
@@ -16,10 +24,32 @@ export function findWithdrawnReports(previousData, data) {
   const canBeDisplaced = report =>
     !isComplete &&
     reports.length >= previousReports.length &&
-    new Date(report.publishedAt) <=
-      new Date(reports[reports.length - 1].publishedAt);
+    isBeyondList(report, reports);
 
   return previousReports.filter(
     report => !reportIds.has(report.id) && !canBeDisplaced(report),
+  );
+}
+
+/**
+ * Returns the saved reports that belong in the loaded pages of `listReports`, but are missing.
+ *
+ * @param {object[]} savedReports `ReportDetail`s.
+ * @param {import('./farmScopeSlice').FarmScope} scope The argument of the list.
+ * @param {{ pages: object[] }} data
+ */
+export function findUnlistedReports(savedReports, scope, data) {
+  const { reports, isComplete } = readReportList(data);
+  const reportIds = new Set(reports.map(report => report.id));
+  const belongsInList = report =>
+    report.status === 'published' &&
+    isFarmInScope(
+      { id: report.farmId, businessId: report.businessId },
+      { ...ALL_FARMS_SCOPE, ...scope },
+    ) &&
+    (isComplete || !isBeyondList(report, reports));
+
+  return savedReports.filter(
+    report => belongsInList(report) && !reportIds.has(report.id),
   );
 }

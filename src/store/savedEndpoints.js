@@ -1,0 +1,37 @@
+/**
+ * The queries whose responses are saved for offline use. Searches, look-ups,
+ * files, the chain of custody and the lab's forms are left out: a form must not
+ * start from outdated values. A name is part of its storage keys.
+ */
+export const SAVED_ENDPOINT_NAMES = new Set([
+  'countUnreadNotifications',
+  'getAnalysisWorklist',
+  'getAnimalHistory',
+  'getDispatchOptions',
+  'getFarmTrend',
+  'getHomeSummary',
+  'getLabOrder',
+  'getLatestNews',
+  'getNewsItem',
+  'getOrder',
+  'getPasskeyAvailability',
+  'getPreviousValues',
+  'getProfile',
+  'getReport',
+  'getReportRevision',
+  'getWorkCounts',
+  'listAnalyses',
+  'listBusinesses',
+  'listFarms',
+  'listLabNews',
+  'listNews',
+  'listNotifications',
+  'listOrders',
+  'listPasskeys',
+  'listRecentAnimals',
+  'listReports',
+  'listShares',
+  'listStaff',
+  'listVetLinks',
+  'listWorklist',
+]);
