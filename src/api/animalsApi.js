@@ -5,12 +5,10 @@ import { buildPagedQuery } from './pagination';
 export const animalsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listRecentAnimals: build.infiniteQuery({
-      infiniteQueryOptions: buildPagedQuery().infiniteQueryOptions,
-      query: ({ queryArg: { farmId, ...queryArg }, pageParam }) =>
-        buildPagedQuery(`/farms/${farmId}/animals`).query({
-          queryArg,
-          pageParam,
-        }),
+      ...buildPagedQuery(({ farmId, ...params }) => ({
+        url: `/farms/${farmId}/animals`,
+        params,
+      })),
       responseSchema: vPageRecentAnimal,
       providesTags: [{ type: 'Order', id: LIST_ID }],
     }),

@@ -1,5 +1,6 @@
-import { baseApi, LIST_ID } from './baseApi';
+import { baseApi } from './baseApi';
 import { vOrderDetail } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 
 function buildDecisionMutation(action) {
   return {
@@ -9,10 +10,7 @@ function buildDecisionMutation(action) {
       data,
     }),
     responseSchema: vOrderDetail,
-    invalidatesTags: (_order, _error, { orderId }) => [
-      { type: 'Order', id: orderId },
-      { type: 'Order', id: LIST_ID },
-    ],
+    invalidatesTags: (_order, _error, { orderId }) => buildOrderTags(orderId),
   };
 }
 

@@ -1,15 +1,13 @@
-import { baseApi, LIST_ID } from './baseApi';
+import { baseApi } from './baseApi';
 import {
   vAnalyteSheet,
   vBulkOutcome,
   vOrderAnalytes,
 } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 
 function getBulkActionTags(outcome, _error, { orderId }) {
-  return [LIST_ID, orderId, ...(outcome?.changedSampleIds ?? [])].map(id => ({
-    type: 'Order',
-    id,
-  }));
+  return buildOrderTags(orderId, outcome?.changedSampleIds);
 }
 
 export const bulkResultsApi = baseApi.injectEndpoints({

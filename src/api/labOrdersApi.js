@@ -1,5 +1,6 @@
-import { baseApi, LIST_ID } from './baseApi';
+import { baseApi } from './baseApi';
 import { vCodeMatch, vLabOrder, vReceipt } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 
 /** Caches the `order` of a response, which is newer than the cached one. */
 async function cacheResponseOrder(_argument, { dispatch, queryFulfilled }) {
@@ -11,10 +12,6 @@ async function cacheResponseOrder(_argument, { dispatch, queryFulfilled }) {
       ]),
     );
   }
-}
-
-export function buildSampleTags(orderId, sampleIds) {
-  return [LIST_ID, orderId, ...sampleIds].map(id => ({ type: 'Order', id }));
 }
 
 export const labOrdersApi = baseApi.injectEndpoints({
@@ -41,7 +38,7 @@ export const labOrdersApi = baseApi.injectEndpoints({
       responseSchema: vReceipt,
       onQueryStarted: cacheResponseOrder,
       invalidatesTags: (_receipt, _error, { orderId, sampleIds }) =>
-        buildSampleTags(orderId, sampleIds),
+        buildOrderTags(orderId, sampleIds),
     }),
   }),
 });

@@ -1,5 +1,6 @@
 import { baseApi, LIST_ID } from './baseApi';
 import { vOrderDetail, vPageOrderSummary } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 import { buildPagedQuery } from './pagination';
 
 export const ordersApi = baseApi.injectEndpoints({
@@ -17,10 +18,7 @@ export const ordersApi = baseApi.injectEndpoints({
     cancelOrder: build.mutation({
       query: orderId => ({ url: `/orders/${orderId}/cancel`, method: 'POST' }),
       responseSchema: vOrderDetail,
-      invalidatesTags: (_order, _error, id) => [
-        { type: 'Order', id },
-        { type: 'Order', id: LIST_ID },
-      ],
+      invalidatesTags: (_order, _error, id) => buildOrderTags(id),
     }),
   }),
 });

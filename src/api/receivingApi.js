@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi';
 import { vLabOrder } from './generated/schemas';
-import { buildSampleTags } from './labOrdersApi';
+import { buildOrderTags } from './orderTags';
 
 export const receivingApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -22,7 +22,7 @@ export const receivingApi = baseApi.injectEndpoints({
       }),
       responseSchema: vLabOrder,
       invalidatesTags: (_order, _error, { orderId, sampleId }) =>
-        buildSampleTags(orderId, [sampleId]),
+        buildOrderTags(orderId, [sampleId]),
     }),
   }),
 });

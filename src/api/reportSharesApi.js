@@ -5,11 +5,9 @@ import { buildWholeListQuery } from './pagination';
 export const reportSharesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listShares: build.query({
-      queryFn: (reportId, ...queryContext) =>
-        buildWholeListQuery(`/reports/${reportId}/shares`).queryFn(
-          {},
-          ...queryContext,
-        ),
+      ...buildWholeListQuery(reportId => ({
+        url: `/reports/${reportId}/shares`,
+      })),
       responseSchema: vPageVetShare,
       providesTags: (_page, _error, reportId) => [
         { type: 'Report', id: reportId },

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { baseApi, LIST_ID } from './baseApi';
+import { baseApi } from './baseApi';
 import { vImportPreview, vSavedResult } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 
 export const resultImportApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -23,11 +24,10 @@ export const resultImportApi = baseApi.injectEndpoints({
       }),
       responseSchema: v.array(vSavedResult),
       invalidatesTags: (_results, _error, { orderId, entries }) =>
-        [
-          LIST_ID,
+        buildOrderTags(
           orderId,
-          ...new Set(entries.map(entry => entry.sampleId)),
-        ].map(id => ({ type: 'Order', id })),
+          entries.map(entry => entry.sampleId),
+        ),
     }),
   }),
 });

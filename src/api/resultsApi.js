@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
-import { baseApi, LIST_ID } from './baseApi';
+import { baseApi } from './baseApi';
 import { normalizeError } from './errors';
 import { vSampleSheet, vSavedResult } from './generated/schemas';
+import { buildOrderTags } from './orderTags';
 
 /** Options of a mutation that changes a sample's status. Its argument is `{ orderId, sampleId, reason }`. */
 function buildSampleAction(action) {
@@ -22,10 +23,7 @@ function buildSampleAction(action) {
       }
     },
     invalidatesTags: (_sheet, error, { orderId, sampleId }) =>
-      [LIST_ID, orderId, ...(error ? [sampleId] : [])].map(id => ({
-        type: 'Order',
-        id,
-      })),
+      buildOrderTags(orderId, error ? [sampleId] : []),
   };
 }
 

@@ -17,10 +17,10 @@ const FILE_TOO_LARGE_ERROR = {
 /**
  * Sends a file as multipart form data. Returns the result of a `queryFn`.
  *
- * @param {{ url: string, method?: string, file: object }} request `file` comes from `filePicker.pickFile`.
+ * @param {{ url: string, file: object }} request `file` comes from `filePicker.pickFile`.
  * @param {import('@reduxjs/toolkit/query').BaseQueryApi} api
  */
-export async function uploadFile({ url, method = 'POST', file }, api) {
+export async function uploadFile({ url, file }, api) {
   if (file.byteCount > MAX_FILE_BYTES) {
     return { error: FILE_TOO_LARGE_ERROR };
   }
@@ -32,7 +32,7 @@ export async function uploadFile({ url, method = 'POST', file }, api) {
   const result = await axiosBaseQuery(
     {
       url,
-      method,
+      method: 'POST',
       data,
       // Android refuses form data under axios's default type. The platform adds the boundary.
       headers: { 'Content-Type': 'multipart/form-data' },
