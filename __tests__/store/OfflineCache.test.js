@@ -21,6 +21,8 @@ beforeEach(() => {
   cache.setUser('ann');
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function reloadCache() {
   await cache.pendingOperation;
   const reloadedCache = new OfflineCache(services);
@@ -67,6 +69,15 @@ it('does not rewrite an unchanged entry', async () => {
   expect(
     setItem.mock.calls.filter(([key]) => key.endsWith(':order')),
   ).toHaveLength(1);
+});
+
+it('deletes the previous response when its replacement cannot be written', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  cache.saveData('order', { results: ['Positive'] });
+  await cache.pendingOperation;
+  services.keyValueStore.setItem = () => Promise.reject(new Error('disk full'));
+  cache.saveData('order', { results: [] });
+  expect(await listKeys()).toEqual([]);
 });
 
 it('deletes the entries of another format version', async () => {

@@ -103,7 +103,7 @@ export class OfflineCache {
     this.deleteEntries(this.findKeysToEvict());
     if (entry !== previousEntry) {
       const storageKey = this.buildStorageKey(cacheKey);
-      this.enqueueOperation(() => this.keyValueStore.setItem(storageKey, json));
+      this.enqueueOperation(() => this.replaceItem(storageKey, json));
     }
   }
 
@@ -205,6 +205,16 @@ export class OfflineCache {
 
   buildStorageKey(cacheKey) {
     return `${KEY_PREFIX}v${FORMAT_VERSION}:${this.userId}:${cacheKey}`;
+  }
+
+  /** A failed write must not leave the previous response, whose results may be withdrawn. */
+  async replaceItem(storageKey, json) {
+    try {
+      await this.keyValueStore.setItem(storageKey, json);
+    } catch (error) {
+      await this.keyValueStore.removeItem(storageKey);
+      throw error;
+    }
   }
 
   writeIndex() {
