@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { PdfView } from '../../src/native/PdfView';
 
 jest.mock('react-native-pdf', () => 'Pdf');
@@ -21,6 +22,17 @@ it('opens the local file with certificate checks enabled', () => {
     source: { uri: 'file:///report.pdf' },
     trustAllCerts: false,
   });
+});
+
+it.each([
+  ['ios', 'file:///Fat%204%2525.pdf'],
+  ['android', 'file:///Fat%204%25.pdf'],
+])('on %s, passes a percent sign as %s', (platformName, expectedUri) => {
+  const platform = jest.replaceProperty(Platform, 'OS', platformName);
+  render(<PdfView uri="file:///Fat%204%25.pdf" />);
+  platform.restore();
+
+  expect(screen.root.props.source).toEqual({ uri: expectedUri });
 });
 
 it('reports page 1 and the page count after loading', () => {
