@@ -90,7 +90,7 @@ export function AnalysisForm({ initialAnalysis }) {
     const errorMessage = findErrorMessage(errors);
     if (errorMessage) {
       return (
-        <AppText variant="caption" tone="red" numberOfLines={3}>
+        <AppText variant="caption" tone="red">
           {`Not saved. ${errorMessage}`}
         </AppText>
       );

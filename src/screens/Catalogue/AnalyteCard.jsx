@@ -17,6 +17,43 @@ import { AnalyteFields } from './AnalyteFields';
 import { findErrorMessage } from './formValues';
 import { formatResultType } from './resultTypes';
 
+function AnalyteActions({ onMoveUp, onMoveDown, onRemove }) {
+  const { tw } = useTheme();
+  const canMove = Boolean(onMoveUp || onMoveDown);
+  if (!canMove && !onRemove) {
+    return null;
+  }
+
+  const renderMoveButton = (label, icon, onPress) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      variant="filled"
+      size={48}
+      isDisabled={!onPress}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <View
+      style={tw`flex-row flex-wrap items-center gap-2 border-t border-border py-3`}
+    >
+      {canMove && renderMoveButton('Move up', ArrowUp, onMoveUp)}
+      {canMove && renderMoveButton('Move down', ArrowDown, onMoveDown)}
+      {onRemove && (
+        <Button
+          label="Remove analyte"
+          variant="link"
+          tone="red"
+          style={tw`ml-auto`}
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
+
 /** A collapsible analyte editor. `onMoveUp` and `onMoveDown` are undefined at the list's ends. */
 export function AnalyteCard({
   name,
@@ -60,36 +97,16 @@ export function AnalyteCard({
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View style={tw`gap-4 pb-4`}>
-          <AnalyteFields name={name} analyte={analyte} />
-          <View style={tw`flex-row flex-wrap items-center gap-2`}>
-            <IconButton
-              icon={ArrowUp}
-              label="Move up"
-              variant="filled"
-              size={48}
-              isDisabled={!onMoveUp}
-              onPress={onMoveUp}
-            />
-            <IconButton
-              icon={ArrowDown}
-              label="Move down"
-              variant="filled"
-              size={48}
-              isDisabled={!onMoveDown}
-              onPress={onMoveDown}
-            />
-            {!analyte.isSaved && (
-              <Button
-                label="Remove analyte"
-                variant="link"
-                tone="red"
-                style={tw`ml-auto`}
-                onPress={onRemove}
-              />
-            )}
+        <>
+          <View style={tw`gap-4`}>
+            <AnalyteFields name={name} analyte={analyte} />
           </View>
-        </View>
+          <AnalyteActions
+            onMoveUp={onMoveUp}
+            onMoveDown={onMoveDown}
+            onRemove={analyte.isSaved ? undefined : onRemove}
+          />
+        </>
       )}
     </Card>
   );

@@ -97,7 +97,6 @@ export function AnalyteFields({ name, analyte }) {
           title="Active"
           subtitle="Turn off to stop measuring it. Saved results stay."
         />
-        <Divider />
       </View>
     </>
   );

@@ -40,7 +40,6 @@ export function AnalyteSheetActions({
   if (isConfirming && sampleIds.length === 0) {
     setIsConfirming(false);
   }
-  const savedCount = rows.filter(row => row.field.result).length;
 
   // A sample whose typed value is not saved would count as remaining.
   async function openConfirmation() {
@@ -58,13 +57,7 @@ export function AnalyteSheetActions({
 
   return (
     <>
-      <ActionBar
-        note={
-          isOffline
-            ? 'Connect to save results'
-            : `${savedCount} of ${rows.length} saved`
-        }
-      >
+      <ActionBar note={isOffline && 'Connect to save results'}>
         {field.options.length > 0 && sampleIds.length > 0 ? (
           <Button
             label={`Set the remaining to ${field.options[0]}`}

@@ -42,6 +42,7 @@ export function EnterByAnalyteScreen({ route }) {
           <AnalyteSelector
             analytes={analytes}
             selectedAnalyte={analyte}
+            rows={sheetQuery.currentData?.rows}
             onSelect={codes =>
               dispatchAfterSave(CommonActions.setParams(codes))
             }

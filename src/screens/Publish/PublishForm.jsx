@@ -90,11 +90,11 @@ export function PublishForm({ order, preview }) {
   return (
     <>
       <ScrollScreen>
+        <AmendmentNotice report={preview} />
         <ReportSummaryCard
           report={preview}
           hasFinding={order.publishRefusal === null}
         />
-        <AmendmentNotice report={preview} />
         <CommentsField
           autosave={autosave}
           isEditable={order.editRefusal === null}

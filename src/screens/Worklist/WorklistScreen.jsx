@@ -22,7 +22,7 @@ export function WorklistScreen({ navigation, route }) {
   return (
     <Screen>
       <TabHeader title="Worklist" right={<LabSearchButton />}>
-        <ChipRow isWrapping>
+        <ChipRow>
           {Object.entries(WORK_STAGES).map(([value, { label }]) => (
             <Chip
               key={value}
@@ -31,16 +31,16 @@ export function WorklistScreen({ navigation, route }) {
               onPress={() => navigation.setParams({ stage: value })}
             />
           ))}
-          {canGroup && (
-            <Button
-              label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
-              icon={isByAnalysis ? ClipboardList : FlaskConical}
-              variant="link"
-              style={tw`ml-auto`}
-              onPress={() => setIsByAnalysis(!isByAnalysis)}
-            />
-          )}
         </ChipRow>
+        {canGroup && (
+          <Button
+            label={isByAnalysis ? 'Show by order' : 'Show by analysis'}
+            icon={isByAnalysis ? ClipboardList : FlaskConical}
+            variant="link"
+            style={tw`-mb-2.5 -mt-1.5 min-h-12 self-start`}
+            onPress={() => setIsByAnalysis(!isByAnalysis)}
+          />
+        )}
       </TabHeader>
       {canGroup && isByAnalysis ? (
         <AnalysisWorklist />
