@@ -10,6 +10,7 @@ import {
   test,
   TEST_LOGINS,
 } from './support';
+import { createPartlyReceivedOrder } from './support/bulkResults';
 import { getCustodySteps } from './support/custody';
 import {
   getResultInput,
@@ -114,6 +115,18 @@ test.describe('results', () => {
     await pressButton(page, 'Keep editing');
 
     await expect(getResultInput(page, RATIO)).toHaveValue('abc');
+  });
+
+  test('leads from a sample that has not arrived to Receive', async ({
+    openApp,
+  }) => {
+    const order = await createPartlyReceivedOrder(2);
+    const page = await openApp(TEST_LOGINS.lab);
+    await openSampleSheet(page, order, 2);
+
+    await pressButton(page, 'Receive samples');
+
+    await expect(page.getByText('Receive the other 1')).toBeVisible();
   });
 
   test('saves the typed value on Back', async ({ openApp }) => {

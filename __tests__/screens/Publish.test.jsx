@@ -82,6 +82,16 @@ it('does not offer to publish while the comments are unsaved', async () => {
   expect(screen.queryByText('Publish this report?')).toBeNull();
 });
 
+it('says beside Publish that the comments are unsaved', async () => {
+  const { api } = await openPublishScreen();
+  api.disconnect(COMMENTS_ROUTE);
+  await enterText('Lab comments', 'Retest');
+  await waitForAutosave();
+  expect(
+    screen.getByText('Your comments are not saved yet.'),
+  ).toBeOnTheScreen();
+});
+
 it('disables publishing with the reason after a refusal', async () => {
   const { api } = await openPublishScreen();
   const publishRefusal = '1 sample still to mark final or close as not tested.';

@@ -9,6 +9,7 @@ import {
   TEST_LOGINS,
 } from '../support';
 import {
+  getResultInput,
   METABOLIC_PROFILE,
   openLabOrder,
   openSampleSheet,
@@ -72,7 +73,8 @@ test('enter results', async ({ openApp, capture }) => {
   await capture(page, { name: 'choices' });
 
   expectRequestFailure(page, 422);
-  await typeValues(page, 'Ct', ['x']);
+  await getResultInput(page, 'Ct').fill('3.1.2');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, { name: 'invalid-value' });
 });

@@ -29,6 +29,14 @@ import {
 import { pasteLines } from '../support/resultImport';
 import { fillSearch } from '../support/search';
 
+const EMPTY_WORK_COUNTS = {
+  expected: 0,
+  testing: 0,
+  readyToPublish: 0,
+  amending: 0,
+  overdue: 0,
+};
+
 const openLabApp = openApp =>
   openApp(TEST_LOGINS.lab, { beforeLoad: blockLiveEvents });
 
@@ -57,6 +65,8 @@ async function captureLoadStates(
 /** Like `captureLoadStates`, then the content after a failed refresh and while offline. */
 async function captureStates(page, capture, screen) {
   await captureLoadStates(page, capture, screen);
+  // A browser cannot load the content's fonts once it is offline.
+  await page.evaluate(() => globalThis.document.fonts.ready);
   await captureFailedRefresh(page, capture, screen.name);
   await captureOffline(page, capture, screen.name);
 }
@@ -72,7 +82,10 @@ test('home', async ({ openApp, capture }) => {
 
 test('empty worklist', async ({ openApp, capture }) => {
   const page = await openApp(TEST_LOGINS.lab, {
-    beforeLoad: newPage => respondWithEmptyList(newPage, '/lab/worklist'),
+    async beforeLoad(newPage) {
+      await respondWithEmptyList(newPage, '/lab/worklist');
+      await replaceResponse(newPage, '**/lab/work-counts', EMPTY_WORK_COUNTS);
+    },
   });
   await expect(page.getByText('Nothing to test')).toBeVisible();
   await capture(page, { name: 'home-empty' });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joinDetails } from '../utils/text';
 import { BottomSheet } from './BottomSheet';
 import { ListRow } from './ListRow';
 
@@ -10,7 +11,7 @@ const DISMISSAL_DELAY_MS = 150;
  * @property {string} label
  * @property {() => void} onPress Called after the sheet has closed.
  * @property {import('react').ElementType} [icon]
- * @property {string} [subtitle] Says why, when the action is disabled.
+ * @property {string} [subtitle] A detail, or why the action is disabled.
  * @property {boolean} [isDestructive]
  * @property {boolean} [isDisabled]
  */
@@ -30,7 +31,7 @@ export function ActionSheet({ actions, onClose, ...sheetProps }) {
       <View>
         {actions.filter(Boolean).map(action => (
           <ListRow
-            key={action.label}
+            key={joinDetails(action.label, action.subtitle)}
             title={action.label}
             subtitle={action.subtitle}
             icon={action.icon}

@@ -69,11 +69,6 @@ export function CatalogueScreen({ navigation }) {
       icon={SearchX}
       title="No analysis matches"
       message="Try a name, code, species or sample type."
-      action={{
-        label: 'Clear search',
-        variant: 'secondary',
-        onPress: () => setSearchText(''),
-      }}
     />
   ) : (
     <EmptyState

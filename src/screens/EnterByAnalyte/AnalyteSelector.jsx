@@ -4,7 +4,6 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
-import { joinDetails } from '../../utils/text';
 
 function describeProgress(rows) {
   const savedCount = rows.filter(row => row.field.result).length;
@@ -42,7 +41,8 @@ export function AnalyteSelector({ analytes, selectedAnalyte, rows, onSelect }) {
         isVisible={isMenuVisible}
         title="Which value?"
         actions={analytes.map(({ analysisCode, analyteCode, ...names }) => ({
-          label: joinDetails(names.analyteName, names.analysisName),
+          label: names.analyteName,
+          subtitle: names.analysisName,
           onPress: () => onSelect({ analysisCode, analyteCode }),
         }))}
         onClose={() => setIsMenuVisible(false)}

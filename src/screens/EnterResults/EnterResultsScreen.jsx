@@ -12,6 +12,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { findNextOpenSample } from '../LabOrder/labSamples';
+import { buildReceiveAction } from '../Receive/receiveAction';
 import { SampleSheetView } from './SampleSheetView';
 import { SampleSwitcher } from './SampleSwitcher';
 import { useFinaliseSample } from './useFinaliseSample';
@@ -83,14 +84,18 @@ export function EnterResultsScreen({ navigation, route }) {
         )}
       </ScreenHeader>
       <QueryView query={query}>
-        {([sheet]) => (
+        {([sheet, order]) => (
           <SampleSheetView
             key={sampleId}
             sheet={sheet}
+            canReceive={
+              sheet.sample.status === 'expected' && !order.receiveRefusal
+            }
             drafts={drafts}
             draftStore={draftStore}
             isFinalising={isFinalising}
             onFinalise={finaliseSample}
+            onReceive={() => navigation.dispatch(buildReceiveAction(order))}
           />
         )}
       </QueryView>

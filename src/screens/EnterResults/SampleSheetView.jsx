@@ -15,10 +15,12 @@ import { SkipAnalyteButton } from './SkipAnalyteButton';
 
 export function SampleSheetView({
   sheet,
+  canReceive,
   drafts,
   draftStore,
   isFinalising,
   onFinalise,
+  onReceive,
 }) {
   const { tw } = useTheme();
   const isOffline = useIsOffline();
@@ -64,6 +66,11 @@ export function SampleSheetView({
             isLoading={isFinalising}
             onPress={() => onFinalise()}
           />
+        </ActionBar>
+      )}
+      {canReceive && (
+        <ActionBar>
+          <Button label="Receive samples" onPress={onReceive} />
         </ActionBar>
       )}
       {sheet.canReopen && <ReopenBar sheet={sheet} />}

@@ -4,7 +4,6 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { ReasonSheet } from '../../components/ReasonSheet';
 import { useTheme } from '../../context/ThemeContext';
-import { joinDetails } from '../../utils/text';
 
 const SUGGESTIONS = ['Not enough sample', 'Haemolysed', 'Control failed'];
 
@@ -34,7 +33,8 @@ export function SkipAnalyteButton({ cells, draftStore }) {
         isVisible={isMenuVisible}
         title="Which value was not tested?"
         actions={cells.map(cell => ({
-          label: joinDetails(cell.analyteName, cell.analysisName),
+          label: cell.analyteName,
+          subtitle: cell.analysisName,
           onPress: () => setSelectedKey(cell.key),
         }))}
         onClose={() => setIsMenuVisible(false)}

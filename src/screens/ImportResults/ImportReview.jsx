@@ -7,6 +7,7 @@ import {
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
+import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
@@ -15,6 +16,7 @@ import { PreviewList } from './PreviewList';
 import { describeSave } from './previewItems';
 
 export function ImportReview({ orderId, table, onRestart }) {
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showToast } = useToast();
@@ -72,6 +74,7 @@ export function ImportReview({ orderId, table, onRestart }) {
           label="Start over"
           variant="secondary"
           isDisabled={isSaving}
+          style={tw`px-2`}
           onPress={onRestart}
         />
         <Button
@@ -81,6 +84,7 @@ export function ImportReview({ orderId, table, onRestart }) {
               : 'Save'
           }
           isLoading={isSaving}
+          style={tw`px-2`}
           isDisabled={
             isOffline || values.length === 0 || previewQuery.isFetching
           }

@@ -36,6 +36,10 @@ export function PreviewList({ preview, onAnswer }) {
     ? groups[selectedGroup]
     : [...groups.refused, ...groups.values, ...groups.skipped];
 
+  const hasHeader =
+    Boolean(preview.refusal) ||
+    preview.questions.length > 0 ||
+    visibleGroups.length > 1;
   const header = (
     <View style={tw`gap-3 pb-1`}>
       {preview.refusal && (
@@ -76,7 +80,7 @@ export function PreviewList({ preview, onAnswer }) {
     <FlatList
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={header}
+      ListHeaderComponent={hasHeader ? header : null}
       initialNumToRender={12}
       contentContainerStyle={tw`gap-2 p-4`}
     />

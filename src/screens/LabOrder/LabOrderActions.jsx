@@ -1,24 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useFinaliseOrderSamplesMutation } from '../../api/bulkResultsApi';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { formatCount } from '../../utils/text';
+import { buildReceiveAction } from '../Receive/receiveAction';
 import { findNextOpenSample } from './labSamples';
 import { useBulkOutcome } from './useBulkOutcome';
 
-/** Returns the order's next step as `{ label, target }`, or null. `target` holds the arguments of `navigate`. */
+/** Returns the order's next step as `{ label, action }`, with a navigation action, or null. */
 function getNextStep(order) {
   const orderId = order.id;
   if (order.status === 'delivered' && !order.amendmentReason) {
     return {
       label: 'Open report',
-      target: ['Report', { reportId: order.reportId }],
+      action: CommonActions.navigate('Report', { reportId: order.reportId }),
     };
   }
   if (!order.publishRefusal) {
-    return { label: 'Review and publish', target: ['Publish', { orderId }] };
+    return {
+      label: 'Review and publish',
+      action: CommonActions.navigate('Publish', { orderId }),
+    };
   }
   if (order.receiveRefusal) {
     return null;
@@ -27,17 +31,13 @@ function getNextStep(order) {
   if (openSample) {
     return {
       label: 'Enter results',
-      target: ['EnterResults', { orderId, sampleId: openSample.id }],
+      action: CommonActions.navigate('EnterResults', {
+        orderId,
+        sampleId: openSample.id,
+      }),
     };
   }
-  return {
-    label: 'Receive samples',
-    target: [
-      'Tabs',
-      { screen: 'Receive', params: { code: order.code } },
-      { pop: true },
-    ],
-  };
+  return { label: 'Receive samples', action: buildReceiveAction(order) };
 }
 
 export function LabOrderActions({ order }) {
@@ -70,7 +70,7 @@ export function LabOrderActions({ order }) {
         ) : (
           <Button
             label={nextStep.label}
-            onPress={() => navigation.navigate(...nextStep.target)}
+            onPress={() => navigation.dispatch(nextStep.action)}
           />
         )}
       </ActionBar>

@@ -123,7 +123,9 @@ export function PublishForm({ order, preview }) {
           />
         </Card>
       </ScrollScreen>
-      <ActionBar note={refusal}>
+      <ActionBar
+        note={refusal ?? (autosave.error && 'Your comments are not saved yet.')}
+      >
         <Button
           label={texts.action}
           icon={Send}

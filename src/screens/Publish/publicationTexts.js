@@ -11,7 +11,7 @@ export function getPublicationTexts({ amendmentReason, businessName, code }) {
   return {
     action: 'Publish report',
     question: 'Publish this report?',
-    consequence: `${businessName} will be able to read report ${code} straight away. After that, only an amendment can change it.`,
+    consequence: `Report ${code} goes to ${businessName} straight away. After that, only an amendment can change it.`,
     success: 'Report published',
   };
 }

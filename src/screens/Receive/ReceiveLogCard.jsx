@@ -36,14 +36,11 @@ export function ReceiveLogCard({
       {entries.map(({ code, label, kind, canRetry }, index) => (
         <Fragment key={code}>
           {index > 0 && <Divider />}
-          <View
-            role="listitem"
-            style={tw`min-h-12 flex-row items-center gap-3`}
-          >
+          <View role="listitem" style={tw`min-h-12 flex-row items-center`}>
             <Icon {...APPEARANCES[kind]} size={22} />
             <View
               accessible
-              style={tw`flex-1 flex-row flex-wrap justify-between gap-x-3 py-2`}
+              style={tw`flex-1 flex-row flex-wrap justify-between gap-x-3 py-2 pl-2`}
             >
               <AppText
                 variant="caption"
@@ -68,7 +65,6 @@ export function ReceiveLogCard({
                 tone="primary"
                 size={48}
                 iconSize={20}
-                style={tw`-mx-1.5`}
                 onPress={() => onRetry(code)}
               />
             )}
@@ -79,7 +75,7 @@ export function ReceiveLogCard({
                 tone="muted"
                 size={48}
                 iconSize={20}
-                style={tw`-ml-1.5 -mr-3`}
+                style={tw`-mr-4`}
                 onPress={() => onDismiss(code)}
               />
             )}
