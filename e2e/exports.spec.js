@@ -15,6 +15,6 @@ test('exports a report’s results as CSV', async ({ openApp }) => {
 
   expect(download.suggestedFilename()).toBe(`${order.code}.csv`);
   expect(await readFile(await download.path(), 'utf8')).toContain(
-    `${order.code}-S2,Cow 2,Cattle,Serum`,
+    `"${order.code}-S2","Cow 2","Cattle","Serum"`,
   );
 });

@@ -78,6 +78,15 @@ test('keeps the band visible beside an extreme outlier', () => {
   expect(zones[0].bottom - zones[0].top).toBeGreaterThan(10);
 });
 
+test('labels a value below its marker beside a steep rise', () => {
+  const [{ markers, valueLabels }] = computeLayouts(
+    ...['50', '60', '400', '70'].map(value => buildNumericResult(value)),
+  );
+
+  const label = valueLabels.find(({ text }) => text === '60');
+  expect(label.y).toBeGreaterThan(markers[1].y);
+});
+
 test.each([
   [0, 200, '0%'],
   [1, 300, '<1%'],

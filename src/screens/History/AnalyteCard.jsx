@@ -8,7 +8,6 @@ import { FlagBadge } from '../../components/FlagBadge';
 import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { getValueTone } from '../Report/resultFlags';
 import { formatReference, hasDistinctValue } from '../Report/resultText';
 import { formatValue, groupByUnit } from './analyteSeries';
@@ -38,6 +37,12 @@ function LatestValue({ point }) {
   );
 }
 
+/** The reference has a line of its own, so that it does not wrap between "≤" and its number. */
+function describePoint(point) {
+  const reference = point.numericValue !== null && formatReference(point);
+  return [formatDate(point.time), reference].filter(Boolean).join('\n');
+}
+
 function ValueList({ points }) {
   return (
     <View>
@@ -47,10 +52,7 @@ function ValueList({ points }) {
           <ListRow
             accessible
             title={formatValue(point)}
-            subtitle={joinDetails(
-              formatDate(point.time),
-              point.numericValue !== null && formatReference(point),
-            )}
+            subtitle={describePoint(point)}
             trailing={<FlagBadge flag={point.flag} />}
           />
         </View>

@@ -17,6 +17,7 @@ import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { AnalyteCard } from './AnalyteCard';
 import { buildAnalyteSeries } from './analyteSeries';
+import { ChartSkeleton } from './ChartSkeleton';
 import { SourceReports } from './SourceReports';
 
 // A longer animal reference does not fit the header or the button.
@@ -112,7 +113,7 @@ export function AnimalHistoryScreen({ route }) {
       <ScreenHeader
         title={animalRef && isShortRef(animalRef) ? animalRef : 'History'}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ChartSkeleton />}>
         {history => (
           <HistoryContent
             history={history}

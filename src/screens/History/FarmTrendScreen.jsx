@@ -12,6 +12,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
+import { ChartSkeleton } from './ChartSkeleton';
 import { SourceReports } from './SourceReports';
 import { TrendChart } from './TrendChart';
 import { formatPositiveCount, formatPositiveShare } from './trendText';
@@ -68,7 +69,7 @@ export function FarmTrendScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Farm trend" />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ChartSkeleton />}>
         {trend => (
           <ScrollScreen {...pullToRefresh}>
             {trend.reports.length > 0 ? (

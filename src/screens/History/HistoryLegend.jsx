@@ -10,9 +10,9 @@ export function HistoryLegend({ layout }) {
   const latest = markers.at(-1);
   const notes = [
     hasChangedReference &&
-      'The reference changed. Each value is drawn over its own.',
+      'The reference has changed. The shading shows the one used for each value.',
     markers.some(marker => marker.comparator) &&
-      'A triangle marks a limit: the value lies below or above it.',
+      'A triangle points to where the true value lies.',
     isLogarithmic && 'Logarithmic scale, because the values are far apart.',
   ].filter(Boolean);
   return (

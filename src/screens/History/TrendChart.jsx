@@ -81,7 +81,7 @@ export function TrendChart({ reports }) {
           width={barWidth}
           height={PLOT.bottom - y}
           rx={Math.min(4, barWidth / 4)}
-          fill={positiveCount > 0 ? colors.alert : colors.primary}
+          fill={positiveCount > 0 ? colors.chartRed : colors.chartTeal}
         />
       ))}
       <ChartLabels labels={positionLabels(shareLabels, width)} isEmphasized />

@@ -9,6 +9,7 @@ import { getZones } from './referenceZones';
 export const CHART_HEIGHT = 204;
 const PLOT_BOTTOM = 180;
 const INSET = { x: 26, top: 30, bottom: 24 };
+const LABEL_OFFSET = { above: -12, below: 18 };
 // Beyond this ratio to the median, one value would flatten all others on a linear scale.
 const OUTLIER_RATIO = 10;
 const MAX_LABELLED_MARKER_COUNT = 12;
@@ -66,21 +67,31 @@ function buildSegments(markers) {
     .filter(({ start, end }) => end.index === start.index + 1);
 }
 
+/** True when a line rises from the marker at `index` at more than 45°, through the space above it. */
+function hasSteepRise(markers, index) {
+  const { x, y } = markers[index];
+  return [markers[index - 1], markers[index + 1]].some(
+    neighbour => neighbour && y - neighbour.y > Math.abs(neighbour.x - x),
+  );
+}
+
 /** A dense chart labels only its extremes, where no line crosses the text. */
 function positionValueLabels(markers, width) {
-  const buildLabel = ({ value, x, y }, offsetY = -12) => ({
+  const labels = markers.map(({ value, x, y }, index) => ({
     text: value,
     x,
-    y: y + offsetY,
-  });
-  const [highest, ...others] = [...markers].sort(
-    (first, second) => first.y - second.y,
-  );
-  const labels =
+    y:
+      y +
+      (hasSteepRise(markers, index) ? LABEL_OFFSET.below : LABEL_OFFSET.above),
+  }));
+  const positions = markers.map(marker => marker.y);
+  const highestLabel = labels[positions.indexOf(Math.min(...positions))];
+  const lowest = markers[positions.lastIndexOf(Math.max(...positions))];
+  const otherLabels =
     markers.length > MAX_LABELLED_MARKER_COUNT
-      ? [buildLabel(highest), buildLabel(others.pop(), 18)]
-      : [highest, ...[...markers].reverse()].map(marker => buildLabel(marker));
-  return positionLabels(labels, width);
+      ? [{ text: lowest.value, x: lowest.x, y: lowest.y + LABEL_OFFSET.below }]
+      : labels.reverse();
+  return positionLabels([highestLabel, ...otherLabels], width);
 }
 
 /** Lays out numeric points of one unit, as `groupByUnit` returns them. */

@@ -20,23 +20,23 @@ export function SampleRow({ sample, isCompact = false }) {
       ? sample.notTestedReason
       : result?.notTestedReason;
   const isUnfinished = !['final', 'not_tested'].includes(sample.status);
+  const details = isCompact
+    ? previousText
+    : joinDetails(
+        formatSpecies(sample.species),
+        formatSampleType(sample.sampleType),
+      );
 
   return (
-    <HistoryLink onPress={openHistory} style={tw`gap-1 py-3`}>
+    <HistoryLink onPress={openHistory} style={tw`gap-0.5 py-3`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
-        <View style={tw`shrink grow basis-36`}>
-          <AppText variant={isCompact ? 'body' : 'heading'} weight="semibold">
-            {sample.animalRef}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            <AppText variant="caption" tone="muted" isMono>
-              {isCompact ? `S${sample.index}` : sample.code}
-            </AppText>
-            {Boolean(previousText) && ` · ${previousText}`}
-            {!isCompact &&
-              ` · ${joinDetails(formatSpecies(sample.species), formatSampleType(sample.sampleType))}`}
-          </AppText>
-        </View>
+        <AppText
+          variant={isCompact ? 'body' : 'heading'}
+          weight="semibold"
+          style={tw`shrink grow`}
+        >
+          {sample.animalRef}
+        </AppText>
         <View style={tw`max-w-full flex-row flex-wrap items-center gap-2`}>
           {result && hasDistinctValue(result) && (
             <ResultValue result={result} hasUnit={false} />
@@ -48,6 +48,12 @@ export function SampleRow({ sample, isCompact = false }) {
           {isUnfinished && <Badge label="Not final" tone="blue" />}
         </View>
       </View>
+      <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" isMono>
+          {isCompact ? `S${sample.index}` : sample.code}
+        </AppText>
+        {Boolean(details) && ` · ${details}`}
+      </AppText>
       {Boolean(notTestedReason) && (
         <AppText variant="caption" tone="muted">
           {notTestedReason}
