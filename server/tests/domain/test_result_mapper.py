@@ -39,7 +39,8 @@ def read_sample_file(file_name):
 def test_sample_file_gives_expected_results(file_name, delimiter, order, expected, vary_text):
     mapping = map_text(vary_text(read_sample_file(file_name)), order, delimiter)
 
-    assert [(v.sample.index, v.value.text, v.value.flag) for v in mapping.values] == expected
+    values = [(item.sample.index, item.value.text, item.value.flag) for item in mapping.values]
+    assert values == expected
 
 
 @pytest.mark.parametrize(

@@ -57,7 +57,7 @@ class OrderMachine(RuleBasedStateMachine):
             self.compare_outcome("unlink", self.owner.revoke_link(self.users[vet].link), True)
             del self.links[vet]
             for _, model in self.orders:
-                model.unlink(vet)
+                model.unlink_vet(vet)
         else:
             self.factory.link_vet(self.owner, self.users[vet], auto_share=auto_share)
             self.links[vet] = auto_share
@@ -90,30 +90,32 @@ class OrderMachine(RuleBasedStateMachine):
     @rule(actor=actors, share_results=st.booleans())
     def approve_order(self, actor, share_results):
         response = self.post_order_action(actor, "approve", {"shareResults": share_results})
-        is_allowed = self.model.approve(actor, share_results=share_results)
+        is_allowed = self.model.approve_order(actor, share_results=share_results)
         self.compare_outcome("approve", response, is_allowed)
 
     @rule(actor=actors)
     def reject_order(self, actor):
         response = self.post_order_action(actor, "reject", {"reason": "Not needed"})
-        self.compare_outcome("reject", response, self.model.reject(actor))
+        self.compare_outcome("reject", response, self.model.reject_order(actor))
 
     @rule(actor=actors)
     def cancel_order(self, actor):
         response = self.post_order_action(actor, "cancel")
-        self.compare_outcome("cancel", response, self.model.cancel(actor, self.links))
+        self.compare_outcome("cancel", response, self.model.cancel_order(actor, self.links))
 
     @rule(actor=actors, vet=vets, is_shared=st.booleans())
     def set_share(self, actor, vet, is_shared):
         body = {"vetUserId": self.users[vet].user["id"], "isShared": is_shared}
         response = self.users[actor].put(f"/reports/{self.order['reportId']}/shares", body)
-        is_allowed = self.model.share(actor, vet, self.links, is_shared=is_shared)
+        is_allowed = self.model.set_share(actor, vet, self.links, is_shared=is_shared)
         self.compare_outcome("share", response, is_allowed)
 
     @rule(index=sample_indexes)
     def receive_sample(self, index):
         response = self.lab.receive_samples(self.order, self.order["samples"][index])
-        self.compare_outcome("receive", response, self.model.receive(self.model.samples[index]))
+        self.compare_outcome(
+            "receive", response, self.model.receive_sample(self.model.samples[index])
+        )
 
     @rule(index=sample_indexes)
     def undo_receipt(self, index):
@@ -126,34 +128,42 @@ class OrderMachine(RuleBasedStateMachine):
         sample, value = self.order["samples"][index], next(self.values)
         entry = build_entry(sample, value=value, version=self.result_versions.get(sample["id"]))
         response = self.lab.save_results(self.order, entry)
-        self.compare_outcome("enter", response, self.model.enter(self.model.samples[index], value))
+        self.compare_outcome(
+            "enter", response, self.model.enter_result(self.model.samples[index], value)
+        )
         if response.is_success:
             self.result_versions[sample["id"]] = read_body(response)[0]["version"]
 
     @rule(index=sample_indexes)
     def finalise_sample(self, index):
         response = self.lab.finalise_sample(self.order["samples"][index])
-        self.compare_outcome("finalise", response, self.model.finalise(self.model.samples[index]))
+        self.compare_outcome(
+            "finalise", response, self.model.finalise_sample(self.model.samples[index])
+        )
 
     @rule(index=sample_indexes)
     def close_sample(self, index):
         response = self.lab.close_as_not_tested(self.order["samples"][index])
-        self.compare_outcome("close", response, self.model.close(self.model.samples[index]))
+        self.compare_outcome("close", response, self.model.close_sample(self.model.samples[index]))
 
     @rule(index=sample_indexes)
     def reopen_sample(self, index):
         response = self.lab.reopen_sample(self.order["samples"][index])
-        self.compare_outcome("reopen", response, self.model.reopen(self.model.samples[index]))
+        self.compare_outcome(
+            "reopen", response, self.model.reopen_sample(self.model.samples[index])
+        )
 
     @rule()
     def publish_report(self):
         action = "publish_amendment" if self.model.revisions else "publish"
         response = self.lab.publish_report(self.order)
-        self.compare_outcome(action, response, self.model.publish(self.links))
+        self.compare_outcome(action, response, self.model.publish_report(self.links))
 
     @rule()
     def start_amendment(self):
-        self.compare_outcome("amend", self.lab.start_amendment(self.order), self.model.amend())
+        self.compare_outcome(
+            "amend", self.lab.start_amendment(self.order), self.model.start_amendment()
+        )
 
     @rule(step_count=st.sampled_from([8, 3, 13, 5]))
     def advance_order(self, step_count):
@@ -163,7 +173,9 @@ class OrderMachine(RuleBasedStateMachine):
 
     def take_next_step(self):
         model = self.model
-        open_indexes = [i for i, sample in enumerate(model.samples) if not sample.finished_status]
+        open_indexes = [
+            index for index, sample in enumerate(model.samples) if not sample.finished_status
+        ]
         is_unchanged = model.revisions[-1:] == [model.final_values]
         if model.status in ("rejected", "cancelled"):
             self.submit_order("owner", sample_count=2)

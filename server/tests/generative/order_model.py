@@ -50,7 +50,7 @@ class OrderModel:
             return reader == "owner"
         return reader in self.shared_vets or (links[reader] and not self.revisions)
 
-    def approve(self, actor, *, share_results):
+    def approve_order(self, actor, *, share_results):
         if actor != "owner" or self.status != "awaiting_approval":
             return False
         self.status = "pending"
@@ -58,25 +58,25 @@ class OrderModel:
             self.shared_vets.add(self.creator)
         return True
 
-    def reject(self, actor):
+    def reject_order(self, actor):
         if actor != "owner" or self.status != "awaiting_approval":
             return False
         self.status = "rejected"
         return True
 
-    def cancel(self, actor, links):
+    def cancel_order(self, actor, links):
         is_authorised = actor == "owner" or (actor == self.creator and actor in links)
         if not is_authorised or self.status not in ("awaiting_approval", "pending"):
             return False
         self.status = "cancelled"
         return True
 
-    def unlink(self, vet):
+    def unlink_vet(self, vet):
         self.shared_vets.discard(vet)
         if self.creator == vet and self.status == "awaiting_approval":
             self.status = "cancelled"
 
-    def share(self, actor, vet, links, *, is_shared):
+    def set_share(self, actor, vet, links, *, is_shared):
         if actor != "owner" or self.status not in ("pending", "in_progress", "delivered"):
             return False
         if is_shared and vet not in links:
@@ -84,7 +84,7 @@ class OrderModel:
         self.shared_vets = self.shared_vets | {vet} if is_shared else self.shared_vets - {vet}
         return True
 
-    def receive(self, sample):
+    def receive_sample(self, sample):
         if sample.is_received:
             return True
         if self.status == "pending":
@@ -109,31 +109,31 @@ class OrderModel:
                 item.finished_status = None
         return True
 
-    def enter(self, sample, value):
+    def enter_result(self, sample, value):
         if not self.is_editable or sample.status not in ("received", "processing"):
             return False
         sample.value = value
         return True
 
-    def finalise(self, sample):
+    def finalise_sample(self, sample):
         if not self.is_editable or sample.status != "processing":
             return False
         sample.finished_status = "final"
         return True
 
-    def close(self, sample):
+    def close_sample(self, sample):
         if not self.is_editable or sample.finished_status:
             return False
         sample.finished_status = "not_tested"
         return True
 
-    def reopen(self, sample):
+    def reopen_sample(self, sample):
         if not self.is_editable or not sample.finished_status:
             return False
         sample.finished_status = None
         return True
 
-    def publish(self, links):
+    def publish_report(self, links):
         if not self.is_editable or not all(sample.finished_status for sample in self.samples):
             return False
         if self.revisions and self.revisions[-1] == self.final_values:
@@ -144,7 +144,7 @@ class OrderModel:
         self.status, self.is_amending = "delivered", False
         return True
 
-    def amend(self):
+    def start_amendment(self):
         if self.status != "delivered" or self.is_amending:
             return False
         self.is_amending = True

@@ -42,7 +42,8 @@ class VerifiedOrderMachine(OrderMachine):
     def verify_order(self, order, model):
         lab_order = self.lab.get_order(order)
         assert lab_order["status"] == model.status
-        assert get_values(lab_order["samples"], "status") == [s.status for s in model.samples]
+        expected_statuses = [sample.status for sample in model.samples]
+        assert get_values(lab_order["samples"], "status") == expected_statuses
         assert bool(lab_order["amendmentReason"]) == model.is_amending
         for reader in CUSTOMERS:
             self.verify_order_detail(reader, order, model)

@@ -17,13 +17,14 @@ ORDER_CODE = "ZL-2027-000131"
 
 
 def build_target_order(*analysis_codes, code=ORDER_CODE, species="pig", animal_refs=None):
-    analytes = [
+    ordered_analytes = [
         OrderedAnalyte(analysis_code, DEMO_CATALOGUE[analysis_code].name, definition)
         for analysis_code in analysis_codes
         for definition in DEMO_CATALOGUE[analysis_code].analytes
     ]
+    analytes = {analyte.key: analyte for analyte in ordered_analytes}
     samples = {
-        index: OrderedSample(index, animal_ref, species, None, {a.key: a for a in analytes})
+        index: OrderedSample(index, animal_ref, species, None, analytes)
         for index, animal_ref in enumerate(animal_refs or ["Lot A"] * 12, start=1)
     }
     return TargetOrder(code, samples)
@@ -36,4 +37,7 @@ def map_text(text, order, delimiter=";", answers=None):
 
 
 def list_values(mapping):
-    return [(v.sample.index, v.analyte.definition.code, v.value.text) for v in mapping.values]
+    return [
+        (item.sample.index, item.analyte.definition.code, item.value.text)
+        for item in mapping.values
+    ]

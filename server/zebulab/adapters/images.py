@@ -1,10 +1,11 @@
 """Re-encodes uploaded images, so that only pixels reach their readers."""
 
-import re
 from io import BytesIO
 
 from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
+
+from zebulab.adapters.jpeg import compute_samples_per_pixel, has_multiple_scans
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -16,10 +17,6 @@ MAX_WEBP_PIXELS = 9_000_000
 # A JPEG with several scans buffers 2 bytes per sample at full size, whatever the decoding scale.
 MAX_BUFFERED_JPEG_SAMPLES = 39_000_000
 JPEG_QUALITY = 88
-
-# The JPEG markers that a 2-byte segment length follows.
-SEGMENT_MARKER_PATTERN = re.compile(rb"\xff[\xc0-\xcf\xda-\xfe]")
-START_OF_SCAN_MARKER = b"\xff\xda"
 
 
 class InvalidImageError(Exception):
@@ -33,27 +30,6 @@ class ImageTooLargeError(InvalidImageError):
 def check_pixel_count(image: Image.Image, max_pixels: int) -> None:
     if image.width * image.height > max_pixels:
         raise ImageTooLargeError(f"image size {image.size} exceeds max_pixels={max_pixels}")
-
-
-def count_first_scan_components(jpeg: bytes) -> int:
-    """Read the header of the first scan, which Pillow skips."""
-    offset = 0
-    while marker := SEGMENT_MARKER_PATTERN.search(jpeg, offset):
-        start = marker.end()
-        if marker[0] == START_OF_SCAN_MARKER:
-            return int.from_bytes(jpeg[start + 2 : start + 3])
-        offset = start + int.from_bytes(jpeg[start : start + 2])
-    return 0
-
-
-def has_multiple_scans(image: JpegImageFile, content: bytes) -> bool:
-    return "progressive" in image.info or count_first_scan_components(content) < image.layers
-
-
-def compute_samples_per_pixel(image: JpegImageFile) -> float:
-    """Return 3 for RGB, or 1.5 when its two chroma components have half the resolution."""
-    block_counts = [max(horizontal * vertical, 1) for _, horizontal, vertical, _ in image.layer]
-    return sum(block_counts) / max(block_counts)
 
 
 def get_max_source_pixels(image: Image.Image, content: bytes) -> int:

@@ -81,8 +81,11 @@ def build_histogram(results: Sequence[HerdResult]) -> Histogram:
         cutoffs=[scale.build_cutoff(tick) for tick in boundaries],
         bins=build_bins(scale, plotted, boundaries) if plotted else [],
         unplotted=[
-            *(ValueCount(label=text, flag=flag, count=n) for (text, flag), n in words.items()),
-            *(count_ticks(scale, side[0], side[-1], len(side)) for side in (below, above) if side),
+            *(
+                ValueCount(label=text, flag=flag, count=total)
+                for (text, flag), total in words.items()
+            ),
+            *(count_outliers(scale, side) for side in (below, above) if side),
         ],
     )
 
@@ -91,9 +94,10 @@ def is_exact_number(result: HerdResult) -> bool:
     return result.numeric_value is not None and not str(result.value).startswith(("<", ">"))
 
 
-def count_ticks(scale: FlagScale, first: int, last: int, value_count: int) -> ValueCount:
-    label = scale.format_ticks(first, last)
-    return ValueCount(label=label, flag=scale.get_flag(first), count=value_count)
+def count_outliers(scale: FlagScale, ticks: list[int]) -> ValueCount:
+    """Ascending `ticks` lie beyond every cut-off on one side, so they share a flag."""
+    label = scale.format_ticks(ticks[0], ticks[-1])
+    return ValueCount(label=label, flag=scale.get_flag(ticks[0]), count=len(ticks))
 
 
 def split_outliers(
@@ -132,11 +136,9 @@ def build_bin_edges(ticks: list[int], boundaries: list[int]) -> list[int]:
 def build_bins(scale: FlagScale, ticks: list[int], boundaries: list[int]) -> list[HistogramBin]:
     return [
         HistogramBin(
-            **dict(
-                count_ticks(
-                    scale, start, end - 1, bisect_left(ticks, end) - bisect_left(ticks, start)
-                )
-            ),
+            label=scale.format_ticks(start, end - 1),
+            flag=scale.get_flag(start),
+            count=bisect_left(ticks, end) - bisect_left(ticks, start),
             start=float(scale.convert_tick(start)),
             end=float(scale.convert_tick(end)),
         )

@@ -51,7 +51,8 @@ def find_columns(
         candidates = [index for index in other_columns if index not in analyte_columns]
         value_columns = find_value_column(mapping, table, candidates)
 
-    unused_columns = [i for i in other_columns if i not in value_columns + analyte_columns]
+    used_columns = value_columns + analyte_columns
+    unused_columns = [index for index in other_columns if index not in used_columns]
     first_row = table.body[0]
     sample_label = labels.normalise_unit(first_row.get_cell(sample_column))
     has_unit_row = sample_label in {"", *labels.UNIT_HEADINGS} and (

@@ -55,7 +55,7 @@ def build_series(
     for series in all_series:
         match_candidates(series, table.get_heading(series.column_index), analyte_index)
     # Two columns that name one analyte, such as replicates, need the technician's choice.
-    column_counts = Counter((s.row_labels, *sorted(s.candidate_keys)) for s in all_series)
+    column_counts = Counter((item.row_labels, *sorted(item.candidate_keys)) for item in all_series)
     for series in all_series:
         keys = sorted(series.candidate_keys)
         if len(keys) == 1 and column_counts[series.row_labels, *keys] == 1:

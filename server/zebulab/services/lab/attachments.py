@@ -5,9 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zebulab.adapters.images import (
-    JPEG_MEDIA_TYPE,
-)
+from zebulab.adapters.images import JPEG_MEDIA_TYPE
 from zebulab.domain.file_names import build_file_name
 from zebulab.errors import ConflictError
 from zebulab.models.files import StoredFile

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 from webauthn.helpers import options_to_json_dict
 from webauthn.helpers.structs import (
@@ -34,18 +34,11 @@ async def store_challenge(
     options: PublicKeyCredentialCreationOptions | PublicKeyCredentialRequestOptions,
     user_id: UUID | None,
 ) -> PasskeyOptions:
-    now = get_now()
-    expired_ids = (
-        select(PasskeyChallenge.id)
-        .where(PasskeyChallenge.expires_at <= now)
-        .with_for_update(skip_locked=True)
-    )
-    await session.execute(delete(PasskeyChallenge).where(PasskeyChallenge.id.in_(expired_ids)))
     row = PasskeyChallenge(
         id=uuid4(),
         challenge=options.challenge,
         user_id=user_id,
-        expires_at=now + CHALLENGE_LIFETIME,
+        expires_at=get_now() + CHALLENGE_LIFETIME,
     )
     session.add(row)
     return PasskeyOptions(challenge_id=row.id, public_key=options_to_json_dict(options))
