@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from seed.amendments import amend_report
 from seed.context import SeedContext
 from seed.order_plans import OrderPlan
-from seed.values import invent_value
+from seed.values import generate_value
 from zebulab.clock import get_today
 from zebulab.domain.enums import Flag
 from zebulab.schemas.lab_orders import LabSample
@@ -118,7 +118,7 @@ async def finalise_samples(
             analyte_code=analyte.code,
             version=None,
             value=plan.values.get(analyte.code)
-            or invent_value(
+            or generate_value(
                 context.random, analyte, sample.species, get_planned_flag(plan, sample)
             ),
         )

@@ -1,4 +1,4 @@
-"""Invents plausible result values."""
+"""Generates plausible result values."""
 
 from random import Random
 
@@ -6,7 +6,7 @@ from zebulab.domain.analytes import AnalyteDefinition
 from zebulab.domain.enums import Flag, Species
 
 
-def invent_value(random: Random, analyte: AnalyteDefinition, species: Species, flag: Flag) -> str:
+def generate_value(random: Random, analyte: AnalyteDefinition, species: Species, flag: Flag) -> str:
     """Return a value with `flag`: positive, inconclusive, or negative for an unremarkable one."""
     option = next((option for option in analyte.options if option.flag == flag), None)
     if option:
