@@ -104,6 +104,9 @@ test('close sample', async ({ openApp, capture }) => {
   await pressButton(page, 'Close as not tested');
   await expect(page.getByText('Reopen sample')).toBeVisible();
   await capture(page, { name: 'sample not tested' });
+
+  await pressButton(page, 'Reopen sample');
+  await captureSheet(page, capture, 'reopen sample');
 });
 
 test('fill remaining', async ({ openApp, capture }) => {
@@ -118,9 +121,23 @@ test('fill remaining', async ({ openApp, capture }) => {
   });
 });
 
+test('choose analyte', async ({ openApp, capture }) => {
+  const order = await createProfileOrder();
+  const page = await openApp(TEST_LOGINS.lab);
+  await openAnalyteList(page, order);
+  await capture(page, { name: 'list of several analytes' });
+
+  await pressButton(page, /Change/);
+  await captureSheet(page, capture, 'choose analyte');
+});
+
 test('import', async ({ openApp, capture }) => {
   const { page, order } = await openPlateOrder(openApp, 2);
   await pressButton(page, 'Import results');
+  await pasteLines(page, ['Tube,S/P', '1,"0.87']);
+  await expect(page.getByText(/quotation mark/)).toBeVisible();
+  await capture(page, { name: 'import unreadable' });
+
   await pasteLines(page, ['Pen\tS/P', 'North\t0.87']);
   await expect(page.getByText('This table cannot be imported')).toBeVisible();
   await capture(page, { name: 'import refused' });
@@ -205,6 +222,10 @@ test('news conflict', async ({ openApp, capture }) => {
   await getInput(page, 'Text').fill('The last collection is on Thursday.');
   await pressButton(page, 'Save draft');
   await captureSheet(page, capture, 'news conflict');
+
+  await pressButton(page, 'Keep saved version');
+  await pressButton(page, 'Publish');
+  await captureSheet(page, capture, 'publish news');
 });
 
 test('add colleague', async ({ openApp, capture }) => {

@@ -4,6 +4,7 @@ import {
   createOrder,
   expect,
   setOffline,
+  signIn,
   test,
   TEST_LOGINS,
 } from '../support';
@@ -241,4 +242,16 @@ test('news', async ({ openApp, capture }) => {
     pathPrefix: '/lab/news/',
     openScreen: () => card.click(),
   });
+});
+
+test('only account', async ({ openApp, capture }) => {
+  const { user } = await signIn(TEST_LOGINS.lab);
+  const page = await openApp(TEST_LOGINS.lab);
+  await replaceResponse(page, /\/lab\/staff/, {
+    items: [{ ...user, active: true }],
+    nextCursor: null,
+  });
+  await openStaff(page);
+  await expect(page.getByText(/only active account/)).toBeVisible();
+  await capture(page);
 });

@@ -15,8 +15,8 @@ export function SaveConflictSheet({ onKeep, onReplace, onClose, children }) {
   return (
     <BottomSheet
       isVisible
-      title="A colleague saved changes first"
-      message="Yours are not saved. Keep theirs and edit again, or replace theirs with yours."
+      title="A colleague saved first"
+      message="Keeping their version discards your changes. Replacing it undoes theirs:"
       onClose={onClose}
       footer={
         <>
