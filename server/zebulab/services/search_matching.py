@@ -8,6 +8,7 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     Integer,
+    SQLColumnExpression,
     Text,
     and_,
     any_,
@@ -20,6 +21,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from zebulab.domain.codes import parse_code
 from zebulab.domain.enums import Role
 from zebulab.models.businesses import Business, Farm
 from zebulab.models.orders import Order
@@ -108,6 +110,10 @@ async def resolve_search(
         "matched_farm_ids": context["matched_farm_ids"],
     }
     scope_names = get_filter_names(query)
+    if code := parse_code(context["term"]):
+        order_number = code[0].rpartition("-")[2]
+        parameters["order_number_pattern"] = f"%{order_number}%"
+        scope_names += ("order_number_pattern",)
     if actor.role == Role.LAB:
         return ResolvedSearch(scope_names, parameters)
     business_ids = context["business_ids"] or []
@@ -119,17 +125,32 @@ async def resolve_search(
     return ResolvedSearch((*scope_names, *scope), parameters | scope)
 
 
-def build_match_condition(scope_names: tuple[str, ...]) -> ColumnElement[bool]:
+def build_text_condition(text: SQLColumnExpression[str]) -> ColumnElement[bool]:
     """An alternative whose parameter is NULL matches no entry."""
+    return or_(
+        text.like(bindparam("pattern")),
+        and_(text.like(SAMPLE_CODE_PREFIX), SearchEntry.sample_count >= SAMPLE_INDEX),
+    )
+
+
+# Every entry has the trigrams of a code's prefix and year, and their index lists are long.
+# concat() hides the whole code from the index, which then looks up the order number alone.
+HAS_MATCHING_CODE = and_(
+    SearchEntry.text.like(bindparam("order_number_pattern")),
+    build_text_condition(func.concat(SearchEntry.text)),
+)
+
+
+def build_match_condition(scope_names: tuple[str, ...]) -> ColumnElement[bool]:
     scope_conditions = {
         "farm_id": SearchEntry.farm_id == bindparam("farm_id"),
         "business_id": SearchEntry.business_id == bindparam("business_id"),
         "visible_business_id": SearchEntry.business_id == bindparam("visible_business_id"),
         "visible_business_ids": SearchEntry.business_id == any_(bindparam("visible_business_ids")),
     }
+    is_code = "order_number_pattern" in scope_names
     is_match = or_(
-        SearchEntry.text.like(bindparam("pattern")),
-        and_(SearchEntry.text.like(SAMPLE_CODE_PREFIX), SearchEntry.sample_count >= SAMPLE_INDEX),
+        HAS_MATCHING_CODE if is_code else build_text_condition(SearchEntry.text),
         SearchEntry.farm_id == any_(bindparam("matched_farm_ids")),
     )
-    return and_(is_match, *(scope_conditions[name] for name in scope_names))
+    return and_(is_match, *(item for name, item in scope_conditions.items() if name in scope_names))
