@@ -39,6 +39,14 @@ class ConflictError(AppError):
     status_code = 409
 
 
+class TooLargeError(AppError):
+    status_code = 413
+
+    def __init__(self) -> None:
+        reason = "This is too large to send. Files can be up to 20 MB, and text up to 1 MB."
+        super().__init__("too_large", reason)
+
+
 class InvalidFieldsError(AppError):
     """`fields` maps a dotted camelCase path, such as "samples.3.animalRef", to its message."""
 

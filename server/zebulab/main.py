@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from zebulab.adapters.event_bus import EventBus
 from zebulab.adapters.render_pool import close_render_pool
 from zebulab.adapters.task_queue import TaskQueue, create_celery
+from zebulab.api.body_limit import BodyLimitResponseMiddleware
 from zebulab.api.error_handlers import add_error_handlers
 from zebulab.api.live_events import webhooks
 from zebulab.api.middleware import RequestMiddleware
@@ -22,7 +23,6 @@ from zebulab.logs import configure_logging
 from zebulab.services.dispatch import Dispatcher
 from zebulab.settings import Settings
 
-MAX_BODY_BYTES = 1024 * 1024
 GC_ALLOCATION_THRESHOLD = 20_000
 
 
@@ -67,12 +67,12 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         title="Zebu Lab",
         version="0.1.0",
         lifespan=manage_resources,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs=None,
         webhooks=webhooks,
     )
     app.state.settings = settings
+    app.add_middleware(BodyLimitResponseMiddleware)
     app.add_middleware(RequestMiddleware)
     add_error_handlers(app)
     app.include_router(router)

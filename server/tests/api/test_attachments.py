@@ -101,7 +101,9 @@ def test_file_of_20_megabytes_is_accepted(lab, order):
 
 
 def test_body_over_the_upload_limit_is_413(lab, order):
-    assert attach_file(lab, order, build_pdf().ljust(MAX_UPLOAD_BYTES)).status_code == 413
+    response = attach_file(lab, order, build_pdf().ljust(MAX_UPLOAD_BYTES))
+
+    assert read_error(response) == (413, "too_large")
 
 
 @pytest.mark.parametrize(("caller_name", "expected_status"), [("anonymous", 401), ("client", 403)])

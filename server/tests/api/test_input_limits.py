@@ -94,4 +94,4 @@ def test_send_oversized_body_is_413(anonymous, is_chunked):
 
     response = anonymous.request("POST", "/auth/code/request", content=content)
 
-    assert response.status_code == 413
+    assert read_error(response) == (413, "too_large")

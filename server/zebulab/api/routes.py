@@ -27,6 +27,7 @@ from zebulab.api import (
     search,
     vet_links,
 )
+from zebulab.api.body_limit import MAX_BODY_BYTES
 from zebulab.schemas.common import ErrorResponse
 
 ERROR_RESPONSE = {
@@ -36,7 +37,8 @@ ERROR_RESPONSE = {
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
 }
 
-router = APIRouter(responses={"default": ERROR_RESPONSE})
+# A limit on the application would respond outside BodyLimitResponseMiddleware.
+router = APIRouter(responses={"default": ERROR_RESPONSE}, max_body_size=MAX_BODY_BYTES)
 router.include_router(health.router)
 router.include_router(auth.router)
 router.include_router(profile.router)
