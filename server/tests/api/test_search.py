@@ -57,6 +57,18 @@ def test_finds_a_whole_or_partial_order_code(client, code_length):
     assert find_ids(client, order["code"][-code_length:].lower()) == [order["id"]]
 
 
+def test_order_code_of_another_year_finds_nothing(client):
+    prefix, _, number = client.create_order()["code"].split("-")
+
+    assert find_ids(client, f"{prefix}-1999-{number}") == []
+
+
+def test_finds_an_animal_id_that_has_the_form_of_an_order_code(client):
+    order = client.create_order(samples=build_samples("UK-2024-700412"))
+
+    assert find_ids(client, "uk-2024-700412") == [order["id"]]
+
+
 def test_sample_code_names_its_animal(client):
     order = client.create_order(samples=build_samples("Bella", "Daisy"))
 
