@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path, Response
 from zebulab.api.dependencies import ActorDep, SessionDep
 from zebulab.api.responses import PdfResponse, build_file_response
 from zebulab.schemas.reports import ReportDetail
-from zebulab.services import reports, revisions
+from zebulab.services import reports
 
 router = APIRouter(prefix="/reports/{id}/revisions/{number}", tags=["reports"])
 
@@ -24,7 +24,5 @@ async def get_revision(
 async def get_revision_pdf(
     id: UUID, number: RevisionNumber, actor: ActorDep, session: SessionDep
 ) -> Response:
-    pdf = await revisions.get_revision_pdf(
-        session, actor=actor, report_id=id, revision_number=number
-    )
+    pdf = await reports.get_report_pdf(session, actor=actor, report_id=id, revision_number=number)
     return build_file_response(pdf)

@@ -20,7 +20,7 @@ from zebulab.schemas.samples import SampleDetail
 from zebulab.services.access import Actor, select_visible_reports
 from zebulab.services.headlines import build_headline
 from zebulab.services.queries import AnySelect, Row, build_not_found_error, fetch_rows
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 # The size of the largest order, so that the latest report is always complete.
 MAX_HISTORY_SAMPLE_COUNT = MAX_SAMPLE_COUNT

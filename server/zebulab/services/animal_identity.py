@@ -18,7 +18,7 @@ from zebulab.models.orders import Order
 from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.models.samples import Sample
 from zebulab.schemas.order_submission import SampleRequest
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 
 async def load_known_animals(

@@ -26,7 +26,7 @@ from zebulab.models.reports import PublishedSample, Report, ReportRevision
 from zebulab.schemas.history import FarmTrend, TrendReport
 from zebulab.services.access import Actor, is_business_visible, select_visible_reports
 from zebulab.services.queries import AnySelect, fetch_row, fetch_rows
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 MAX_TREND_REPORT_COUNT = 50
 ANALYSIS_CODE = bindparam("analysis_code", type_=Text())

@@ -21,7 +21,7 @@ from zebulab.services.access import Actor, has_result_access
 from zebulab.services.order_list import select_one_order
 from zebulab.services.queries import AnySelect, Row, fetch_row, fetch_rows
 from zebulab.services.report_shares import SHAREABLE_DRAFT_STATUSES
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 from zebulab.services.samples import (
     SELECT_PUBLISHED_SAMPLES,
     SELECT_WORKING_SAMPLES,

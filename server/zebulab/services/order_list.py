@@ -19,6 +19,7 @@ from zebulab.services.access import Actor, select_visible_orders
 from zebulab.services.farm_filter import build_scope, get_filter_names
 from zebulab.services.pagination import Keyset, fetch_page, select_merged_page_keys
 from zebulab.services.queries import AnySelect
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 NEWEST_FIRST = Keyset(Order.number, is_descending=True)
 
@@ -28,8 +29,7 @@ IS_FINISHED_SAMPLE = Sample.status.in_(FINISHED_SAMPLE_STATUSES)
 FIRST_SPECIES = select(Sample.species).where(Sample.order_id == Order.id, Sample.index == 1)
 IS_PUBLISHED_SAMPLE_OF_ORDER = and_(
     Report.order_id == Order.id,
-    ReportRevision.report_id == Report.id,
-    ReportRevision.number == Report.revision_number,
+    IS_LATEST_REVISION,
     PublishedSample.revision_id == ReportRevision.id,
 )
 PUBLISHED_FIRST_SPECIES = (

@@ -15,7 +15,7 @@ from zebulab.schemas.history import PreviousValue, PreviousValues
 from zebulab.services.access import Actor, select_visible_reports
 from zebulab.services.animal_history import select_visible_samples
 from zebulab.services.queries import AnySelect, fetch_row, fetch_rows
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 MAX_EARLIER_SAMPLE_COUNT = 50
 

@@ -17,7 +17,7 @@ from zebulab.services.businesses import get_farm
 from zebulab.services.order_list import IS_AMENDING
 from zebulab.services.pagination import Keyset, fetch_page
 from zebulab.services.queries import AnySelect
-from zebulab.services.reports import IS_LATEST_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION
 
 # Bounds the cost of a request, whatever the farm's order count.
 RECENT_ORDER_COUNT = 100

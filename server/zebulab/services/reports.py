@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -22,14 +22,11 @@ from zebulab.services.farm_filter import UNLIMITED_SCOPE, build_scope, get_filte
 from zebulab.services.pagination import Keyset, fetch_page, select_merged_page_keys
 from zebulab.services.queries import AnySelect, fetch_row
 from zebulab.services.report_changes import attach_changes
-from zebulab.services.revisions import IS_REQUESTED_REVISION
+from zebulab.services.revisions import IS_LATEST_REVISION, IS_REQUESTED_REVISION
 from zebulab.services.samples import SELECT_SAMPLES_WITH_RESULTS, fetch_sample_rows
 
 LATEST_FIRST = Keyset(Report.published_at, Report.id, is_descending=True)
 LATEST_SHARED_FIRST = Keyset(ReportShare.published_at, ReportShare.report_id, is_descending=True)
-IS_LATEST_REVISION = and_(
-    ReportRevision.report_id == Report.id, ReportRevision.number == Report.revision_number
-)
 
 
 def add_order_columns(statement: AnySelect) -> AnySelect:
@@ -114,11 +111,11 @@ def select_report_detail(role: Role, *, is_latest: bool) -> AnySelect:
 
 
 @cache
-def select_report_pdf(role: Role) -> AnySelect:
-    file_name = select(Order.code + ".pdf").where(Order.id == Report.order_id).label("file_name")
+def select_report_pdf(role: Role, *, is_latest: bool) -> AnySelect:
     return (
-        select_visible_reports(role, file_name, StoredFile.media_type, StoredFile.content)
-        .join(ReportRevision, IS_LATEST_REVISION)
+        select_visible_reports(role, Order.code, StoredFile.media_type, StoredFile.content)
+        .join(Order, Order.id == Report.order_id)
+        .join(ReportRevision, IS_LATEST_REVISION if is_latest else IS_REQUESTED_REVISION)
         .join(StoredFile, StoredFile.id == ReportRevision.pdf_key)
         .where(Report.id == bindparam("report_id"))
     )
@@ -155,7 +152,12 @@ async def get_report(
     return detail
 
 
-async def get_report_pdf(session: AsyncSession, *, actor: Actor, report_id: UUID) -> FileDownload:
-    parameters = {"viewer_id": actor.id, "report_id": report_id}
-    row = await fetch_row(session, select_report_pdf(actor.role), parameters, object_name="report")
-    return FileDownload(**row)
+async def get_report_pdf(
+    session: AsyncSession, *, actor: Actor, report_id: UUID, revision_number: int | None = None
+) -> FileDownload:
+    """`revision_number` defaults to the latest revision, whose file name has no number."""
+    parameters = {"viewer_id": actor.id, "report_id": report_id, "revision_number": revision_number}
+    statement = select_report_pdf(actor.role, is_latest=revision_number is None)
+    row = await fetch_row(session, statement, parameters, object_name="report")
+    suffix = "" if revision_number is None else f"-revision-{revision_number}"
+    return FileDownload(f"{row['code']}{suffix}.pdf", row["media_type"], row["content"])
