@@ -10,7 +10,7 @@ const LAYERS = [
   ['utils', 'theme'],
 ];
 
-const BARREL_IMPORTS = [
+const RESTRICTED_IMPORTS = [
   ...['lucide-react-native', 'lucide-react-native/icons'].map(name => ({
     name,
     message: "Import by path, such as 'lucide-react-native/icons/bell'.",
@@ -19,6 +19,12 @@ const BARREL_IMPORTS = [
     name,
     message: "Import by path, such as 'date-fns/format'.",
   })),
+  {
+    name: 'react-native',
+    importNames: ['StatusBar'],
+    message:
+      'Use src/navigation/statusBarStyle.js: StatusBar logs an error on iOS.',
+  },
 ];
 
 function restrictImports(files, directories) {
@@ -31,7 +37,7 @@ function restrictImports(files, directories) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: BARREL_IMPORTS, patterns: [pattern] },
+        { paths: RESTRICTED_IMPORTS, patterns: [pattern] },
       ],
     },
   };
@@ -59,7 +65,7 @@ module.exports = [
       'react/react-in-jsx-scope': 'off',
       'react/jsx-uses-react': 'off',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
-      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
     },
   },
   restrictImports('index.js', TOOLING_DIRECTORIES),
