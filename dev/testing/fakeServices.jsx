@@ -31,7 +31,7 @@ export class FakeKeyValueStore {
   getAllKeys = async () => [...this.items.keys()];
 }
 
-export class FakeNetworkMonitor {
+class FakeNetworkMonitor {
   isOnline = true;
   listeners = new Set();
 
@@ -47,7 +47,7 @@ export class FakeNetworkMonitor {
   }
 }
 
-export class FakeFileStorage {
+class FakeFileStorage {
   paths = new Set();
   downloadRequests = [];
   sharedFiles = [];
@@ -99,7 +99,7 @@ export class FakeFileStorage {
   };
 }
 
-export class FakeFilePicker {
+class FakeFilePicker {
   requests = [];
   /** The outcome of `pickFile`. Null is a cancellation, and an Error makes it reject. */
   file = null;
@@ -144,7 +144,7 @@ export class FakePasskeyClient {
   createCredential = this.getCredential;
 }
 
-export class FakeClipboard {
+class FakeClipboard {
   text = '';
 
   getString = async () => this.text;
@@ -154,7 +154,7 @@ export class FakeClipboard {
   };
 }
 
-export class FakeSplashScreen {
+class FakeSplashScreen {
   isVisible = true;
 
   hide = async () => {
@@ -182,17 +182,17 @@ export class FakeCameraPermission {
 }
 
 /** Drive it with `fireEvent(screen.getByTestId('code-scanner'), 'read', 'ZL-2027-000001')`. */
-export function FakeCodeScanner(props) {
+function FakeCodeScanner(props) {
   return <View testID="code-scanner" {...props} />;
 }
 
 /** Drive it with `fireEvent(screen.getByTestId('pdf-view'), 'pageChange', 1, 3)`. */
-export function FakePdfView(props) {
+function FakePdfView(props) {
   return <View testID="pdf-view" {...props} />;
 }
 
 /** Drive it with `fireEvent(screen.getByTestId('date-picker'), 'select', '2027-01-31')`. */
-export function FakeDatePicker(props) {
+function FakeDatePicker(props) {
   return <View testID="date-picker" {...props} />;
 }
 

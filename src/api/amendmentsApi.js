@@ -1,7 +1,7 @@
 import { baseApi } from './baseApi';
 import { vLabOrder, vReportDetail } from './generated/schemas';
 
-export const amendmentsApi = baseApi.injectEndpoints({
+const amendmentsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getReportRevision: build.query({
       query: ({ reportId, revisionNumber }) =>

@@ -2,7 +2,7 @@ import { baseApi, LIST_ID } from './baseApi';
 import { vPageRecentAnimal } from './generated/schemas';
 import { buildPagedQuery } from './pagination';
 
-export const animalsApi = baseApi.injectEndpoints({
+const animalsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listRecentAnimals: build.infiniteQuery({
       ...buildPagedQuery(({ farmId, ...params }) => ({

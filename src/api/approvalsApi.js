@@ -14,7 +14,7 @@ function buildDecisionMutation(action) {
   };
 }
 
-export const approvalsApi = baseApi.injectEndpoints({
+const approvalsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     approveOrder: build.mutation(buildDecisionMutation('approve')),
     rejectOrder: build.mutation(buildDecisionMutation('reject')),

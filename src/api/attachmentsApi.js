@@ -8,7 +8,7 @@ const getOrderTags = (_data, _error, { orderId }) => [
   { type: 'Order', id: orderId },
 ];
 
-export const attachmentsApi = baseApi.injectEndpoints({
+const attachmentsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     addAttachment: build.mutation({
       queryFn: ({ orderId, file }, api) =>

@@ -10,7 +10,7 @@ function getBulkActionTags(outcome, _error, { orderId }) {
   return buildOrderTags(orderId, outcome?.changedSampleIds);
 }
 
-export const bulkResultsApi = baseApi.injectEndpoints({
+const bulkResultsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getLabAnalytes: build.query({
       query: orderId => `/lab/orders/${orderId}/analytes`,

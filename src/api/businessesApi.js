@@ -3,7 +3,7 @@ import { vBusinessSummary, vPageBusinessSummary } from './generated/schemas';
 import { meApi } from './meApi';
 import { buildWholeListQuery } from './pagination';
 
-export const businessesApi = baseApi.injectEndpoints({
+const businessesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listBusinesses: build.query({
       ...buildWholeListQuery('/businesses'),

@@ -14,7 +14,7 @@ async function cacheResponseOrder(_argument, { dispatch, queryFulfilled }) {
   }
 }
 
-export const labOrdersApi = baseApi.injectEndpoints({
+const labOrdersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getLabOrder: build.query({
       query: orderId => `/lab/orders/${orderId}`,

@@ -53,7 +53,7 @@ function buildCeremonyQuery(url, methodName) {
   };
 }
 
-export const passkeysApi = baseApi.injectEndpoints({
+const passkeysApi = baseApi.injectEndpoints({
   endpoints: build => ({
     isPasskeySupported: build.query({
       queryFn: async (_argument, { extra }) => ({

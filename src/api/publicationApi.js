@@ -4,7 +4,7 @@ import { vLabOrder, vReportDetail } from './generated/schemas';
 // The server renders the PDF before it responds.
 const PUBLICATION_TIMEOUT_MS = 60 * 1000;
 
-export const publicationApi = baseApi.injectEndpoints({
+const publicationApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getReportPreview: build.query({
       query: orderId => `/lab/orders/${orderId}/preview`,

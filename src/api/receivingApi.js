@@ -2,7 +2,7 @@ import { baseApi } from './baseApi';
 import { vLabOrder } from './generated/schemas';
 import { buildOrderTags } from './orderTags';
 
-export const receivingApi = baseApi.injectEndpoints({
+const receivingApi = baseApi.injectEndpoints({
   endpoints: build => ({
     undoReceipt: build.mutation({
       query: ({ orderId, sampleIds }) => ({

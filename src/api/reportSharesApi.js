@@ -2,7 +2,7 @@ import { baseApi, LIST_ID } from './baseApi';
 import { vPageVetShare } from './generated/schemas';
 import { buildWholeListQuery } from './pagination';
 
-export const reportSharesApi = baseApi.injectEndpoints({
+const reportSharesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listShares: build.query({
       ...buildWholeListQuery(reportId => ({

@@ -4,7 +4,7 @@ import { baseApi } from './baseApi';
 import { vImportPreview, vSavedResult } from './generated/schemas';
 import { buildOrderTags } from './orderTags';
 
-export const resultImportApi = baseApi.injectEndpoints({
+const resultImportApi = baseApi.injectEndpoints({
   endpoints: build => ({
     // No tags: a live event must not swap the versions that the technician reviewed.
     getResultImportPreview: build.query({

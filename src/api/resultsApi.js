@@ -27,7 +27,7 @@ function buildSampleAction(action) {
   };
 }
 
-export const resultsApi = baseApi.injectEndpoints({
+const resultsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSampleSheet: build.query({
       query: sampleId => `/lab/samples/${sampleId}`,

@@ -2,7 +2,7 @@ import { baseApi } from './baseApi';
 import { vPageStaffMember, vStaffMember } from './generated/schemas';
 import { buildWholeListQuery } from './pagination';
 
-export const staffApi = baseApi.injectEndpoints({
+const staffApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listStaff: build.query({
       ...buildWholeListQuery('/lab/staff'),

@@ -6,7 +6,7 @@ import {
 } from './generated/schemas';
 import { buildPagedQuery } from './pagination';
 
-export const worklistApi = baseApi.injectEndpoints({
+const worklistApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getWorkCounts: build.query({
       query: () => '/lab/work-counts',
