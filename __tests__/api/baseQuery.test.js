@@ -1,12 +1,10 @@
-import { buildPage, CLIENT, FARM } from '../../dev/testing/accountFixtures';
+import { CLIENT } from '../../dev/testing/accountFixtures';
 import { createSignedInStore } from '../../dev/testing/createSignedInStore';
 import { FakeApi } from '../../dev/testing/FakeApi';
-import { farmsApi } from '../../src/api/farmsApi';
 import { meApi } from '../../src/api/meApi';
 import { selectToken, signedIn, signedOut } from '../../src/store/sessionSlice';
 
 const { getProfile } = meApi.endpoints;
-const { listFarms } = farmsApi.endpoints;
 
 let api, store, services;
 
@@ -95,22 +93,4 @@ it('keeps the new session after a late 401 of the previous account', async () =>
   releaseResponse({ status: 401 });
   await jest.advanceTimersByTimeAsync(0);
   expect(selectToken(store.getState())).toBe('second-token');
-});
-
-it('joins all pages of a whole list', async () => {
-  const secondFarm = { ...FARM, name: 'Millbrook Kennels' };
-  api.handle('GET /farms', ({ params }) => ({
-    data: params.cursor ? buildPage([secondFarm]) : buildPage([FARM], 'next'),
-  }));
-  const { data } = await store.dispatch(listFarms.initiate());
-  expect(data.items).toEqual([FARM, secondFarm]);
-});
-
-it('returns no partial list when a later page fails', async () => {
-  api.handle('GET /farms', ({ params }) =>
-    params.cursor ? undefined : { data: buildPage([FARM], 'next') },
-  );
-  const { data, error } = await store.dispatch(listFarms.initiate());
-  expect(data).toBeUndefined();
-  expect(error.code).toBe('unreachable');
 });

@@ -11,7 +11,7 @@ function buildReportTags(sources = []) {
   return [LIST_ID, ...reportIds].map(id => ({ type: 'Report', id }));
 }
 
-export const historyApi = baseApi.injectEndpoints({
+const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getPreviousValues: build.query({
       query: reportId => `/reports/${reportId}/previous-values`,
