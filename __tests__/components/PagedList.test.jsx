@@ -117,7 +117,7 @@ it('hides the items once the server denies access', async () => {
   await renderList();
   api.refuse(ROUTE, 404, { reason: 'This farm is not available.' });
   await pullToRefresh();
-  expect(screen.getByText('This farm is not available.')).toBeOnTheScreen();
+  expect(screen.getByText('This farm is not available')).toBeOnTheScreen();
   expect(screen.queryByText('Bruno')).not.toBeOnTheScreen();
 });
 

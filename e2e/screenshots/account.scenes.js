@@ -169,7 +169,7 @@ test('farm form', async ({ openApp, capture }) => {
     farm: { name: LONG_NAME, regCode: '12/345/6789' },
   });
   await pressButton(page, /^Business and farms/);
-  await pressButton(page, LONG_NAME);
+  await page.getByRole('button', { name: LONG_NAME }).click();
   await expect(page.getByLabel('Farm or site name')).toBeVisible();
   await capture(page);
 

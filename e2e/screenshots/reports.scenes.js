@@ -189,7 +189,7 @@ test('withdrawn share', async ({ openApp, capture }) => {
   const page = await openReport(openApp, vet.email, order.code);
   expectRequestFailure(page, 404);
   await setShare(client, order, vet, false);
-  await expect(page.getByText('Not available')).toBeVisible();
+  await expect(page.getByText('This report is not available')).toBeVisible();
   await capture(page);
 });
 

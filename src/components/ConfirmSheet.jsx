@@ -10,7 +10,7 @@ import { FieldError } from './FieldError';
  * @param {() => void} props.onClose
  * @param {string} [props.cancelLabel]
  * @param {boolean} [props.isDestructive]
- * @param {boolean} [props.isLoading]
+ * @param {boolean} [props.isLoading] Also disables the cancel button, which cannot recall the request.
  * @param {string} [props.error]
  */
 export function ConfirmSheet({
@@ -35,7 +35,12 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={() => onConfirm()}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isLoading}
+            onPress={onClose}
+          />
         </>
       }
       {...sheetProps}

@@ -6,12 +6,21 @@ import { isAccessDenied, isUnreachable } from '../api/errors';
 import { EmptyState } from './EmptyState';
 import { ScrollScreen } from './ScrollScreen';
 
+const NOT_FOUND_STATUS = 404;
+
 function describeError(error) {
   if (isUnreachable(error)) {
     return {
       icon: CloudOff,
       title: error.reason,
       message: 'Check your connection and try again.',
+    };
+  }
+  if (error.status === NOT_FOUND_STATUS) {
+    return {
+      icon: Lock,
+      title: error.reason.replace(/\.$/, ''),
+      message: 'It may have been removed, or is no longer shared with you.',
     };
   }
   return isAccessDenied(error)

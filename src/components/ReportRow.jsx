@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
  * @param {object} props
  * @param {object} props.report A `ReportSummary`.
  * @param {() => void} props.onPress
- * @param {boolean} [props.hasOrderCode]
+ * @param {boolean} [props.hasOrderCode] Also names the farm of a single animal.
  * @param {import('react').ReactNode} [props.children] Further lines; nothing pressable.
  */
 export function ReportRow({ report, onPress, hasOrderCode = false, children }) {
@@ -28,11 +28,18 @@ export function ReportRow({ report, onPress, hasOrderCode = false, children }) {
           <AppText weight="semibold" style={tw`shrink grow`}>
             {headline.animalRef ?? report.farmName}
           </AppText>
-          {report.revisionNumber > 1 && (
-            <Badge label="Amended" tone="amber" icon={Pencil} />
-          )}
-          <FindingBadge finding={headline.finding} />
+          <View style={tw`max-w-full flex-row flex-wrap gap-x-2 gap-y-0.5`}>
+            {report.revisionNumber > 1 && (
+              <Badge label="Amended" tone="amber" icon={Pencil} />
+            )}
+            <FindingBadge finding={headline.finding} />
+          </View>
         </View>
+        {hasOrderCode && headline.animalRef !== null && (
+          <AppText variant="caption" tone="muted">
+            {report.farmName}
+          </AppText>
+        )}
         <AppText variant="caption" tone="muted" numberOfLines={2}>
           {joinDetails(
             report.analyses.map(analysis => analysis.name).join(', '),

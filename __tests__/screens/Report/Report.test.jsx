@@ -66,11 +66,18 @@ async function exportResults() {
 }
 
 describe('Reports', () => {
+  it('names the farm of a single animal', async () => {
+    await openReportsTab(buildReport());
+    expect(screen.getByRole('button', { name: /Bruno/ })).toHaveTextContent(
+      FARM.name,
+      { exact: false },
+    );
+  });
+
   it('requests the reports of the selected farm', async () => {
     const { api } = await openReportsTab(buildReport());
     await pressControl(/Filter by farm/);
-    fireEvent.press(screen.getByText(FARM.name));
-    await flushRequests();
+    await pressControl(new RegExp(FARM.name), 'radio');
     expect(api.getRequests('GET /reports').at(-1).params.farmId).toBe(FARM.id);
   });
 });
@@ -164,6 +171,17 @@ describe('Report', () => {
         name: 'Histogram of Urea (mmol/L). High above 9. 10–11: 2 samples, high',
       }),
     ).toBeOnTheScreen();
+  });
+
+  it('offers the farm trend of a herd that is all inconclusive', async () => {
+    const results = [buildResult({ flag: 'inconclusive' })];
+    const samples = [1, 2].map(index => buildReportSample(index, { results }));
+    const herdSummaries = [
+      { analysisCode: 'KIDNEY', sampleCount: 2, analytes: [] },
+    ];
+    await openReportsTab(buildReport({ samples, herdSummaries }));
+    await pressControl(/Bruno/);
+    expect(screen.getByText('Farm trend')).toBeOnTheScreen();
   });
 
   it('opens a long panel on its flagged analytes', async () => {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { ListRow } from '../../components/ListRow';
 
-const TREND_FLAGS = ['positive', 'negative'];
+const TREND_FLAGS = ['positive', 'negative', 'inconclusive'];
 
 /**
- * A row for a Card. Renders nothing for a draft, or for an analysis without a positive or negative flag.
+ * A row for a Card. Renders nothing for a draft, or for an analysis without any of `TREND_FLAGS`.
  * @param {{report: object, analysisCode: string}} props `report` is a `ReportDetail`.
  */
 export function FarmTrendLink({ report, analysisCode, style }) {

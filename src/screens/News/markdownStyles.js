@@ -33,7 +33,7 @@ export function buildMarkdownStyles(colors) {
     link: { color: colors.primary },
     list_item: { marginVertical: 2 },
     bullet_list_icon: listMarker,
-    ordered_list_icon: listMarker,
+    ordered_list_icon: { ...listMarker, fontVariant: ['tabular-nums'] },
     blockquote: {
       backgroundColor: colors.primaryTint,
       borderColor: colors.primary,

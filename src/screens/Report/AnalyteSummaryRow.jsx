@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { FLAG_TONES } from '../../theme/tones';
 import { AnalyteHistograms } from './AnalyteHistograms';
-import { formatOutcome } from './resultText';
+import { formatOutcomeCount } from './resultText';
 
 /** One analyte of a panel: its counts, and its histograms after a tap. */
 export function AnalyteSummaryRow({ analyte }) {
@@ -28,7 +28,7 @@ export function AnalyteSummaryRow({ analyte }) {
             weight="medium"
             tone={FLAG_TONES[outcome] ?? 'muted'}
           >
-            {`${count} ${formatOutcome(outcome).toLowerCase()}`}
+            {formatOutcomeCount({ outcome, count }, analyte.counts)}
           </AppText>
         ))}
       </View>

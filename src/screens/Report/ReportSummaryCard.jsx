@@ -83,12 +83,6 @@ export function ReportSummaryCard({
           <Badge {...getStatusBadge(report)} />
         </View>
       </View>
-      {hasFinding && summary?.analytes.length !== 1 && (
-        <FindingBadge
-          finding={report.headline.finding}
-          style={tw`self-start`}
-        />
-      )}
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" tone="muted" isMono selectable>
           {code}
@@ -99,6 +93,12 @@ export function ReportSummaryCard({
           </AppText>
         )}
       </View>
+      {hasFinding && summary?.analytes.length !== 1 && (
+        <FindingBadge
+          finding={report.headline.finding}
+          style={tw`self-start`}
+        />
+      )}
       {summary && (
         <>
           <HerdSummary summary={summary} />

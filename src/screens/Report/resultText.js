@@ -1,7 +1,17 @@
+import { FLAG_TONES } from '../../theme/tones';
 import { formatEnumValue, formatFlag } from '../../utils/labels';
+import { formatCount } from '../../utils/text';
 
 /** The label of an `OutcomeCount`: a flag, "No flag", "Not tested" or "Not final". */
 export const formatOutcome = formatEnumValue;
+
+/** "2 high". Without any flag, "2 results": "2 no flag" would play down a value such as "Resistant". */
+export function formatOutcomeCount({ outcome, count }, allCounts) {
+  const hasFlags = allCounts.some(item => item.outcome in FLAG_TONES);
+  return outcome === 'no_flag' && !hasFlags
+    ? formatCount(count, 'result')
+    : `${count} ${formatOutcome(outcome).toLowerCase()}`;
+}
 
 /** False for a result with flag bands, or with no reference at all. */
 export function hasReferenceRange({ refLow, refHigh }) {
