@@ -22,7 +22,8 @@ class ResultDetail(CamelModel):
     ref_low: float | None
     ref_high: float | None
     reference_text: str
-    bands: list[FlagBand] = Field(default=[], exclude_if=lambda bands: not bands)
+    # Pydantic would deep-copy a list default for each of a report's results.
+    bands: tuple[FlagBand, ...] = Field(default=(), exclude_if=lambda bands: not bands)
     flag: Flag | None
     not_tested_reason: str | None
     provisional: bool = False
