@@ -55,8 +55,6 @@ export function getAnalysisName(analyses, code) {
   return analyses.find(analysis => analysis.code === code)?.name ?? code;
 }
 
-export { formatTurnaround };
-
 /** The longest turnaround among the analyses of `groups`, or null when there are none. */
 export function getTurnaroundDays(analyses, groups) {
   const codes = groups.flatMap(group => group.analysisCodes);

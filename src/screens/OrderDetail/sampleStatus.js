@@ -3,8 +3,6 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { isOrderStopped } from '../../utils/orderStatus';
 
-export { isOrderStopped };
-
 /**
  * A sample's status as customers see it: in an order in progress, every
  * unfinished sample is "Processing".
