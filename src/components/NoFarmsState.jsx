@@ -3,10 +3,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { groupLinks, useListVetLinksQuery } from '../api/vetLinksApi';
 import { useAuth } from '../context/AuthContext';
+import { useTheme } from '../context/ThemeContext';
+import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 
 /** Tells a veterinarian without an active link to answer an invitation, or how to get one. */
 export function NoFarmsState() {
+  const { tw } = useTheme();
   const { user } = useAuth();
   const navigation = useNavigation();
   const { data: linkList } = useListVetLinksQuery();
@@ -17,8 +20,12 @@ export function NoFarmsState() {
       <EmptyState
         icon={Stethoscope}
         title="No farms yet"
-        message={`Ask your client to open Veterinarians in their Zebu Lab app and invite ${user.email}. Their farms and orders appear once you accept.`}
-      />
+        message="Ask your client to open Veterinarians in their Zebu Lab app and invite this address:"
+      >
+        <AppText selectable weight="semibold" style={tw`text-center`}>
+          {user.email}
+        </AppText>
+      </EmptyState>
     );
   }
   const hasSeveral = invitations.length > 1;

@@ -36,7 +36,7 @@ export function Toast({ toast: { message, tone = 'info', action }, onHide }) {
     >
       <View
         role="alert"
-        style={tw`flex-row items-center gap-2.5 rounded-2xl border border-border bg-card py-1.5 pl-4 pr-1 shadow-lg`}
+        style={tw`flex-row items-center gap-2.5 rounded-2xl border border-outline bg-card py-1.5 pl-4 pr-1 shadow-lg`}
       >
         <Icon {...APPEARANCES[tone]} size={22} />
         <AppText weight="medium" style={tw`flex-1 py-1`}>

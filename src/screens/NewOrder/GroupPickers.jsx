@@ -26,6 +26,7 @@ export function GroupPickers({ analyses, openPicker, onClose }) {
     <>
       <PickerSheet
         {...getPickerProps('species')}
+        isSearchable={false}
         title="Species"
         options={SPECIES.map(value => ({
           value,

@@ -63,7 +63,7 @@ export function OrderSentScreen({ navigation, route }) {
           />
         )}
         ListHeaderComponent={
-          <View>
+          <View style={tw`-mx-4 px-4 pt-4`}>
             <OrderSentSummary order={order} />
             <IconButton
               icon={X}
@@ -71,11 +71,11 @@ export function OrderSentScreen({ navigation, route }) {
               size={48}
               iconSize={24}
               onPress={() => navigation.goBack()}
-              style={tw`absolute left-0 top-0`}
+              style={tw`absolute left-1 top-0`}
             />
           </View>
         }
-        contentContainerStyle={tw`p-4`}
+        contentContainerStyle={tw`px-4 pb-4`}
       />
       <ActionBar>
         <Button
