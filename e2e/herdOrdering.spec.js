@@ -9,10 +9,10 @@ import {
   buildTags,
   openSamplesStep,
   orderAgain,
-  pasteLines,
   scanTag,
 } from './support/herdOrdering';
 import { continueToReview, fillSamples, pressButton } from './support/newOrder';
+import { pasteLines } from './support/resultImport';
 import { countTaps } from './support/tapCounter';
 
 let client;

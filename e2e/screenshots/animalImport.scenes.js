@@ -1,6 +1,6 @@
 import { createClient, expect, test } from '../support';
-import { pasteLines } from '../support/herdOrdering';
 import { fillSamples, pressButton } from '../support/newOrder';
+import { pasteLines } from '../support/resultImport';
 
 const PASTES = {
   'reader-file': [

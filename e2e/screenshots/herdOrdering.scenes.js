@@ -5,13 +5,9 @@ import {
   expect,
   test,
 } from '../support';
-import {
-  buildTags,
-  openSamplesStep,
-  pasteLines,
-  scanTag,
-} from '../support/herdOrdering';
+import { buildTags, openSamplesStep, scanTag } from '../support/herdOrdering';
 import { pressButton } from '../support/newOrder';
+import { pasteLines } from '../support/resultImport';
 
 test('sources', async ({ openApp, capture }) => {
   const client = await createClient({

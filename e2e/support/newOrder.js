@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
+import { pressButton } from './labScreens';
 import { expectRequestFailure } from './pageErrors';
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+export { pressButton };
 
 export function getAnimalField(page) {
   return page.getByRole('textbox', { name: 'Animal ID or lot' });
