@@ -188,6 +188,7 @@ test('farm form', async ({ openApp, capture }) => {
     pathPrefix: '/farms',
     startAction: () => pressButton(page, 'Save'),
   });
+  await pressButton(page, 'Dismiss');
 
   await pressButton(page, 'Add farm or site');
   await pressButton(page, 'Save');
