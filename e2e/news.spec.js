@@ -13,7 +13,7 @@ async function openNews(openApp) {
 async function chooseMenuAction(page, label) {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: label, exact: true }).click();
-  await page.getByRole('button', { name: `${label} news` }).click();
+  await page.getByRole('button', { name: `${label} article` }).click();
 }
 
 test('a published news item appears first for a client, with its text rendered', async ({

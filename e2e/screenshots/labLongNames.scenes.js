@@ -126,5 +126,5 @@ test('catalogue', async ({ openApp, capture }) => {
 
   await openAnalysis(page, analysis.code);
   await expect(page.getByRole('group', { name: ANALYSIS_NAME })).toBeVisible();
-  await capture(page, { name: 'analysis', height: 1500 });
+  await capture(page, { name: 'analysis', height: 1700 });
 });

@@ -63,7 +63,7 @@ test('editing', async ({ openApp, capture }) => {
 
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete');
-  await expect(page.getByText('Delete this news?')).toBeVisible();
+  await expect(page.getByText('Delete this article?')).toBeVisible();
   await capture(page, { name: 'delete confirmation' });
 });
 

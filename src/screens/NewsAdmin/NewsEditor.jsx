@@ -73,7 +73,7 @@ export function NewsEditor({ initialItem }) {
             name="body"
             label="Text"
             multiline
-            hint={`Format with ## Heading, **bold**, - list and [link](https://…). Up to ${MAX_BODY_LENGTH.toLocaleString('en-GB')} characters.`}
+            hint={`Format with ## Heading, **bold**, - list and\n[link](https://…). Up to ${MAX_BODY_LENGTH.toLocaleString('en-GB')} characters.`}
             inputStyle={tw`min-h-52`}
           />
           <NewsImageField editor={editor} />

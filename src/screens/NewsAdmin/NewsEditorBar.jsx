@@ -54,7 +54,7 @@ export function NewsEditorBar({ editor }) {
       </ActionBar>
       <ConfirmSheet
         isVisible={isConfirming}
-        title="Publish this news?"
+        title="Publish this article?"
         message="Every client and veterinarian will see it at the top of News."
         confirmLabel="Publish now"
         onConfirm={confirmPublication}

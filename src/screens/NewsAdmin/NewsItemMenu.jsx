@@ -59,15 +59,15 @@ export function NewsItemMenu({ editor: { item, pendingAction, runAction } }) {
         onClose={closeSheet}
       />
       <ConfirmSheet
-        title="Unpublish this news?"
+        title="Unpublish this article?"
         message="It becomes a draft that only lab staff can see."
-        confirmLabel="Unpublish news"
+        confirmLabel="Unpublish article"
         {...buildConfirmationProps('unpublish')}
       />
       <ConfirmSheet
-        title="Delete this news?"
+        title="Delete this article?"
         message="Its text and image are deleted for everyone. This cannot be undone."
-        confirmLabel="Delete news"
+        confirmLabel="Delete article"
         {...buildConfirmationProps('delete')}
       />
     </>

@@ -17,12 +17,12 @@ import { useMutationRunner } from '../../hooks/useMutationRunner';
 
 const DEACTIVATION_TEXTS = {
   label: 'Deactivate',
-  message:
-    'They are signed out on every device and can no longer sign in. Their results and reports stay, and you can reactivate them later.',
+  consequence:
+    'is signed out on every device and can no longer sign in. Their results and reports stay, and you can reactivate them later.',
 };
 const REACTIVATION_TEXTS = {
   label: 'Reactivate',
-  message: 'They can sign in again, and see every order and result.',
+  consequence: 'can sign in again, and see every order and result.',
 };
 
 export function StaffCard({ member }) {
@@ -82,8 +82,8 @@ export function StaffCard({ member }) {
       </View>
       <ConfirmSheet
         isVisible={isConfirming}
-        title={`${sheetTexts.label} ${displayName}?`}
-        message={sheetTexts.message}
+        title={`${sheetTexts.label} this account?`}
+        message={`${displayName} ${sheetTexts.consequence}`}
         confirmLabel={`${sheetTexts.label} account`}
         isDestructive={!shouldActivate}
         isLoading={isLoading}
