@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
   useGetLabOrderQuery,
@@ -82,7 +83,8 @@ export function CodeMatchView({ selection, onChange, onLog }) {
       {!sample && receivedSampleIds.length > 0 && (
         <Notice
           tone="green"
-          title={`${formatCount(receivedSampleIds.length, 'sample')} received`}
+          icon={CircleCheck}
+          message={`${formatCount(receivedSampleIds.length, 'sample')} received`}
           action={{
             label: 'Undo receipt',
             isLoading: undo.isLoading,
