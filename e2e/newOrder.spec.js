@@ -6,6 +6,7 @@ import {
   getAnimalField,
   openWizard,
   pressButton,
+  resendEditedOrder,
   sendWithLostResponse,
   typeAnimals,
 } from './support/newOrder';
@@ -83,15 +84,8 @@ test('a retry after an unreachable server makes one order', async () => {
 });
 
 test('offers a second order when a sent draft was edited', async () => {
-  await fillSamples(page, ['Daisy']);
-  await continueToReview(page);
-  await sendWithLostResponse(page);
-  await pressButton(page, 'Edit samples');
-  await typeAnimals(page, ['Bella']);
-  await continueToReview(page);
-  expectRequestFailure(page, 409);
+  await resendEditedOrder(page);
 
-  await pressButton(page, 'Retry');
   await expect(page.getByText(/already sent as ZL\u2011/)).toBeVisible();
   await pressButton(page, 'Send as a second order');
 

@@ -4,7 +4,6 @@ import {
   createClient,
   createOrder,
   expect,
-  expectRequestFailure,
   setOffline,
   test,
 } from '../support';
@@ -13,8 +12,7 @@ import {
   continueToReview,
   fillSamples,
   pressButton,
-  sendWithLostResponse,
-  typeAnimals,
+  resendEditedOrder,
 } from '../support/newOrder';
 import { restartApp } from '../support/offline';
 import {
@@ -66,14 +64,7 @@ test('review', async ({ openApp, capture }) => {
 
 test('duplicate order', async ({ openApp, capture }) => {
   const page = await openApp((await createClient()).email);
-  await fillSamples(page, ['Daisy']);
-  await continueToReview(page);
-  await sendWithLostResponse(page);
-  await pressButton(page, 'Edit samples');
-  await typeAnimals(page, ['Bella']);
-  await continueToReview(page);
-  expectRequestFailure(page, 409);
-  await pressButton(page, 'Retry');
+  await resendEditedOrder(page);
   await expect(page.getByText('The lab already has this order')).toBeVisible();
   await capture(page);
 });

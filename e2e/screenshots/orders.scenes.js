@@ -153,6 +153,8 @@ test('vet-detail-not-available', async ({ openApp, capture }) => {
   await client.api.delete(`/vet-links/${link.id}`);
   expectRequestFailure(page, 404);
   await getOrderCards(page).click();
-  await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Not available' }),
+  ).toBeVisible();
   await capture(page);
 });

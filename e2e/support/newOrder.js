@@ -61,3 +61,15 @@ export async function sendWithLostResponse(page) {
   await pressButton(page, 'Send order');
   await expect(page.getByText('Could not reach the lab')).toBeVisible();
 }
+
+/** Sends an order whose response is lost, adds a sample and retries, which the server refuses. */
+export async function resendEditedOrder(page) {
+  await fillSamples(page, ['Daisy']);
+  await continueToReview(page);
+  await sendWithLostResponse(page);
+  await pressButton(page, 'Edit samples');
+  await typeAnimals(page, ['Bella']);
+  await continueToReview(page);
+  expectRequestFailure(page, 409);
+  await pressButton(page, 'Retry');
+}
