@@ -1,6 +1,7 @@
+import { getShortName } from './displayName';
+
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
-const HONORIFIC_PATTERN = /^(dr|mr|mrs|ms|prof)\.?\s/i;
 
 function getDayPeriod(hour) {
   if (hour < AFTERNOON_START_HOUR) {
@@ -9,10 +10,7 @@ function getDayPeriod(hour) {
   return hour < EVENING_START_HOUR ? 'afternoon' : 'evening';
 }
 
-/** "Good morning, Marta". A `displayName` that starts with an honorific is kept whole. */
+/** "Good morning, Marta". */
 export function formatGreeting(displayName, now = new Date()) {
-  const name = HONORIFIC_PATTERN.test(displayName)
-    ? displayName
-    : displayName.split(' ')[0];
-  return `Good ${getDayPeriod(now.getHours())}, ${name}`;
+  return `Good ${getDayPeriod(now.getHours())}, ${getShortName(displayName)}`;
 }

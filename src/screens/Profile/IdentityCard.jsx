@@ -4,13 +4,8 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
 import { useTheme } from '../../context/ThemeContext';
+import { getInitials } from '../../utils/displayName';
 import { formatRole } from '../../utils/labels';
-
-function getInitials(displayName) {
-  const letters = displayName.split(/\s+/).map(word => Array.from(word)[0]);
-  const lastLetter = letters.length > 1 ? letters[letters.length - 1] : '';
-  return (letters[0] + lastLetter).toUpperCase();
-}
 
 export function IdentityCard({ user }) {
   const { tw } = useTheme();
