@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /**
- * A pill 36 high in a touch target 44 high. Other props go to Pressable.
+ * A pill 36 high in a touch target 48 high. Other props go to Pressable.
  * @param {object} props
  * @param {string} props.label
  * @param {boolean} [props.isSelected] Omit for a chip that performs an action.
@@ -18,12 +18,12 @@ export function Chip({ label, isSelected, icon, style, ...pressableProps }) {
     <Touchable
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      style={[tw`max-w-full py-1`, style]}
+      style={[tw`max-w-full py-1.5`, style]}
       {...pressableProps}
     >
       <View
         style={tw.style(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           isSelected ? 'border-ink bg-ink' : 'border-border bg-card',
         )}
       >

@@ -33,7 +33,7 @@ function ScrollingChipRow({ style, children }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-      style={[tw`-mx-4 -my-1 shrink-0 grow-0`, style]}
+      style={[tw`-mx-4 -my-1.5 shrink-0 grow-0`, style]}
     >
       <View ref={contentRef} style={tw`flex-row gap-2 px-4`}>
         {chips.map(chip => (
@@ -57,7 +57,7 @@ function ScrollingChipRow({ style, children }) {
 export function ChipRow({ isWrapping = false, style, children }) {
   const { tw } = useTheme();
   return isWrapping ? (
-    <View style={[tw`-my-1 flex-row flex-wrap gap-x-2`, style]}>
+    <View style={[tw`-my-1.5 flex-row flex-wrap gap-x-2`, style]}>
       {children}
     </View>
   ) : (
