@@ -65,7 +65,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     """Without `settings`, the application reads the environment and configures logs at startup."""
     app = FastAPI(
         title="Zebu Lab",
-        version="0.1.0",
+        version="0.1.1",
         lifespan=manage_resources,
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs=None,
