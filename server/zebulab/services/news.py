@@ -45,7 +45,7 @@ async def list_published_items(session: AsyncSession, *, query: PageQuery) -> Pa
 
 async def get_published_item(session: AsyncSession, *, item_id: UUID) -> NewsDetail:
     statement = PUBLISHED_SUMMARIES.add_columns(NewsItem.body).where(NewsItem.id == item_id)
-    return NewsDetail(**await fetch_row(session, statement, {}, object_name="news item"))
+    return NewsDetail(**await fetch_row(session, statement, {}, object_name="article"))
 
 
 def sign_image_url(settings: Settings, image_url: str) -> str:

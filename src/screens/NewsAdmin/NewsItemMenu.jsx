@@ -40,7 +40,7 @@ export function NewsItemMenu({ editor: { item, pendingAction, runAction } }) {
       />
       <ActionSheet
         isVisible={openSheet === 'menu'}
-        title="News item"
+        title="Article"
         actions={[
           item.publishedAt && {
             label: 'Unpublish',

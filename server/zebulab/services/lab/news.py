@@ -48,7 +48,7 @@ async def list_items(
 
 async def get_item(session: AsyncSession, *, settings: Settings, item_id: UUID) -> LabNewsDetail:
     statement = ALL_SUMMARIES.add_columns(NewsItem.body).where(NewsItem.id == item_id)
-    row = await fetch_row(session, statement, {}, object_name="news item")
+    row = await fetch_row(session, statement, {}, object_name="article")
     item = LabNewsDetail(**row, version=compute_text_version(row["title"], row["body"]))
     sign_draft_image(settings, item)
     return item
@@ -58,7 +58,7 @@ async def lock_item(session: AsyncSession, item_id: UUID) -> NewsItem:
     """Lock the item for a change, which the commit announces if the item is published now."""
     item = await session.get(NewsItem, item_id, with_for_update=True, populate_existing=True)
     if item is None:
-        raise build_not_found_error("news item")
+        raise build_not_found_error("article")
     if item.published_at:
         queue_public_event(session, LiveEventType.NEWS_CHANGED)
     return item
@@ -81,7 +81,7 @@ async def update_item(session: AsyncSession, *, item_id: UUID, request: NewsItem
     stored_version = compute_text_version(item.title, item.body)
     if is_stale_save(version=request.version, stored_version=stored_version, content=request):
         raise ConflictError(
-            "news_item_changed", "A colleague changed this news item while you were editing it."
+            "news_item_changed", "A colleague changed this article while you were editing it."
         )
     if item.published_at:
         require_body(request.body)
