@@ -20,6 +20,10 @@ test('sources', async ({ openApp, capture }) => {
   await pressButton(page, 'Add 24 animals');
   await pressButton(page, 'Dismiss');
   await capture(page, { name: 'samples' });
+  await page
+    .getByText('Animals or lots')
+    .evaluate(heading => heading.scrollIntoView());
+  await capture(page, { name: 'animals' });
 
   await pressButton(page, 'Scan');
   await scanTag(page, '982000123456789');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { toggleValue } from '../utils/selection';
@@ -32,6 +32,7 @@ export function PickerList({
   emptyMessage = 'There is nothing to choose from yet.',
 }) {
   const { tw } = useTheme();
+  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const matchingOptions = options.filter(option =>
     matchesSearch(query, option.label, option.subtitle, option.keywords),
@@ -70,12 +71,16 @@ export function PickerList({
         />
       )}
       <FlatList
+        ref={listRef}
         data={matchingOptions}
         renderItem={renderOption}
         keyExtractor={option => String(option.value)}
         ItemSeparatorComponent={Divider}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
+        // The viewport can end exactly at a row, which hides that more rows follow.
+        persistentScrollbar
+        onLayout={() => listRef.current?.flashScrollIndicators()}
         // A fixed height keeps the search box still while the matches change.
         style={tw.style('-mx-5 grow-0', isSearchable && 'h-105')}
         contentContainerStyle={tw`px-5`}

@@ -9,7 +9,7 @@ function listPublishedItems(database) {
 function getItem(items, id) {
   return requireFound(
     items.find(item => item.id === id),
-    'news item',
+    'article',
   );
 }
 

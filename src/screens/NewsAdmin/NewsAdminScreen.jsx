@@ -16,7 +16,7 @@ export function NewsAdminScreen({ navigation }) {
       <ScreenHeader title="News" />
       <NewsList
         query={query}
-        emptyMessage="Write the first item to tell clients and veterinarians about a new service or an update."
+        emptyMessage="Write the first article to tell clients and veterinarians about a new service or an update."
         renderItem={({ item }) => (
           <NewsCard
             item={item}
