@@ -80,7 +80,9 @@ export function PickerList({
         keyboardShouldPersistTaps="handled"
         // The viewport can end exactly at a row, which hides that more rows follow.
         persistentScrollbar
-        onLayout={() => listRef.current?.flashScrollIndicators()}
+        onLayout={() =>
+          listRef.current?.getScrollResponder()?.flashScrollIndicators()
+        }
         // A fixed height keeps the search box still while the matches change.
         style={tw.style('-mx-5 grow-0', isSearchable && 'h-105')}
         contentContainerStyle={tw`px-5`}
